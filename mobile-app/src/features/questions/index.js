@@ -1,0 +1,2 @@
+export const questionsScreens = {};
+export const specialistScreens = {};
