@@ -1,0 +1,96 @@
+import { getMarker } from './catalogue/index.js';
+import { MARKER_STATUSES } from './constants.js';
+import { getLatestResults } from './latestResults.js';
+import { listCaveats } from './notes.js';
+import { removeFloatError, roundToDecimals } from './numbers.js';
+import { getRangeOffset } from './scoreResult.js';
+
+const isHormone = ({ category, specimen }) =>
+  category === 'hormone' || (category === 'reproductive' && specimen === 'blood');
+
+const getRoundedValue = ({ markerCode, valueCanonical }) =>
+  roundToDecimals(valueCanonical, getMarker(markerCode).scoringDecimals);
+
+/** True when every value that `lower` may stand for is below every value of `upper`. */
+function isCertainlyBelow(lower, upper) {
+  if (lower.comparator === '>' || upper.comparator === '<') return false;
+  const difference = getRoundedValue(upper) - getRoundedValue(lower);
+  return difference > 0 || (difference === 0 && Boolean(lower.comparator || upper.comparator));
+}
+
+function getMovement(previous, latest) {
+  if (isCertainlyBelow(previous, latest)) return 'up';
+  return isCertainlyBelow(latest, previous) ? 'down' : null;
+}
+
+/** Returns why the two results cannot be judged against one optimal range, or null. */
+function findIncomparableReason(previous, latest, healthProfile) {
+  if (isHormone(getMarker(latest.markerCode)) && listCaveats(healthProfile).length > 0) {
+    return 'paused';
+  }
+  if (previous.cyclePhase === 'unknown' || latest.cyclePhase === 'unknown') return 'unknown_phase';
+  if (previous.cyclePhase !== latest.cyclePhase) return 'different_phase';
+  return latest.optimalRange === null ? 'no_optimal_range' : null;
+}
+
+/** Measures both values against the latest optimal range, by distance to its nearer edge. */
+function getMovementReason(previous, latest) {
+  const [previousOffset, latestOffset] = [previous, latest].map((result) =>
+    removeFloatError(
+      getRangeOffset(getMarker(latest.markerCode), getRoundedValue(result), latest.optimalRange),
+    ),
+  );
+  const statusChange =
+    MARKER_STATUSES.indexOf(latest.status) - MARKER_STATUSES.indexOf(previous.status);
+
+  if (previousOffset * latestOffset < 0 && latest.status === 'attention') return 'overshoot';
+  if (previous.comparator || latest.comparator) {
+    const flags = [...previous.scoringFlags, ...latest.scoringFlags];
+    const isCertain = !flags.includes('spans_statuses') && getMovement(previous, latest) !== null;
+    if (!isCertain || statusChange <= 0) return 'censored';
+  }
+  if (Math.abs(latestOffset) < Math.abs(previousOffset)) {
+    return statusChange < 0 ? 'different_range' : 'toward_optimal';
+  }
+  if (latestOffset === 0) return statusChange === 0 ? 'stayed_optimal' : 'different_range';
+  if (statusChange > 0 && previousOffset * latestOffset >= 0) return 'different_range';
+  return previousOffset * latestOffset < 0 ? 'overshoot' : 'away_from_optimal';
+}
+
+/**
+ * Compares two scored results of one marker. `movement` is null when the values are equal or
+ * their comparators leave the order open; `reason` explains the `trend` and is null if unchanged.
+ */
+export function compareResults(previous, latest, healthProfile) {
+  const isSameValue =
+    getRoundedValue(previous) === getRoundedValue(latest) &&
+    previous.comparator === latest.comparator;
+  if (isSameValue && previous.status === latest.status) {
+    return { trend: 'unchanged', movement: null, reason: null };
+  }
+  const reason =
+    findIncomparableReason(previous, latest, healthProfile) ??
+    (isSameValue ? 'different_range' : getMovementReason(previous, latest));
+  return {
+    trend: reason === 'toward_optimal' ? 'improved' : 'changed',
+    movement: getMovement(previous, latest),
+    reason,
+  };
+}
+
+/**
+ * Compares the latest result of each marker that both lists hold. Returns
+ * `{ markerCode, previous, latest, trend, movement, reason }` items in catalogue order.
+ */
+export function compareResultLists(previousResults, latestResults, healthProfile) {
+  const previousByCode = new Map(
+    getLatestResults(previousResults).map((result) => [result.markerCode, result]),
+  );
+  return getLatestResults(latestResults)
+    .filter(({ markerCode }) => previousByCode.has(markerCode))
+    .map((latest) => {
+      const { markerCode } = latest;
+      const previous = previousByCode.get(markerCode);
+      return { markerCode, previous, latest, ...compareResults(previous, latest, healthProfile) };
+    });
+}
