@@ -1,0 +1,42 @@
+import { radii, spacing } from '../../theme';
+import { Text } from '../basics/Text';
+import { Row, Stack } from '../layout/Stack';
+
+/** The box that text inputs and pickers share. */
+export const INPUT_BOX = {
+  minHeight: 52,
+  borderWidth: 1.5,
+  borderRadius: radii.md,
+  paddingHorizontal: spacing.md,
+};
+
+/** The label above an input, and its error or hint and `counter` below. */
+export function Field({ label, isLabelHidden, error, hint, counter, style, children }) {
+  return (
+    <Stack gap="sm" style={style}>
+      {!isLabelHidden && <Text variant="label">{label}</Text>}
+      {children}
+      {Boolean(error || hint || counter) && (
+        <Row align="flex-start">
+          {error ? (
+            <Text
+              key="error"
+              role="alert"
+              aria-live="polite"
+              variant="small"
+              color="error"
+              isFlexible
+            >
+              {error}
+            </Text>
+          ) : (
+            <Text variant="caption" color="textSecondary" isFlexible>
+              {hint}
+            </Text>
+          )}
+          {counter}
+        </Row>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing, useTheme } from '../../theme';
+
+export function Stack({ gap = 'md', style, ...viewProps }) {
+  return <View {...viewProps} style={[{ gap: spacing[gap] }, style]} />;
+}
+
+export function Row({ gap = 'sm', align = 'center', justify, isWrapping, style, ...viewProps }) {
+  const rowStyle = { gap: spacing[gap], alignItems: align, justifyContent: justify };
+  return (
+    <View {...viewProps} style={[styles.row, rowStyle, isWrapping && styles.wrapping, style]} />
+  );
+}
+
+export function Divider({ style }) {
+  const { colors } = useTheme();
+  return <View style={[styles.divider, { backgroundColor: colors.border }, style]} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrapping: { flexWrap: 'wrap' },
+  divider: { height: StyleSheet.hairlineWidth },
+});

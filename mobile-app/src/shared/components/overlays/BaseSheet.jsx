@@ -1,0 +1,105 @@
+import { useEffect, useState } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { cubicBezier } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing, useTheme } from '../../theme';
+import { useMotionDuration } from '../basics/useMotionDuration';
+import { Coverable, OverlayLayer, useModalQueue } from './OverlayLayer';
+import { SheetPanel } from './SheetPanel';
+
+const CLOSED_POSITION = { transform: [{ translateY: '100%' }] };
+const OPEN_POSITION = { transform: [{ translateY: '0%' }] };
+const OPENING = {
+  durationMs: 280,
+  easing: cubicBezier(0.22, 1, 0.36, 1),
+  scrimKeyframes: { from: { opacity: 0 }, to: { opacity: 1 } },
+  panelKeyframes: { from: CLOSED_POSITION, to: OPEN_POSITION },
+};
+const CLOSING = {
+  durationMs: 200,
+  easing: 'ease-in',
+  scrimKeyframes: { from: { opacity: 1 }, to: { opacity: 0 } },
+  panelKeyframes: { from: OPEN_POSITION, to: CLOSED_POSITION },
+};
+
+/** True while `isVisible` and for `delayMs` after it turns false. */
+function useDelayedUnmount(isVisible, delayMs) {
+  const [isMounted, setIsMounted] = useState(isVisible);
+  if (isMounted !== isVisible && (isVisible || delayMs === 0)) setIsMounted(isVisible);
+  const isClosing = isMounted && !isVisible;
+  useEffect(() => {
+    if (!isClosing) return undefined;
+    const timer = setTimeout(() => setIsMounted(false), delayMs);
+    return () => clearTimeout(timer);
+  }, [isClosing, delayMs]);
+  return isMounted;
+}
+
+/** The modal, scrim and transition of every sheet. */
+export function BaseSheet({ isVisible, ...panelProps }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const transition = isVisible ? OPENING : CLOSING;
+  const animationDuration = useMotionDuration(transition.durationMs);
+  const isPresented = useModalQueue(useDelayedUnmount(Boolean(isVisible), animationDuration));
+  if (!isPresented) return null;
+
+  const closeSheet = () => panelProps.onClose();
+  const createAnimation = (animationName) =>
+    animationDuration > 0 && {
+      animationName,
+      animationDuration,
+      animationTimingFunction: transition.easing,
+      animationFillMode: 'both',
+    };
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={panelProps.title}
+      onRequestClose={closeSheet}
+    >
+      <GestureHandlerRootView style={styles.fill}>
+        <OverlayLayer>
+          <Coverable>
+            <Animated.View
+              style={[
+                StyleSheet.absoluteFill,
+                { backgroundColor: colors.scrim },
+                createAnimation(transition.scrimKeyframes),
+              ]}
+            />
+            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+              <Animated.View
+                style={[
+                  styles.frame,
+                  { paddingTop: insets.top + spacing.xl },
+                  !isVisible && styles.closing,
+                  createAnimation(transition.panelKeyframes),
+                ]}
+              >
+                <Pressable
+                  accessible={false}
+                  tabIndex={-1}
+                  onPress={closeSheet}
+                  style={[StyleSheet.absoluteFill, styles.backdrop]}
+                />
+                <SheetPanel {...panelProps} onClose={closeSheet} />
+              </Animated.View>
+            </KeyboardAvoidingView>
+          </Coverable>
+        </OverlayLayer>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  backdrop: { outlineWidth: 0 },
+  frame: { flex: 1, justifyContent: 'flex-end' },
+  closing: { pointerEvents: 'none' },
+});

@@ -1,0 +1,68 @@
+import { createContext, useContext, useId, useLayoutEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../theme';
+import { Toast } from './Toast';
+
+// A modal is a native window above the root view. Each window is a layer, and only the topmost
+// layer draws what has to stay above everything: the toast and the cover.
+const LayerContext = createContext(null);
+const CoverContext = createContext(null);
+
+export function OverlayLayer({ children }) {
+  const [modalIds, setModalIds] = useState([]);
+  const [activeModalId] = modalIds;
+  const layer = useMemo(() => ({ activeModalId, setModalIds }), [activeModalId]);
+  return (
+    <LayerContext value={layer}>
+      {children}
+      {!activeModalId && <Toast />}
+    </LayerContext>
+  );
+}
+
+/**
+ * Queues a modal in its layer while `isRequested`, and returns whether it may be presented.
+ * iOS drops a modal whose parent is still presenting another.
+ */
+export function useModalQueue(isRequested) {
+  const modalId = useId();
+  const { activeModalId, setModalIds } = useContext(LayerContext);
+  useLayoutEffect(() => {
+    if (!isRequested) return undefined;
+    setModalIds((ids) => [...ids, modalId]);
+    return () => setModalIds((ids) => ids.filter((id) => id !== modalId));
+  }, [isRequested, modalId, setModalIds]);
+  return isRequested && activeModalId === modalId;
+}
+
+/**
+ * While `cover` is an element, hides `children` and their modals from view, touch and screen
+ * readers without unmounting them. An omitted `cover` is inherited from the parent layer.
+ */
+export function Coverable({ cover: ownCover, children }) {
+  const { colors } = useTheme();
+  const { activeModalId } = useContext(LayerContext);
+  const inheritedCover = useContext(CoverContext);
+  const cover = ownCover || inheritedCover;
+  return (
+    <CoverContext value={cover}>
+      <View
+        collapsable={false}
+        aria-hidden={Boolean(cover)}
+        style={[styles.content, cover && styles.hidden]}
+      >
+        {children}
+      </View>
+      {cover && (
+        <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
+          {!activeModalId && cover}
+        </View>
+      )}
+    </CoverContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,8 @@
+import { useCallback, useState } from 'react';
+
+export function useDisclosure() {
+  const [isVisible, setIsVisible] = useState(false);
+  const open = useCallback(() => setIsVisible(true), []);
+  const close = useCallback(() => setIsVisible(false), []);
+  return { isVisible, open, close };
+}

@@ -1,0 +1,4 @@
+export { withOpacity } from './color';
+export * from './layout';
+export * from './ThemeProvider';
+export * from './tokens';
