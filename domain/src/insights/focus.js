@@ -1,0 +1,19 @@
+import { getMarker, URGENCY_LEVELS } from '../markers/index.js';
+
+// The side of the optimal range on which daily habits can help an in-range result. Hormone and
+// semen results within the reference range call for no action, so they are never a focus.
+const ACTIONABLE_DIRECTIONS = { vitamin: 'low', metabolic: 'high' };
+
+function isFocus({ markerCode, status, direction, referral }) {
+  if (status === 'attention' || referral) return true;
+  return direction === ACTIONABLE_DIRECTIONS[getMarker(markerCode).category];
+}
+
+function getPriority({ status, referral }) {
+  return 2 * URGENCY_LEVELS.indexOf(referral?.urgency) + Number(status === 'attention');
+}
+
+/** Selects from `latestResults` those to focus on next, most pressing first. */
+export function selectFocusResults(latestResults) {
+  return latestResults.filter(isFocus).sort((a, b) => getPriority(b) - getPriority(a));
+}
