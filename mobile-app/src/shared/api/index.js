@@ -1,0 +1,4 @@
+export { createApiClient } from './apiClient';
+export { createConnectivity, useIsOffline } from './connectivity';
+export { useApi, useApiMutation, useApiQuery } from './hooks';
+export { createQueryClient } from './queryClient';

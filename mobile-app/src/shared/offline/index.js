@@ -1,0 +1,5 @@
+export { openEncryptedStorage } from './encryptedStorage';
+export { useEnqueueWrite, useQueuedQuery, useUnsentWriteCount } from './hooks';
+export { createMutex } from './mutex';
+export { persistQueries } from './queryPersistence';
+export { openWriteQueue, WRITE_QUEUE_RECORD } from './writeQueue';

@@ -1,0 +1,1 @@
+export { createPreferences, usePreference } from './preferences';

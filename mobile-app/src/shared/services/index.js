@@ -1,0 +1,2 @@
+export { RuntimeContext, useRuntime, useServices } from './runtimeContext';
+export { useAppStateChange } from './useAppStateChange';

@@ -1,0 +1,4 @@
+export { createExtractedRow, createFakeServer } from '../../dev/fake-server';
+export { setAppState } from './appState';
+export { renderApp, renderScreen } from './render';
+export { createPickedFile, createTestServices } from './testServices';
