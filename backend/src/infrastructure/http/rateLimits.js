@@ -1,0 +1,90 @@
+// Fixed-window counters in PostgreSQL, so that a limit holds across API processes.
+import { hash } from 'node:crypto';
+import { DomainError } from '@seedleaf/domain';
+import { getTimeAfter, MINUTE_MS } from '../clock.js';
+import { queryRow, queryRows } from '../database.js';
+import { getClientNetwork } from '../network.js';
+
+/** Requests per window. A network's limit leaves room for a clinic that shares one address. */
+export const RATE_LIMITS = {
+  signIn: { windowMinutes: 15, perAccount: 15, perNetwork: 300, countsOnlyFailures: true },
+  signUp: { windowMinutes: 60, perAccount: 20, perNetwork: 600 },
+  emailCode: { windowMinutes: 60, perAccount: 6, perNetwork: 200 },
+  emailCodeEntry: { windowMinutes: 60, perAccount: 20, perNetwork: 300, countsOnlyFailures: true },
+  partnerJoin: { windowMinutes: 60, perAccount: 10, perNetwork: 200, countsOnlyFailures: true },
+  upload: { windowMinutes: 60, perAccount: 100, perNetwork: 3000 },
+  question: { windowMinutes: 60, perAccount: 20, perNetwork: 1000 },
+  export: { windowMinutes: 60, perAccount: 10, perNetwork: 300 },
+};
+
+export const rateLimitCleanupJob = {
+  name: 'delete-expired-rate-limits',
+  schedule: '17 * * * *',
+  handle: ({ database, clock }) =>
+    queryRows(database, 'delete from rate_limit_counters where expires_at <= $1', [clock.now()]),
+};
+
+function listCounters(limitName, request) {
+  const { perAccount, perNetwork } = RATE_LIMITS[limitName];
+  const hashKey = (subject) => hash('sha256', `${limitName} ${subject}`, 'buffer');
+  return [
+    { keyHash: hashKey(getClientNetwork(request.ip)), maxCount: perNetwork },
+    { keyHash: hashKey(request.user?.id ?? request.body.email), maxCount: perAccount },
+  ];
+}
+
+function incrementCounter(context, keyHash, windowMinutes) {
+  return queryRow(
+    context.database,
+    `insert into rate_limit_counters as counter values ($1, 1, $3)
+     on conflict (key_hash) do update set
+       request_count = case when counter.expires_at > $2 then counter.request_count + 1 else 1 end,
+       expires_at = case when counter.expires_at > $2 then counter.expires_at else $3 end
+     returning request_count, expires_at`,
+    [keyHash, context.clock.now(), getTimeAfter(context, windowMinutes * MINUTE_MS)],
+  );
+}
+
+function decrementCounter({ database }, keyHash) {
+  return queryRows(
+    database,
+    'update rate_limit_counters set request_count = request_count - 1 where key_hash = $1',
+    [keyHash],
+  );
+}
+
+function createRateLimitError(remainingMs) {
+  const minuteCount = Math.ceil(remainingMs / MINUTE_MS);
+  const duration = minuteCount > 1 ? `${minuteCount} minutes` : 'a minute';
+  return new DomainError('rate_limited', `Too many attempts. Please try again in ${duration}.`, {
+    status: 429,
+  });
+}
+
+function limitHandler(context, limitName, handler) {
+  const { windowMinutes, countsOnlyFailures } = RATE_LIMITS[limitName];
+  return async (request, reply) => {
+    const counters = listCounters(limitName, request);
+    // Counting before the handler runs keeps concurrent guesses within the limit too.
+    for (const { keyHash, maxCount } of counters) {
+      const { requestCount, expiresAt } = await incrementCounter(context, keyHash, windowMinutes);
+      if (requestCount <= maxCount) continue;
+      const remainingMs = expiresAt - context.clock.now();
+      reply.header('retry-after', Math.ceil(remainingMs / 1000));
+      throw createRateLimitError(remainingMs);
+    }
+    const body = await handler(request, reply);
+    if (countsOnlyFailures) {
+      await Promise.all(counters.map(({ keyHash }) => decrementCounter(context, keyHash)));
+    }
+    return body;
+  };
+}
+
+/** Applies to each route of `app` the entry of RATE_LIMITS that its `config.rateLimit` names. */
+export function registerRateLimits(app, context) {
+  app.addHook('onRoute', (route) => {
+    const limitName = route.config.rateLimit;
+    if (limitName) route.handler = limitHandler(context, limitName, route.handler);
+  });
+}

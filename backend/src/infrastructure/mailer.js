@@ -1,0 +1,13 @@
+import nodemailer from 'nodemailer';
+import { isLoopbackHost } from './network.js';
+
+/** Sends plain-text mail through `smtpUrl`. A server on another machine must offer TLS. */
+export function createSmtpMailer({ smtpUrl, mailFrom }) {
+  const url = new URL(smtpUrl);
+  if (!isLoopbackHost(url.hostname)) url.searchParams.set('requireTLS', 'true');
+  const transport = nodemailer.createTransport(url.href);
+  return {
+    sendMail: ({ to, subject, text }) =>
+      transport.sendMail({ from: mailFrom, to: { address: to }, subject, text }),
+  };
+}
