@@ -1,0 +1,48 @@
+import { addMonths, getToday } from '@seedleaf/domain';
+import { DAY_MS } from '../../backend/src/infrastructure/clock.js';
+import { seedCycle } from './cycle.js';
+import { seedPartner } from './partner.js';
+import { seedProtocol } from './protocol.js';
+import { seedQuestions } from './questions.js';
+import { seedReports } from './reports.js';
+import { TEST_LOGINS, TEST_PASSWORD } from './testLogins.js';
+
+const ACCOUNT_AGE_DAYS = 240;
+
+async function createAccounts(server, timeZone, today) {
+  const getLogin = (name) => ({ ...TEST_LOGINS[name], password: TEST_PASSWORD });
+  const createMember = (name, profile) =>
+    server.createMember({ ...getLogin(name), timeZone, ...profile });
+  return {
+    woman: await createMember('woman', {
+      sexAtBirth: 'female',
+      birthDate: addMonths(today, -389),
+      typicalCycleLength: 30,
+    }),
+    man: await createMember('man', { sexAtBirth: 'male', birthDate: addMonths(today, -415) }),
+    reviewer: await server.createStaff('reviewer', getLogin('reviewer')),
+    specialist: await server.createStaff('specialist', getLogin('specialist')),
+  };
+}
+
+/** Gives a fictional couple months of history through the API of the in-process `server`. */
+export async function seedDemoData(server, timeZone) {
+  const today = getToday(server.clock.now(), timeZone);
+
+  async function runDaysAgo(dayCount, callback) {
+    server.clock.advance(-dayCount * DAY_MS);
+    try {
+      return await callback();
+    } finally {
+      server.clock.advance(dayCount * DAY_MS);
+    }
+  }
+
+  const accounts = await runDaysAgo(ACCOUNT_AGE_DAYS, () =>
+    createAccounts(server, timeZone, today),
+  );
+  for (const seed of [seedCycle, seedReports, seedProtocol, seedQuestions, seedPartner]) {
+    await seed({ ...accounts, server, today, runDaysAgo });
+  }
+  return accounts;
+}
