@@ -1,1 +1,12 @@
-export {};
+export { buildProtocolBasis, isEvaluationDue } from './basis.js';
+export { applyTaskEdit, getTaskContent } from './draftContent.js';
+export { buildDraftReview } from './draftReview.js';
+export { joinWords } from './facts.js';
+export { generateProtocol } from './generateProtocol.js';
+export { hasProtocolInputChanged, reconcileProtocols } from './lifecycle.js';
+export { calculateCompletionRate, getTodayProgress, listWeekProgress } from './progress.js';
+export { applyReviewAction, REVIEW_ACTIONS } from './reviewActions.js';
+export { buildQueuePage, getUrgencyRank } from './reviewQueue.js';
+export { listSafetyWarnings } from './safety/safetyWarnings.js';
+export { applyTaskCheck, resolveTaskCheck } from './taskChecks.js';
+export { buildTodayProtocol, getHistoryStart, rebuildTodayProtocol } from './todayProtocol.js';

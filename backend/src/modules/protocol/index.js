@@ -1,0 +1,4 @@
+import { eventHandlers } from './lifecycleService.js';
+import { registerRoutes } from './routes.js';
+
+export const protocolModule = { registerRoutes, eventHandlers };

@@ -1,0 +1,3 @@
+import { registerRoutes } from './routes.js';
+
+export const reviewModule = { registerRoutes };

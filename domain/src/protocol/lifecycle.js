@@ -1,0 +1,118 @@
+// A member has at most one `approved` protocol and one open `draft`. Each function here and in
+// reviewActions.js takes the state `{ user, approved, draft, lastApprovedVersion, now }` and
+// returns the protocols to save, each with its tasks, in the order in which to save them.
+import { getToday } from '../dates/index.js';
+import { HEALTH_PROFILE_LISTS } from '../schemas/healthProfile.js';
+import { buildProtocolBasis } from './basis.js';
+import { buildDraftContent, listReviewerDecisions, listStandingDecisions } from './draftContent.js';
+import { createFacts } from './facts.js';
+import { generateProtocol, getHighestUrgency } from './generateProtocol.js';
+import { isSameJson } from './isSameJson.js';
+import { getUrgencyRank } from './reviewQueue.js';
+import { listTaskContraindications } from './safety/taskAnalysis.js';
+
+/** An approved version keeps its tasks for the member's history. A draft keeps only its id. */
+export function supersedeProtocol(protocol, today) {
+  const endTask = (task) => ({ ...task, endsOn: task.endsOn ?? today, suspensionReason: null });
+  const content = protocol.approvedAt
+    ? { tasks: protocol.tasks.map(endTask) }
+    : { tasks: [], nextSteps: [] };
+  return { ...protocol, ...content, status: 'superseded', basis: null };
+}
+
+/** Suspends each task that `basis` contraindicates, and resumes one that it no longer does. */
+function updateSuspensions(approved, basis, today) {
+  const facts = createFacts(basis);
+  const updateTask = (task) => {
+    const contraindication = listTaskContraindications(task, facts).find(
+      ({ key }) => !approved.acknowledgedWarningKeys.includes(key),
+    );
+    return contraindication
+      ? { ...task, endsOn: task.endsOn ?? today, suspensionReason: contraindication.reason }
+      : { ...task, endsOn: null, suspensionReason: null };
+  };
+  return { ...approved, tasks: approved.tasks.map(updateTask) };
+}
+
+/** True when `basis` would change the plan, or has changed in a way that only a person can judge. */
+function isOutdated(approved, basis) {
+  const decisions = listReviewerDecisions(approved);
+  const getPlan = (planBasis) => generateProtocol(planBasis, decisions);
+  // The rules cannot weigh free text at all, nor the profile against a reviewer's own tasks.
+  const getUnweighedProfile = ({ healthProfile }) =>
+    decisions.reviewerTasks.length > 0
+      ? healthProfile
+      : Object.values(HEALTH_PROFILE_LISTS).map(({ textField }) => healthProfile[textField]);
+  return (
+    approved.tasks.some(({ suspensionReason }) => suspensionReason) ||
+    !isSameJson(getPlan(approved.basis), getPlan(basis)) ||
+    !isSameJson(getUnweighedProfile(approved.basis), getUnweighedProfile(basis)) ||
+    countDecisions(listStandingDecisions(approved, basis)) < countDecisions(decisions)
+  );
+}
+
+function countDecisions({ removedTaskKeys, reviewerTasks }) {
+  return removedTaskKeys.length + reviewerTasks.length;
+}
+
+/** A replacement inherits the open draft's note and waiting time. */
+function createDraft(
+  { user, approved, draft, lastApprovedVersion, now },
+  { id, basis, basedOnReportId },
+) {
+  const decisions = listStandingDecisions(draft ?? approved, basis);
+  const content = buildDraftContent(basis, user.unitSystem, decisions);
+  return {
+    ...content,
+    id,
+    userId: user.id,
+    version: lastApprovedVersion + 1,
+    basedOnReportId,
+    basis,
+    status: 'in_review',
+    revision: 1,
+    urgencyRank: getUrgencyRank(getHighestUrgency(content.nextSteps)),
+    reviewerId: null,
+    editorId: null,
+    reviewNote: draft?.reviewNote ?? null,
+    acknowledgedWarningKeys: [],
+    createdAt: now,
+    queuedAt: draft?.queuedAt ?? now,
+    approvedAt: null,
+  };
+}
+
+export function hasProtocolInputChanged(user, previousUser) {
+  return ['sexAtBirth', 'birthDate', 'healthProfile'].some(
+    (field) => !isSameJson(user[field], previousUser[field]),
+  );
+}
+
+/**
+ * Brings the member's protocols in line with `results` and the profile. `reportId` names a report
+ * that was just confirmed, which always opens a review. `draftId` is the id for a new draft.
+ */
+export function reconcileProtocols(state, { results, reportId, draftId }) {
+  const { user, draft, now } = state;
+  const today = getToday(now, user.timeZone);
+  const supersedeAll = (...protocols) =>
+    protocols.filter(Boolean).map((protocol) => supersedeProtocol(protocol, today));
+  if (results.length === 0) return supersedeAll(state.approved, draft);
+
+  const basis = buildProtocolBasis(user, results, today);
+  const approved = state.approved && updateSuspensions(state.approved, basis, today);
+  const updates = isSameJson(approved?.tasks, state.approved?.tasks) ? [] : [approved];
+  const knownReportId = [reportId, draft?.basedOnReportId, approved?.basedOnReportId].find((id) =>
+    results.some((result) => result.reportId === id),
+  );
+
+  const hasNewReport = Boolean(knownReportId) && knownReportId !== approved?.basedOnReportId;
+  const hasReviewerWork = draft?.revision > 1 || Boolean(draft?.reviewNote);
+  if (approved && !hasNewReport && !hasReviewerWork && !isOutdated(approved, basis)) {
+    return [...updates, ...supersedeAll(draft)];
+  }
+  const basedOnReportId = knownReportId ?? results[0].reportId;
+  if (draft?.basedOnReportId === basedOnReportId && isSameJson(draft.basis, basis)) return updates;
+  const newDraft = createDraft(state, { id: draftId, basis, basedOnReportId });
+  return [...updates, ...supersedeAll(draft), newDraft];
+}
