@@ -7,9 +7,11 @@ import { getCycleDay } from './cycleTiming.js';
  * state `before_window`, the days overdue in state `late`, and otherwise the days until the period.
  * State `outdated` means that the last logged period is too old to describe today.
  */
-export function getCycleStatus(entries, prediction, today) {
+export function getCycleStatus({ entries, prediction, isPaused, today }) {
   const lastEntry = entries.at(-1);
-  if (!prediction) return { state: lastEntry ? 'paused' : 'empty', cycleDay: null, dayCount: null };
+  if (isPaused || !lastEntry) {
+    return { state: isPaused ? 'paused' : 'empty', cycleDay: null, dayCount: null };
+  }
 
   // After westward travel, a period logged today can start on what is now tomorrow.
   const date = today < lastEntry.periodStart ? lastEntry.periodStart : today;

@@ -1,0 +1,51 @@
+import { ovulationTestWriteSchema } from '@seedleaf/domain';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  FormDateField,
+  FormError,
+  Sheet,
+  Text,
+  useFormSubmit,
+  useSchemaForm,
+  useToast,
+} from '../../../shared/components';
+import { useToday } from '../../../shared/session';
+import { useCycleWrites } from '../queries';
+
+const formSchema = ovulationTestWriteSchema.pick({ testedOn: true });
+
+export function OvulationTestSheet({ date, isVisible, onClose }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const today = useToday();
+  const { saveOvulationTest } = useCycleWrites();
+  const form = useSchemaForm(formSchema, { testedOn: date });
+
+  const submitForm = useFormSubmit(form, (test) => {
+    saveOvulationTest(test);
+    toast.showSuccess(t('cycle.test.saved'));
+    onClose();
+  });
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      onClose={onClose}
+      title={t('cycle.test.title')}
+      hasUnsavedChanges={form.formState.isDirty}
+      footer={<Button title={t('common.save')} onPress={submitForm} />}
+    >
+      <Text variant="small" color="textSecondary">
+        {t('cycle.test.explanation')}
+      </Text>
+      <FormDateField
+        control={form.control}
+        name="testedOn"
+        label={t('cycle.test.date')}
+        maxDate={today}
+      />
+      <FormError control={form.control} />
+    </Sheet>
+  );
+}
