@@ -1,5 +1,6 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useController, useFormState } from 'react-hook-form';
+import { Button } from '../controls/Button';
 import { ChoiceChips } from '../controls/ChoiceChips';
 import { ChoiceRows } from '../controls/ChoiceRows';
 import { Notice } from '../feedback/Notice';
@@ -45,4 +46,15 @@ export function FormPasswordField({ isNew, ...fieldProps }) {
 export function FormError({ control }) {
   const message = useFormState({ control }).errors.root?.server?.message;
   return message ? <Notice tone="error" message={message} isAlert /> : null;
+}
+
+/** The submit button, with the submission error directly above it. */
+export function FormFooter({ control, title, onSubmit }) {
+  const { isSubmitting } = useFormState({ control });
+  return (
+    <>
+      <FormError control={control} />
+      <Button title={title} isBusy={isSubmitting} onPress={onSubmit} />
+    </>
+  );
 }

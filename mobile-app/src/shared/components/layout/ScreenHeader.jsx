@@ -21,15 +21,17 @@ function BackButton({ onPress }) {
   );
 }
 
-/** `children` replace the centred title. */
-export function ScreenHeader({ title, subtitle, right, onBack, children }) {
+/** Shows either a centred `title` or `children` between the two buttons. */
+export function ScreenHeader({ title, subtitle, left, right, onBack, children }) {
   const { headerLeft } = useContext(ScreenFrameContext);
   const isCompact = useIsCompactLayout();
+  const defaultLeft = headerLeft && !onBack ? headerLeft : <BackButton onPress={onBack} />;
   return (
     <Row gap="ms">
-      {headerLeft && !onBack ? headerLeft : <BackButton onPress={onBack} />}
+      {left ?? defaultLeft}
       <View style={styles.titles}>
-        {children ?? (
+        {children}
+        {Boolean(title) && (
           <Text
             variant={isCompact ? 'h3' : 'h2'}
             maxFontSizeMultiplier={1.4}

@@ -13,6 +13,7 @@ import protocol from './protocol.json';
 import questions from './questions.json';
 import reports from './reports.json';
 import review from './review.json';
+import system from './system.json';
 
 export const en = {
   account,
@@ -30,4 +31,5 @@ export const en = {
   questions,
   reports,
   review,
+  system,
 };

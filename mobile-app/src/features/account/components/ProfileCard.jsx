@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Avatar, Card, Row, Stack, StatusChip, Text } from '../../../shared/components';
+import { useUser } from '../../../shared/session';
+import { useIsCompactLayout } from '../../../shared/theme';
+
+export function ProfileCard() {
+  const { t } = useTranslation();
+  const { displayName, email, role } = useUser();
+  const isCompact = useIsCompactLayout();
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar name={displayName} size={isCompact ? 48 : 72} />
+        <Stack gap="xs" style={styles.details}>
+          {displayName && <Text variant="h3">{displayName}</Text>}
+          <Text variant="small" color="textSecondary">
+            {email}
+          </Text>
+          {role !== 'member' && <StatusChip tone="primary" label={t(`account.roles.${role}`)} />}
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ details: { flex: 1 } });

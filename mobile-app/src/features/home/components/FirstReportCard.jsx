@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Sprout from 'lucide-react-native/icons/sprout';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Card, EmptyState } from '../../../shared/components';
+import { spacing } from '../../../shared/theme';
+
+export function FirstReportCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card padding="none" style={styles.card}>
+      <EmptyState
+        icon={Sprout}
+        title={t('home.firstReport.title')}
+        message={t('home.firstReport.message')}
+        action={{
+          label: t('home.firstReport.upload'),
+          icon: FileUp,
+          onPress: () => navigation.navigate('UploadReport'),
+        }}
+      >
+        <Button
+          variant="text"
+          title={t('home.firstReport.manualEntry')}
+          onPress={() => navigation.navigate('ManualEntry')}
+          style={styles.manualEntryButton}
+        />
+      </EmptyState>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.card },
+  manualEntryButton: { marginTop: -spacing.sm, marginBottom: -spacing.md },
+});
