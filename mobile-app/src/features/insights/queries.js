@@ -1,0 +1,5 @@
+import { useApiQuery } from '../../shared/api';
+
+export function useInsights() {
+  return useApiQuery({ queryKey: ['insights'], url: '/insights', isPersisted: true });
+}

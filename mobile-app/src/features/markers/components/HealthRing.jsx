@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ProgressRing, Stack, Text, usePrivacyMask } from '../../../shared/components';
+import { useFormatters } from '../../../shared/i18n';
+import { useTheme } from '../../../shared/theme';
+import { CATEGORY_COLORS } from '../markerStyles';
+
+const MIN_SIZE_FOR_LARGE_FIGURE = 72;
+
+export function HealthRing({ category, ring, size = 64, ownerName, hasLabel = true }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatPercent } = useFormatters();
+  const { isMasked, maskText, maskLabel } = usePrivacyMask();
+  const { fillPercent, scoredCount, markerCount } = ring;
+  const name = t(`markers.categories.${category}`);
+  const percent = fillPercent === null ? null : formatPercent(fillPercent);
+  const coverage = t('markers.rings.coverage', { scoredCount, markerCount });
+  const summary = percent
+    ? t('markers.rings.summary', { percent: maskLabel(percent) })
+    : t('markers.rings.noData');
+  const figureVariant = size >= MIN_SIZE_FOR_LARGE_FIGURE ? 'h3' : 'label';
+
+  return (
+    <Stack
+      accessible
+      role="img"
+      aria-label={[ownerName, name, summary, coverage].filter(Boolean).join(', ')}
+      gap="xs"
+      style={styles.ring}
+    >
+      <ProgressRing
+        percent={isMasked ? null : fillPercent}
+        size={size}
+        strokeWidth={Math.round(size / 10)}
+        color={colors.rings[CATEGORY_COLORS[category]]}
+      >
+        <Text
+          variant={percent ? figureVariant : 'caption'}
+          color={percent ? 'text' : 'textSecondary'}
+          allowFontScaling={false}
+          isTabular
+        >
+          {percent ? maskText(percent) : summary}
+        </Text>
+      </ProgressRing>
+      <View>
+        {hasLabel && (
+          <Text variant="label" align="center">
+            {name}
+          </Text>
+        )}
+        <Text variant="caption" color="textSecondary" align="center">
+          {coverage}
+        </Text>
+      </View>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ ring: { alignItems: 'center' } });

@@ -1,0 +1,126 @@
+import { findUnit, getMarker, listUnits, SCORING_PHASES } from '@seedleaf/domain';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { FormChoiceChips, FormTextField, Row, Section } from '../../../shared/components';
+import { useUser } from '../../../shared/session';
+
+const UNIT_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false };
+
+/** The default values of the fields that ResultFields binds. */
+export function getResultFormValues(row = {}) {
+  const [value, labRefLow, labRefHigh] = [row.value, row.labRefLow, row.labRefHigh].map((figure) =>
+    String(figure ?? ''),
+  );
+  const hasLabRange = labRefLow !== '' || labRefHigh !== '' || row.printedRanges?.length > 0;
+  return {
+    value,
+    comparator: row.comparator ?? null,
+    unit: row.unit ?? '',
+    labRefLow,
+    labRefHigh,
+    labRefUnit: (hasLabRange && row.labRefUnit) || '',
+    statedCyclePhase: row.statedCyclePhase ?? null,
+  };
+}
+
+function LabRangeFields({ control, markerCode }) {
+  const { t } = useTranslation();
+  const [unit, labRefUnit] = useWatch({ control, name: ['unit', 'labRefUnit'] });
+
+  function getUnitHint() {
+    if (!markerCode || !labRefUnit) return undefined;
+    const rangeUnit = findUnit(markerCode, labRefUnit);
+    if (rangeUnit === null) return t('markers.fields.unknownRangeUnit');
+    return rangeUnit === findUnit(markerCode, unit) ? undefined : t('markers.fields.unitsDiffer');
+  }
+
+  return (
+    <Section title={t('markers.fields.labRange')}>
+      <Row gap="ms" align="flex-start">
+        {['labRefLow', 'labRefHigh'].map((name) => (
+          <FormTextField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`markers.fields.${name}`)}
+            inputMode="decimal"
+            style={styles.column}
+          />
+        ))}
+      </Row>
+      <FormTextField
+        control={control}
+        name="labRefUnit"
+        label={t('markers.fields.labRefUnit')}
+        placeholder={t('markers.fields.sameUnit')}
+        hint={getUnitHint()}
+        {...UNIT_INPUT_PROPS}
+      />
+    </Section>
+  );
+}
+
+/** The editable fields of one result. `markerCode` is null for an "other" row. */
+export function ResultFields({ control, markerCode }) {
+  const { t } = useTranslation();
+  const { sexAtBirth } = useUser();
+  const unit = useWatch({ control, name: 'unit' });
+  const knownUnit = findUnit(markerCode, unit);
+  return (
+    <>
+      <Row gap="ms" align="flex-start">
+        <FormTextField
+          control={control}
+          name="value"
+          label={t('markers.fields.value')}
+          inputMode="decimal"
+          style={styles.column}
+        />
+        <FormTextField
+          control={control}
+          name="unit"
+          label={t('markers.fields.unit')}
+          style={styles.column}
+          {...UNIT_INPUT_PROPS}
+        />
+      </Row>
+      {Boolean(markerCode) && (
+        <FormChoiceChips
+          control={control}
+          name="unit"
+          label={t('markers.fields.unitChoices')}
+          isLabelHidden
+          options={listUnits(markerCode).map((label) => ({ value: label, label }))}
+          value={knownUnit}
+          error={undefined}
+          hint={knownUnit ? undefined : t('markers.fields.chooseUnit')}
+        />
+      )}
+      <FormChoiceChips
+        control={control}
+        name="comparator"
+        label={t('markers.fields.comparator')}
+        options={[
+          { value: null, label: t('markers.fields.exact') },
+          { value: '<', label: t('markers.fields.lessThan') },
+          { value: '>', label: t('markers.fields.moreThan') },
+        ]}
+      />
+      {sexAtBirth === 'female' && getMarker(markerCode)?.isPhaseDependent && (
+        <FormChoiceChips
+          control={control}
+          name="statedCyclePhase"
+          label={t('markers.fields.cyclePhase')}
+          options={[
+            { value: null, label: t('markers.fields.inferPhase') },
+            ...SCORING_PHASES.map((value) => ({ value, label: t(`markers.phases.${value}`) })),
+          ]}
+        />
+      )}
+      <LabRangeFields control={control} markerCode={markerCode} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ column: { flex: 1 } });

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Pressable, Row, Stack, Text } from '../../../shared/components';
+import { useFormatters } from '../../../shared/i18n';
+import { spacing, useIsCompactLayout } from '../../../shared/theme';
+import { useMarkerFormat } from '../useMarkerFormat';
+import { MarkerStatusChip } from './MarkerStatusChip';
+
+/**
+ * A list row for one result: its name and date beside its value and status, above optional `notes`.
+ * The other props replace those defaults. Pressing it opens Marker Detail unless `onPress` is given.
+ */
+export function ResultRow({ result, notes = [], graphic, accessory, ...overrides }) {
+  const navigation = useNavigation();
+  const isCompact = useIsCompactLayout();
+  const { formatDate } = useFormatters();
+  const { getName, getStatusLabel, formatValue, formatSpokenValue } = useMarkerFormat();
+  const { markerCode, measuredOn, status } = result;
+  const {
+    title = getName(result),
+    subtitle = formatDate(measuredOn),
+    value = formatValue(result),
+    spokenTitle = title,
+    spokenValue = formatSpokenValue(result),
+    hasStatus = true,
+    onPress = () => navigation.navigate('MarkerDetail', { markerCode }),
+  } = overrides;
+  const visibleNotes = notes.filter(Boolean);
+  const spokenParts = [spokenTitle, spokenValue, hasStatus && getStatusLabel(status), subtitle];
+
+  return (
+    <Pressable
+      label={[...spokenParts, ...visibleNotes].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Stack gap="xs" style={styles.content}>
+        <Row justify="flex-end" isWrapping>
+          <Row style={styles.summary}>
+            <View style={styles.titles}>
+              <Text variant="bodyStrong">{title}</Text>
+              {Boolean(subtitle) && (
+                <Text variant="caption" color="textSecondary">
+                  {subtitle}
+                </Text>
+              )}
+            </View>
+            {!isCompact && graphic}
+          </Row>
+          <Stack gap="xs" style={styles.reading}>
+            <Text variant="label" isTabular align="right">
+              {value}
+            </Text>
+            {hasStatus && <MarkerStatusChip status={status} />}
+          </Stack>
+        </Row>
+        {visibleNotes.map((note) => (
+          <Text key={note} variant="small" color="textSecondary">
+            {note}
+          </Text>
+        ))}
+      </Stack>
+      {accessory}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.ms,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.ms,
+  },
+  content: { flex: 1 },
+  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  titles: { flex: 1, gap: 2 },
+  reading: { alignItems: 'flex-end', minWidth: 104, maxWidth: '100%' },
+});
