@@ -1,7 +1,7 @@
 import { countDaysBetween } from '../dates/index.js';
 import { MAX_CYCLE_LENGTH, MIN_CYCLE_LENGTH } from '../schemas/account.js';
 
-const DEFAULT_CYCLE_LENGTH = 28;
+export const DEFAULT_CYCLE_LENGTH = 28;
 const RECENT_CYCLE_COUNT = 6;
 const MIN_CYCLE_COUNT = 2;
 const SHORT_CYCLE_THRESHOLD = 25;

@@ -3,5 +3,6 @@ import { PartnerCycleScreen } from './screens/PartnerCycleScreen';
 
 export { PARTNER_SUMMARY_KEY, useIsCycleTabVisible, usePartnerSummary } from './queries';
 export { useCycleSummary } from './useCycleSummary';
+export { useSheetRequest } from './useSheetRequest';
 
 export const cycleScreens = { Cycle: CycleScreen, PartnerCycle: PartnerCycleScreen };

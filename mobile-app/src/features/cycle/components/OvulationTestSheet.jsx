@@ -1,9 +1,8 @@
 import { ovulationTestWriteSchema } from '@seedleaf/domain';
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
   FormDateField,
-  FormError,
+  FormFooter,
   Sheet,
   Text,
   useFormSubmit,
@@ -34,7 +33,7 @@ export function OvulationTestSheet({ date, isVisible, onClose }) {
       onClose={onClose}
       title={t('cycle.test.title')}
       hasUnsavedChanges={form.formState.isDirty}
-      footer={<Button title={t('common.save')} onPress={submitForm} />}
+      footer={<FormFooter control={form.control} title={t('common.save')} onSubmit={submitForm} />}
     >
       <Text variant="small" color="textSecondary">
         {t('cycle.test.explanation')}
@@ -45,7 +44,6 @@ export function OvulationTestSheet({ date, isVisible, onClose }) {
         label={t('cycle.test.date')}
         maxDate={today}
       />
-      <FormError control={form.control} />
     </Sheet>
   );
 }

@@ -6,7 +6,7 @@ import {
   Button,
   ConfirmationSheet,
   FormDateField,
-  FormError,
+  FormFooter,
   Sheet,
   useDisclosure,
   useFormSubmit,
@@ -51,7 +51,7 @@ export function PeriodSheet({ entry, isVisible, onClose }) {
       onClose={onClose}
       title={id ? t('cycle.period.editTitle') : t('cycle.logPeriod')}
       hasUnsavedChanges={form.formState.isDirty}
-      footer={<Button title={t('common.save')} onPress={submitForm} />}
+      footer={<FormFooter control={form.control} title={t('common.save')} onSubmit={submitForm} />}
     >
       <FormDateField
         control={form.control}
@@ -71,7 +71,6 @@ export function PeriodSheet({ entry, isVisible, onClose }) {
         shortcuts={id && chosenStart >= addDays(today, -SAME_PERIOD_DAYS) ? shortcuts : []}
         isClearable
       />
-      <FormError control={form.control} />
       {id && (
         <Button
           variant="text"
