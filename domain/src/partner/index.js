@@ -1,1 +1,3 @@
-export {};
+export { assertCanJoin, assertUnlinked, buildLinkRecord, generateInvite } from './invites.js';
+export * from './sharedData.js';
+export * from './summary.js';

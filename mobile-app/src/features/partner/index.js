@@ -1,1 +1,6 @@
-export const partnerScreens = {};
+import { PartnerScreen } from './screens/PartnerScreen';
+
+export { NewPartnerNotice } from './components/NewPartnerNotice';
+export { ShareSettingsGroup } from './components/ShareSettingsGroup';
+
+export const partnerScreens = { Partner: PartnerScreen };

@@ -1,0 +1,2 @@
+export * from './linkService.js';
+export * from './sharingService.js';
