@@ -1,0 +1,57 @@
+import { getMarker, isMarkerForSex } from '@seedleaf/domain';
+import { readFastingState } from '../context/reportContext.js';
+import { resolveUnit } from '../tokens/units.js';
+import { segmentName } from './matchName.js';
+
+const MAX_UNKNOWN_WORDS = 2;
+// These are also measured in urine or saliva, under the same name.
+const MULTI_SPECIMEN_MARKERS = [
+  'GLUCOSE_FASTING',
+  'ESTRADIOL',
+  'PROGESTERONE',
+  'TESTOSTERONE_TOTAL',
+];
+const BLOOD_PATTERN = /serum|plasma|blood|blut|glycemie|glucemia|suero/;
+
+function isSemenResult({ name, section, printedUnit }, hasKnownUnit, context) {
+  const { tags, unbracketedUnknownCount } = name.match;
+  if (!context.hasSemenAnalysis || section === 'processedSemen') return false;
+  // "Volume", "count" and "concentration" name many other tests.
+  const isSpecific = tags.has('semen') || !(tags.has('volume') || tags.has('concentration'));
+  if (!isSpecific && (section === 'otherSpecimen' || unbracketedUnknownCount > 0)) return false;
+  const mayBeTotalCount = tags.has('concentration') && !/[ck]on[cz]/.test(name.text);
+  return hasKnownUnit || (!printedUnit && !mayBeTotalCount);
+}
+
+function isBloodResult({ name, section, unitToken, nearbyText }, hasKnownUnit, context) {
+  const { rule, unknownCount, isCorrected } = name.match;
+  if (context.sex && !isMarkerForSex(rule.markerCode, context.sex)) return false;
+  const isOtherSpecimen =
+    section === 'otherSpecimen' &&
+    MULTI_SPECIMEN_MARKERS.includes(rule.markerCode) &&
+    !BLOOD_PATTERN.test(name.text);
+  const hasOtherUnit = Boolean(unitToken) && !hasKnownUnit;
+  const isOtherQuantity =
+    hasOtherUnit &&
+    (unknownCount > 0 ||
+      isCorrected ||
+      ['%', ...(rule.excludedUnits ?? [])].includes(unitToken.text));
+  if (isOtherSpecimen || isOtherQuantity) return false;
+  if (rule.condition === 'highSensitivity') {
+    return segmentName(nearbyText).some(({ tags }) => tags.includes('highSensitivity'));
+  }
+  return rule.condition !== 'fasting' || getFastingState({ nearbyText }, context) !== false;
+}
+
+/** True or false when the report says whether the member fasted, or else null. */
+export const getFastingState = ({ nearbyText }, context) =>
+  context.isFasting ?? readFastingState(nearbyText);
+
+/** Returns the code of the marker that `reading` measures, or null for any other test. */
+export function resolveMarker(reading, context) {
+  const { rule, unbracketedUnknownCount } = reading.name.match;
+  if (!rule || unbracketedUnknownCount > MAX_UNKNOWN_WORDS) return null;
+  const { isKnown } = resolveUnit(rule.markerCode, reading.printedUnit, reading.page.isOcr);
+  const isResult = getMarker(rule.markerCode).specimen === 'semen' ? isSemenResult : isBloodResult;
+  return isResult(reading, isKnown, context) ? rule.markerCode : null;
+}

@@ -1,0 +1,138 @@
+import {
+  convertToCanonical,
+  getMarker,
+  isPlausibleValue,
+  LOW_CONFIDENCE_THRESHOLD,
+} from '@seedleaf/domain';
+import { getFastingState } from '../names/resolveMarker.js';
+
+const MIN_VALUE_PROBABILITY = 0.75;
+const MIN_RANGE_PROBABILITY = 0.6;
+const MIN_UNIT_PROBABILITY = 0.4;
+// A lost decimal point multiplies a number by at least ten.
+const MAX_OCR_RANGE_EXCESS = 4;
+const MAX_RANGE_DEVIATION = 4;
+const MAX_STRICT_MORPHOLOGY = 50;
+
+/** The confidence of a row with each reason, most important first. */
+const CONFIDENCE_BY_REASON = {
+  unclear_text: 0.45,
+  implausible_value: 0.3,
+  unknown_unit: 0.5,
+  missing_unit: 0.5,
+  ambiguous_number: 0.5,
+  uncertain_name: 0.6,
+  uncertain_layout: 0.55,
+  flag_mismatch: 0.5,
+  uncertain_range: 0.6,
+  fasting_unknown: 0.65,
+  duplicate_marker: 0.6,
+};
+
+function getPosition({ value, comparator, labRefLow, labRefHigh }) {
+  if (comparator || (labRefLow === null && labRefHigh === null)) return undefined;
+  if (value === labRefLow || value === labRefHigh) return undefined;
+  if (value < (labRefLow ?? -Infinity)) return 'low';
+  return value > (labRefHigh ?? Infinity) ? 'high' : 'within';
+}
+
+function hasUnclearText({ valueToken, unitToken, ranges, isUnitRepaired, page }) {
+  // A digit next to a letter that OCR confuses with one, or a bare point, may be a broken number.
+  const surroundingText = valueToken.cell.text.slice(
+    Math.max(0, valueToken.start - 3),
+    valueToken.end + 2,
+  );
+  const isBroken =
+    page.isOcr &&
+    /(?:^|[^a-z/])[OoIl][.,]?\d|\d[.,] \d|\d [.,]\d|\d[.,]?[Oo](?![a-z])|(?:^|[^\d])\.\d/.test(
+      surroundingText,
+    );
+  return (
+    valueToken.confidence < MIN_VALUE_PROBABILITY ||
+    unitToken?.confidence < MIN_UNIT_PROBABILITY ||
+    ranges.usedRanges.some(({ token }) => token.confidence < MIN_RANGE_PROBABILITY) ||
+    isUnitRepaired ||
+    isBroken
+  );
+}
+
+function isImplausible(row, { page, flag }) {
+  if (row.valueCanonical === null) return false;
+  if (!isPlausibleValue(row.markerCode, row.valueCanonical)) return true;
+  if (row.markerCode === 'SPERM_MORPHOLOGY') return row.value > MAX_STRICT_MORPHOLOGY;
+  const isFarAbove =
+    row.labRefUnit === row.unit && row.value > MAX_OCR_RANGE_EXCESS * (row.labRefHigh ?? Infinity);
+  return page.isOcr && isFarAbove && flag !== 'high';
+}
+
+/** A range far from every default one suggests a misread bound, a wrong unit or another analyte. */
+function isUnusualRange({ markerCode, labRefLow, labRefHigh, labRefUnit }) {
+  const [low, high] = [labRefLow, labRefHigh].map((bound) =>
+    convertToCanonical(markerCode, bound, labRefUnit),
+  );
+  const { ranges, plausibleRange } = getMarker(markerCode);
+  const lows = ranges.map(({ reference }) => reference[0] ?? reference[1] / MAX_RANGE_DEVIATION);
+  const highs = ranges.map(({ reference }) => reference[1] ?? reference[0]);
+  const isOpenAbove = ranges.some(({ reference }) => reference[1] === null);
+  const maxHigh = isOpenAbove ? plausibleRange[1] : Math.max(...highs) * MAX_RANGE_DEVIATION;
+  return (
+    low > Math.min(Math.max(...lows) * MAX_RANGE_DEVIATION, plausibleRange[1]) ||
+    (high !== null && (high > maxHigh || high < Math.min(...highs) / MAX_RANGE_DEVIATION))
+  );
+}
+
+function hasUncertainRange(row, { ranges }) {
+  const isInverted = ranges.usedRanges.some(({ low, high }) => high !== null && low > high);
+  if (!row.markerCode) return isInverted;
+  // Semen reports print lower limits without a sign, and have no upper limits alone.
+  const isSemen = getMarker(row.markerCode).specimen === 'semen';
+  const isOneSidedError = isSemen
+    ? row.labRefLow === null && row.labRefHigh !== null
+    : ranges.labRange?.isBareLimit;
+  return isInverted || ranges.isUncertain || isOneSidedError || isUnusualRange(row);
+}
+
+function hasFlagMismatch(row, { flag }) {
+  const position = row.labRefUnit === row.unit ? getPosition(row) : undefined;
+  return Boolean(flag && position && flag !== position);
+}
+
+/** Lists the reasons to doubt `row`, which was built from `reading`. */
+export function listFlagReasons(row, reading, context) {
+  const { match } = reading.name;
+  const isMarker = row.markerCode !== null;
+  const checks = {
+    unclear_text: hasUnclearText(reading),
+    implausible_value: isImplausible(row, reading),
+    unknown_unit: isMarker && row.unit !== null && row.valueCanonical === null,
+    missing_unit: isMarker && row.unit === null,
+    ambiguous_number: reading.valueToken.isAmbiguous || reading.ranges.labRange?.token.isAmbiguous,
+    uncertain_name: isMarker && (match.unbracketedUnknownCount > 0 || match.isCorrected),
+    uncertain_layout: reading.isLayoutUncertain,
+    flag_mismatch: hasFlagMismatch(row, reading),
+    uncertain_range: hasUncertainRange(row, reading),
+    fasting_unknown:
+      isMarker && match.rule.condition === 'fasting' && !getFastingState(reading, context),
+  };
+  return Object.keys(checks).filter((reason) => checks[reason]);
+}
+
+/** Returns `{ confidence, flagReasons }`; the confidence is below 0.7 exactly when there is a reason. */
+export function rateConfidence(reasons, reading) {
+  const flagReasons = Object.keys(CONFIDENCE_BY_REASON).filter((reason) =>
+    reasons.includes(reason),
+  );
+  const evidence = [
+    reading.valueToken.confidence,
+    reading.name.match.unknownCount > 0 ? 0.9 : 1,
+    reading.ranges.usedRanges.length > 0 ? 1 : 0.95,
+    reading.valueToken.role === 'result' ? 0.99 : 0.95,
+    reading.isSentence ? 0.9 : 1,
+  ].reduce((product, factor) => product * factor);
+  const confidence =
+    flagReasons.length === 0
+      ? Math.max(LOW_CONFIDENCE_THRESHOLD, evidence)
+      : Math.min(...flagReasons.map((reason) => CONFIDENCE_BY_REASON[reason])) *
+        0.9 ** (flagReasons.length - 1);
+  return { confidence: Math.round(confidence * 100) / 100, flagReasons };
+}

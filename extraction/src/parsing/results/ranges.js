@@ -1,0 +1,123 @@
+import { collectTags } from '../lexicon.js';
+import { joinWords } from '../structure/entries.js';
+import { isRangeRole } from '../structure/headers.js';
+import { segmentRangeLabel } from '../structure/labels.js';
+import { isBracketed, isNumeric, isPlainNumber, isUnit } from '../tokens/tokenize.js';
+
+const PHASES = ['pregnancy', 'postmenopausal', 'ovulatory', 'follicular', 'luteal'];
+const SEX_SYMBOLS = { '♀': 'female', '♂': 'male' };
+const STATUS_PATTERN = /^(?:[a-z]|normal|high|low|optimal|borderline|(?:de|in|su)[a-z]{3,8}ent)$/;
+
+function readQualifiers(tokens) {
+  const tags = collectTags(segmentRangeLabel(joinWords(tokens)));
+  for (const { text } of tokens) if (SEX_SYMBOLS[text]) tags.add(SEX_SYMBOLS[text]);
+  const sexes = ['female', 'male'].filter((sex) => tags.has(sex));
+  const age = tokens.find(({ type }) => type === 'age');
+  return {
+    sex: sexes.length === 1 ? sexes[0] : null,
+    cyclePhase: PHASES.find((phase) => tags.has(phase)) ?? null,
+    ageMin: age?.ageMin ?? null,
+    ageMax: age ? age.ageMax : tags.has('child') ? 17 : null,
+    tier: ['abnormal', 'normal', 'optimal'].find((tier) => tags.has(`${tier}Tier`)) ?? null,
+    hasKeyword: tags.has('keyword'),
+  };
+}
+
+export function getBounds(token) {
+  if (token.type === 'range') return { low: token.low, high: token.high };
+  const isUpper = token.comparator ? token.comparator === '<' : token.role === 'high';
+  return { low: isUpper ? null : token.value, high: isUpper ? token.value : null };
+}
+
+function isRangeToken(token, value) {
+  if (!isNumeric(token) || token === value.token || token === value.secondValue?.token)
+    return false;
+  if (token.type === 'number' && /^(?:previous|change)$/.test(token.role)) return false;
+  return !isPlainNumber(token) || isRangeRole(token.role);
+}
+
+/** Lists the tokens after `token` up to the next number: the caption of "3.5-12.5 follicular". */
+function listTrailingTokens(token, tokens) {
+  const following = tokens.slice(tokens.indexOf(token) + 1);
+  const end = following.findIndex(isNumeric);
+  return end === -1 ? following : following.slice(0, end);
+}
+
+function readCaption(token, entry, { isValueLine, isTrailing }) {
+  const tokens = isTrailing ? listTrailingTokens(token, entry.tokens) : token.captionTokens;
+  if (!isValueLine) return tokens;
+  // Beside the value, "High" or "F" in a cell of its own is the result's status.
+  const isStatus = (other) =>
+    (other.cell !== token.cell ||
+      isBracketed(token) ||
+      entry.values.some(({ cell }) => cell === other.cell)) &&
+    other.next?.text !== ':' &&
+    STATUS_PATTERN.test(other.text);
+  const isNamePart = (other) => other.cell === entry.line.cells[0] && other.cell !== token.cell;
+  return tokens.filter((other) => !isStatus(other) && !isNamePart(other));
+}
+
+/** Joins "0.4" and "4.0" from the Low and High columns, and reads "20-24  1.2-9.0" as age and range. */
+function mergeAdjacentRanges(ranges, isAgeTable) {
+  const [first, second] = ranges;
+  if (!second) return ranges;
+  if (isPlainNumber(first.token) && isPlainNumber(second.token)) {
+    return [{ ...first, high: second.token.value, isBareLimit: false }, ...ranges.slice(2)];
+  }
+  // "1.5 (1.4-1.7)" is a lower reference limit with its confidence interval.
+  if (first.token.type === 'number' && isBracketed(second.token) && second.low < first.low)
+    return [first];
+  if (isAgeTable && /^\D{0,3}\d\d(?:\D{1,5}\d\d)?$/.test(first.token.text) && !first.unit) {
+    return [{ ...second, sex: first.sex, ageMin: first.low, ageMax: first.high }];
+  }
+  return ranges;
+}
+
+const hasQualifier = ({ sex, cyclePhase, ageMin, ageMax, tier }) =>
+  [sex, cyclePhase, ageMin, ageMax, tier].some((qualifier) => qualifier !== null);
+
+function readEntryRanges(entry, value) {
+  const tokens = entry.tokens.filter((token) => isRangeToken(token, value));
+  const isValueLine = entry === value.entry;
+  const readToken = (token, isTrailing) =>
+    readQualifiers(readCaption(token, entry, { isValueLine, isTrailing }));
+  const isTrailing =
+    tokens.length > 0 &&
+    !hasQualifier(readToken(tokens[0], false)) &&
+    hasQualifier(readToken(tokens.at(-1), true));
+  return tokens.map((token) => ({
+    ...getBounds(token),
+    ...readToken(token, isTrailing),
+    token,
+    entry,
+    unit: isUnit(token.next) ? token.next : undefined,
+    isBareLimit: isPlainNumber(token) && token.role !== 'low' && token.role !== 'high',
+  }));
+}
+
+/** Lists every range printed in `entries`, with the sex, phase, age or tier that labels it. */
+export function readRanges(entries, value) {
+  let heading = { sex: null, cyclePhase: null, hasKeyword: false };
+  let isAgeTable = false;
+  return entries.flatMap((entry) => {
+    isAgeTable ||= /\b(?:age|alter|edad)\b/.test(entry.line.text);
+    const ranges = mergeAdjacentRanges(readEntryRanges(entry, value), isAgeTable);
+    if (ranges.length === 0) {
+      // "Female:" on a line of its own applies to the ranges below it.
+      const qualifiers = readQualifiers(entry.tokens.filter(({ text }) => text.length > 1));
+      if (qualifiers.sex || qualifiers.cyclePhase || qualifiers.hasKeyword) heading = qualifiers;
+    }
+    return ranges.map((range) => {
+      const sex = range.sex ?? (range.cyclePhase ? 'female' : heading.sex);
+      const cyclePhase = range.cyclePhase ?? (range.sex ? null : heading.cyclePhase);
+      const qualified = {
+        ...range,
+        sex,
+        cyclePhase,
+        hasKeyword: range.hasKeyword || heading.hasKeyword,
+      };
+      if (range.sex) heading = { ...heading, sex, cyclePhase: null };
+      return { ...qualified, isQualified: hasQualifier(qualified) };
+    });
+  });
+}

@@ -1,0 +1,129 @@
+import { mergeBoxes } from '../../boxes.js';
+import { getHorizontalGap } from '../../layout/geometry.js';
+import { createTermPattern, splitTerms } from '../lexicon.js';
+import { getPrintedText, isDate, isNumeric, isUnit, isWord } from '../tokens/tokenize.js';
+import { isDuration } from '../tokens/units.js';
+import { FLAG_TERMS } from '../vocabulary/rangeTerms.js';
+import { NO_SPERM_TERMS } from '../vocabulary/reportTerms.js';
+import { readRanges } from './ranges.js';
+import { selectRanges } from './selectRanges.js';
+import { selectValue } from './selectValue.js';
+
+const MAX_LINES_TO_UNIT = 5;
+const NO_SPERM_PATTERN = createTermPattern(NO_SPERM_TERMS);
+const FLAGS_BY_TEXT = new Map([
+  ...[...splitTerms(FLAG_TERMS.high), ...'↑▲⬆'].map((text) => [text, 'high']),
+  ...[...splitTerms(FLAG_TERMS.low), ...'↓▼⬇'].map((text) => [text, 'low']),
+]);
+
+/** Reads the flag between the value and any previous result after it. */
+function readFlag({ token, entry }, ranges) {
+  const following = entry.tokens.slice(entry.tokens.indexOf(token) + 1);
+  const end = following.findIndex((other) => other.type === 'number' && other.role === 'previous');
+  const isTierCaption = ({ cell }) =>
+    ranges.some((range) => range.tier && range.token.cell === cell);
+  const flag = following
+    .slice(0, end === -1 ? undefined : end)
+    .find(
+      (other) =>
+        FLAGS_BY_TEXT.has(other.text) && other.previous?.text !== '/' && !isTierCaption(other),
+    );
+  return FLAGS_BY_TEXT.get(flag?.text);
+}
+
+/** The unit may also stand before the value, in the name, in a range or in the column's title. */
+function findUnitToken(value, entries) {
+  if (value.unit) return value.unit;
+  const isOwnUnit = (token) =>
+    isUnit(token) && !isDuration(token) && token.previous?.role !== 'change';
+  const lines = [value.entry, ...entries.slice(0, MAX_LINES_TO_UNIT)].map((entry) => entry.line);
+  const tokens = lines.flatMap((line) => line.tokens).filter((token) => !token.cell.isProse);
+  return tokens.find(isOwnUnit) ?? value.token.column?.unit;
+}
+
+/** Returns text that stands where a unit should, although it is none that the grammar knows. */
+function findUnparsedUnit({ token, entry }) {
+  const isUnitText = (other) => other && isWord(other) && !FLAGS_BY_TEXT.has(other.text);
+  if (isUnitText(token.next)) return token.cell.text.slice(token.next.start).split(' ')[0];
+  const unitColumn = entry.line.columns?.find(({ role }) => role === 'unit');
+  const isUnitCell = (cell) =>
+    cell !== token.cell &&
+    !cell.tokens.some(isNumeric) &&
+    (unitColumn
+      ? getHorizontalGap(cell, unitColumn) < 0
+      : cell.left > token.right && cell.text.includes('/'));
+  return entry.line.cells.find(isUnitCell)?.text;
+}
+
+/** A unit glued to other characters, as in "xmg/dL", is not the unit that the grammar found. */
+function getUnitText(unit) {
+  const isGlued =
+    unit.previous?.end === unit.start && isWord(unit.previous) && unit.text.startsWith('/');
+  return unit.cell.text.slice(isGlued ? unit.previous.start : unit.start, unit.end);
+}
+
+/** With a result in two units and one range without a unit, the range has the nearer value's. */
+function findRangeUnit({ token, secondValue }, range) {
+  if (!range || range.unit || !secondValue) return range?.unit;
+  const getDistance = ({ value }) => Math.abs(Math.log(value / (range.high ?? range.low)));
+  const followsSecondValue =
+    range.entry === secondValue.entry && range.token.left > secondValue.token.left;
+  return followsSecondValue && getDistance(secondValue.token) < getDistance(token)
+    ? secondValue.unit
+    : undefined;
+}
+
+/** "Sperm count: nil" is a concentration of zero. */
+function readAbsentSperm({ name, entries: [entry] }) {
+  const cell = entry.line.cells.find((candidate) => NO_SPERM_PATTERN.test(candidate.foldedText));
+  if (name.match.rule?.markerCode !== 'SPERM_CONCENTRATION' || !cell) return null;
+  const token = {
+    ...mergeBoxes([cell]),
+    cell,
+    text: '',
+    value: 0,
+    comparator: null,
+    confidence: 1,
+  };
+  return { token, entry, isUncertain: true, impliedUnit: 'million/mL' };
+}
+
+/** Reads a block as a reading: a name with its value, unit, flag and ranges. Null without a value. */
+export function readBlock(block, dateOrder) {
+  const value = selectValue(block, dateOrder) ?? readAbsentSperm(block);
+  if (!value) return null;
+  const entries = [...block.leadingEntries, ...block.entries];
+  const unitToken = findUnitToken(value, block.entries);
+  const allRanges = readRanges(entries, value);
+  const ranges = selectRanges(allRanges, { ...value, unit: unitToken }, entries);
+  const rangeUnit = findRangeUnit(value, ranges.labRange ?? ranges.usedRanges[0]);
+  const { line } = value.entry;
+  const rowDate = line.columns?.some(({ role }) => role === 'previous')
+    ? undefined
+    : line.tokens.find(isDate);
+  return {
+    name: block.name,
+    valueToken: value.token,
+    unitToken,
+    hasOwnUnit: line.tokens.includes(unitToken),
+    printedUnit: unitToken
+      ? getUnitText(unitToken)
+      : (value.impliedUnit ?? findUnparsedUnit(value)),
+    printedRangeUnit: rangeUnit && getPrintedText(rangeUnit),
+    flag: readFlag(value, allRanges),
+    ranges,
+    dateToken: value.token.column?.date ?? rowDate,
+    page: line.page,
+    section: line.section,
+    isCommentary: line.isCommentary,
+    isOnNameLine: value.entry === block.entries[0],
+    isLayoutUncertain: value.isUncertain || Boolean(block.isDistantChild),
+    nearbyText: block.entries
+      .slice(0, 3)
+      .flatMap((entry) =>
+        entry.line.cells.filter((cell) => !cell.isProse).map((cell) => cell.foldedText),
+      )
+      .join('  '),
+    box: mergeBoxes([block.name, line, ...ranges.usedRanges.map(({ token }) => token.cell)]),
+  };
+}

@@ -1,0 +1,130 @@
+import { findUnit, removeFloatError } from '@seedleaf/domain';
+import { mergeBoxes } from '../../boxes.js';
+import { findNewestDate } from '../tokens/dates.js';
+import { preferMatches } from './preferMatches.js';
+import { isSameQuantity } from './selectValue.js';
+
+const MAX_COMPARED_RESULTS = 20;
+
+const getCondition = ({ row, reading }) => row.markerCode && reading.name.match.rule.condition;
+
+function demoteToOther(result) {
+  Object.assign(result.row, { markerCode: null, valueCanonical: null, statedCyclePhase: null });
+  result.reasons = result.reasons.filter((reason) => reason === 'unclear_text');
+}
+
+/** Progressive motility is grade a plus grade b. A sum that the report does not print is flagged. */
+function sumMotilityGrades(results) {
+  const [rapid, slow] = ['rapidGrade', 'slowGrade'].map((grade) =>
+    results.find((result) => getCondition(result) === grade),
+  );
+  const markerCode = rapid?.row.markerCode;
+  // "Progressive (a)" is the whole of it where a report has no slow grade.
+  const isWhole = (result) =>
+    result === rapid &&
+    !slow &&
+    !rapid.reading.name.match.tags.has('rapid') &&
+    rapid.reading.name.match.tags.has('progressive');
+  results
+    .filter((result) => /Grade$/.test(getCondition(result)) && !isWhole(result))
+    .forEach(demoteToOther);
+  if (!rapid || !slow || results.some(({ row }) => row.markerCode === markerCode)) return [];
+  const value = removeFloatError(rapid.row.value + slow.row.value);
+  const row = {
+    ...rapid.row,
+    markerCode,
+    printedName: `${rapid.row.printedName} + ${slow.row.printedName}`.slice(0, 120),
+    value,
+    valueCanonical: rapid.row.unit === null ? null : value,
+    labRefLow: null,
+    labRefHigh: null,
+    printedRanges: [],
+    sourceBox: { ...rapid.row.sourceBox, ...mergeBoxes([rapid.row.sourceBox, slow.row.sourceBox]) },
+  };
+  return [{ row, reading: rapid.reading, reasons: ['uncertain_layout'] }];
+}
+
+function keepNewest(results, dateOrder) {
+  const dates = results.map(({ reading }) => reading.dateToken);
+  if (!dates.every(Boolean)) return results;
+  const distinctDates = [...new Map(dates.map((date) => [date.text, date])).values()];
+  const { index, isCertain } = findNewestDate(distinctDates, dateOrder);
+  return results.filter(
+    ({ reading }) => !isCertain || reading.dateToken.text === distinctDates[index].text,
+  );
+}
+
+function isRepetition({ row: first }, { row: second }) {
+  if (first.comparator !== second.comparator) return false;
+  const [firstUnit, secondUnit] = [first, second].map((row) => findUnit(row.markerCode, row.unit));
+  if (firstUnit === secondUnit || !firstUnit || !secondUnit) return first.value === second.value;
+  return isSameQuantity(first.valueCanonical, second.valueCanonical);
+}
+
+const rateResult = ({ reasons, reading }) =>
+  Math.min(reading.ranges.usedRanges.length, 1) - 2 * reasons.length;
+
+/** Returns the results of one marker that remain. Weaker matches become "other" rows. */
+function reconcileMarker(results, dateOrder) {
+  const current = [
+    ({ reading }) => !reading.isSentence,
+    ({ reading }) => reading.section !== 'history',
+    ({ reading }) => reading.unitToken || reading.ranges.usedRanges.length > 0,
+  ].reduce(preferMatches, results);
+  const newest = keepNewest(current, dateOrder);
+  const strongest = [
+    (result) => getCondition(result) !== 'noTotal',
+    ({ reading }) => reading.name.match.unbracketedUnknownCount === 0,
+    (result) => getCondition(result) !== 'fasting',
+  ].reduce(preferMatches, newest);
+  const strongestSet = new Set(strongest);
+  const weaker = newest.filter((result) => !strongestSet.has(result));
+  weaker.forEach(demoteToOther);
+
+  const distinct = [];
+  for (const result of [...strongest].sort((a, b) => rateResult(b) - rateResult(a))) {
+    const isRepeated = distinct
+      .slice(0, MAX_COMPARED_RESULTS)
+      .some((other) => isRepetition(other, result));
+    if (!isRepeated) distinct.push(result);
+  }
+  if (distinct.length > 1) for (const result of distinct) result.reasons.push('duplicate_marker');
+  return [...distinct, ...weaker];
+}
+
+function checkMotility(results) {
+  const [total, progressive] = ['SPERM_MOTILITY_TOTAL', 'SPERM_MOTILITY_PROGRESSIVE'].map((code) =>
+    results.find(({ row }) => row.markerCode === code),
+  );
+  if (!(progressive?.row.value > total?.row.value)) return;
+  for (const result of [total, progressive]) result.reasons.push('implausible_value');
+}
+
+/** Beside a table, a sentence gives a result only if it is plainly about the member. */
+function filterSentences(results) {
+  const hasTable = results.some(
+    ({ row, reading }) =>
+      row.markerCode && !reading.isSentence && reading.ranges.usedRanges.length > 0,
+  );
+  return results.filter(({ reading }) => !hasTable || !reading.isSentence || reading.isAboutMember);
+}
+
+/** Applies the rules that compare a report's results with each other. Keeps their order. */
+export function reconcileResults(allResults, dateOrder) {
+  const results = filterSentences(allResults);
+  results.push(...sumMotilityGrades(results));
+  const resultsByMarker = new Map();
+  for (const result of results) {
+    const { markerCode } = result.row;
+    if (!resultsByMarker.has(markerCode)) resultsByMarker.set(markerCode, []);
+    resultsByMarker.get(markerCode).push(result);
+  }
+  const keptResults = new Set(
+    [...resultsByMarker].flatMap(([markerCode, group]) =>
+      markerCode ? reconcileMarker(group, dateOrder) : group,
+    ),
+  );
+  const reconciled = results.filter((result) => keptResults.has(result));
+  checkMotility(reconciled);
+  return reconciled;
+}

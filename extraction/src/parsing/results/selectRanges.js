@@ -1,0 +1,75 @@
+import { isRangeRole } from '../structure/headers.js';
+import { isWord } from '../tokens/tokenize.js';
+import { preferMatches } from './preferMatches.js';
+
+const MAX_PRINTED_RANGES = 20;
+const MAX_LINES_TO_BARE_RANGE = 2;
+
+const isMemberSpecific = ({ sex, cyclePhase, ageMin, ageMax }) =>
+  [sex, cyclePhase, ageMin, ageMax].some((qualifier) => qualifier !== null);
+
+/** Away from the value's line, a range needs a caption, a range column or to be directly adjacent. */
+function belongsToResult(range, value, entries) {
+  if (range.entry === value.entry || range.isQualified) return true;
+  if (range.entry.line.isCommentary && !value.entry.line.isCommentary) return range.hasKeyword;
+  const lineDistance = Math.abs(entries.indexOf(range.entry) - entries.indexOf(value.entry));
+  const isBare = !range.token.captionTokens.some(isWord) || isRangeRole(range.token.role);
+  return range.hasKeyword || (isBare && lineDistance <= MAX_LINES_TO_BARE_RANGE);
+}
+
+function toPrintedRange({ low, high, sex, cyclePhase, ageMin, ageMax, tier }, hasNormalTier) {
+  // "Optimal" is the normal tier unless the lab prints a wider normal tier as well.
+  const optimalTier = hasNormalTier ? null : 'normal';
+  return {
+    low,
+    high,
+    sex,
+    cyclePhase,
+    ageMin,
+    ageMax,
+    tier: tier === 'optimal' ? optimalTier : tier,
+  };
+}
+
+/**
+ * Returns `{ labRange, printedRanges, usedRanges, isUncertain }`. `labRange` is set only when one
+ * range applies to every member; otherwise scoring selects among `printedRanges`.
+ */
+export function selectRanges(allRanges, value, entries) {
+  const ranges = [
+    ({ token }) => token.role !== 'optimal',
+    ({ unit }) => !unit || !value.unit || unit.text === value.unit.text,
+    ({ entry }) => entry === value.entry || entry !== value.secondValue?.entry,
+  ]
+    .reduce(
+      preferMatches,
+      allRanges.filter((range) => belongsToResult(range, value, entries)),
+    )
+    .slice(0, MAX_PRINTED_RANGES);
+  if (ranges.length === 0) return { printedRanges: [], usedRanges: [] };
+
+  // An unqualified range beside the value outranks a table of interpretation below it.
+  const [first] = preferMatches(ranges, ({ entry }) => entry === value.entry);
+  const isOnlyRange =
+    ranges.length === 1 && first.entry === value.entry && !isMemberSpecific(first);
+  if (!first.isQualified || isOnlyRange) {
+    const isRival = (range) =>
+      !range.isQualified &&
+      (range.low !== first.low || range.high !== first.high) &&
+      (range.entry === first.entry || isRangeRole(range.token.role));
+    const isUncertain = !value.secondValue && ranges.some(isRival);
+    return { labRange: first, printedRanges: [], usedRanges: [first], isUncertain };
+  }
+
+  const hasNormalTier = ranges.some(({ tier }) => tier === 'normal');
+  const printedRanges = ranges.map((range) => toPrintedRange(range, hasNormalTier));
+  const normalRanges = ranges.filter((_, index) => printedRanges[index].tier === 'normal');
+  const isSelectedByLab =
+    ranges.length === 1 &&
+    first.tier !== 'abnormal' &&
+    (first.entry === value.entry || first.hasKeyword) &&
+    !/^p/.test(first.cyclePhase);
+  const hasCommonRange = normalRanges.length === 1 && !ranges.some(isMemberSpecific);
+  const labRange = isSelectedByLab ? first : hasCommonRange ? normalRanges[0] : undefined;
+  return { labRange, printedRanges, usedRanges: ranges };
+}

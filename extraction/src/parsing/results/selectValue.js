@@ -1,0 +1,119 @@
+import { convertToCanonical } from '@seedleaf/domain';
+import { getHeight, getHeightRatio } from '../../layout/geometry.js';
+import { hasValue } from '../structure/entries.js';
+import { findNewestDate } from '../tokens/dates.js';
+import { getPrintedText, isBracketed, isDate, isUnit } from '../tokens/tokenize.js';
+import { resolveUnit } from '../tokens/units.js';
+import { preferMatches } from './preferMatches.js';
+
+const MAX_LINES_TO_VALUE = 7;
+const MIN_EMPHASIS_RATIO = 1.2;
+// Each unit's value is rounded separately.
+const SECOND_UNIT_TOLERANCE = 0.06;
+
+export const isSameQuantity = (first, second) =>
+  first !== null &&
+  second !== null &&
+  Math.abs(first - second) <= SECOND_UNIT_TOLERANCE * Math.max(first, second);
+
+/** Returns the unit that follows `token` on its line, past a flag but before any other number. */
+export function findFollowingUnit(token, entry) {
+  const index = entry.tokens.indexOf(token);
+  const next = entry.tokens
+    .slice(index + 1, index + 6)
+    .find(({ type }) => !/^(?:word|symbol)$/.test(type));
+  return isUnit(next) ? next : undefined;
+}
+
+function convertCandidate({ token, unit }, markerCode) {
+  const resolved = unit && resolveUnit(markerCode, getPrintedText(unit), true);
+  return convertToCanonical(markerCode, token.value, resolved?.unit);
+}
+
+function isSecondUnit(candidate, chosen, markerCode) {
+  if (!candidate.unit || !chosen.unit || candidate.unit.text === chosen.unit.text) return false;
+  return isSameQuantity(
+    convertCandidate(candidate, markerCode),
+    convertCandidate(chosen, markerCode),
+  );
+}
+
+/** A list of dated values is a history: only its newest line is the result. */
+function selectEntries({ entries }, dateOrder) {
+  const datedEntries = entries.filter(
+    (entry) => entry.tokens.some(isDate) && (hasValue(entry) || isDate(entry.line.tokens[0])),
+  );
+  const firstEntry = entries
+    .slice(0, MAX_LINES_TO_VALUE)
+    .find((entry) => hasValue(entry) || entry.hasNoResult);
+  if (!firstEntry) return { entries: [] };
+  if (datedEntries.length > 1 && datedEntries.includes(firstEntry)) {
+    const dates = datedEntries.map((entry) => entry.tokens.find(isDate));
+    const { index, isCertain } = findNewestDate(dates, dateOrder);
+    return { entries: [datedEntries[index]], isUncertain: !isCertain };
+  }
+  const isOnNameLine = firstEntry === entries[0] || firstEntry.continuesName;
+  if (isOnNameLine || firstEntry.hasNoResult) return { entries: [firstEntry] };
+  const isCurrent = (entry) => entry === firstEntry || !datedEntries.includes(entry);
+  return { entries: entries.slice(0, MAX_LINES_TO_VALUE).filter(isCurrent) };
+}
+
+/** Tests whether a number looks like a code, a footnote or a label of a range bar. */
+function isIncidental({ token, entry, unit }, block, bounds) {
+  if (/^0\d$/.test(token.text) && !unit) return true;
+  if (isBracketed(token)) return true;
+  if (entry === block.entries[0]) return token.role !== 'result' && token.right < block.name.left;
+  const isBareLine = entry.tokens.every(({ type }) => type === 'number');
+  return isBareLine && (entry.tokens.length > 1 || bounds.has(token.value));
+}
+
+function listBounds({ entries }) {
+  const ranges = entries.flatMap((entry) =>
+    entry.tokens.filter((token) => !entry.values.includes(token)),
+  );
+  return new Set(ranges.flatMap((token) => [token.low, token.high, token.value]));
+}
+
+/**
+ * Chooses the result among a block's numbers. Returns `{ token, entry, unit, secondValue,
+ * isUncertain }` or null; `isUncertain` means that another number could not be ruled out.
+ */
+export function selectValue(block, dateOrder) {
+  const selection = selectEntries(block, dateOrder);
+  const allCandidates = selection.entries.flatMap((entry) =>
+    entry.values.map((token) => ({ token, entry, unit: findFollowingUnit(token, entry) })),
+  );
+  if (allCandidates.length === 0) return null;
+
+  const bounds = listBounds(block);
+  const maxHeight = Math.max(...allCandidates.map(({ token }) => getHeight(token)));
+  const [chosen, ...rivals] = [
+    (candidate) =>
+      !isIncidental(candidate, block, bounds) ||
+      getHeightRatio(candidate.token, block.name) > MIN_EMPHASIS_RATIO,
+    ({ token }) => token.role === 'result',
+    ({ token, entry }) =>
+      entry === block.entries[0] || getHeight(token) * MIN_EMPHASIS_RATIO > maxHeight,
+    ({ entry }) => entry.tokens.some(isUnit),
+  ].reduce(preferMatches, allCandidates);
+
+  const markerCode = block.name.match.rule?.markerCode;
+  const isEquivalent = (candidate) => isSecondUnit(candidate, chosen, markerCode);
+  const isRuledOut = (rival) =>
+    rival.token.value === chosen.token.value ||
+    isEquivalent(rival) ||
+    (!markerCode && rival.unit?.text !== chosen.unit?.text) ||
+    (rival.token.comparator && !chosen.token.comparator);
+  const isUncertain =
+    selection.isUncertain ||
+    chosen.token.column?.isUncertain ||
+    chosen.token.isMisaligned ||
+    (chosen.token.role ?? 'result') !== 'result' ||
+    (isIncidental(chosen, block, bounds) && chosen.token.role !== 'result') ||
+    !rivals.every(isRuledOut);
+  return {
+    ...chosen,
+    secondValue: allCandidates.find(isEquivalent),
+    isUncertain: Boolean(isUncertain),
+  };
+}

@@ -1,0 +1,132 @@
+import { mergeBoxes } from '../../boxes.js';
+import { getHorizontalGap } from '../../layout/geometry.js';
+import { collectTags, createTermPattern } from '../lexicon.js';
+import { isBracketed, isNumeric, isPlainNumber, isUnit, isWord } from '../tokens/tokenize.js';
+import { isDuration } from '../tokens/units.js';
+import { NO_RESULT_TERMS } from '../vocabulary/reportTerms.js';
+import { assignColumns } from './columns.js';
+import { getRole, isRangeRole } from './headers.js';
+import { createLabel, isTestName, segmentHeader, segmentRangeLabel } from './labels.js';
+
+const NO_RESULT_PATTERN = createTermPattern(NO_RESULT_TERMS);
+
+export const joinLabels = (first, second) =>
+  createLabel(
+    `${first.printedText} ${second.printedText}`,
+    `${first.text} ${second.text}`,
+    mergeBoxes([first, second]),
+  );
+
+/** Tests whether `label` consists of known qualifiers that change a name, such as "Free". */
+export const isModifier = (label) =>
+  label?.kind === 'qualifier' &&
+  [...label.match.tags].some((tag) => !/^(?:neutral|grade.|d2|d3)$/.test(tag));
+
+function findNameCells(line) {
+  const cells = line.cells.filter((cell) => cell.label && !cell.isProse);
+  const nameColumn = line.columns?.find(({ role }) => role === 'name');
+  const nameCell =
+    cells.find((cell) => cell.label.kind === 'analyte') ??
+    cells.find((cell) => nameColumn && getHorizontalGap(cell, nameColumn) < 0) ??
+    cells.find((cell) => cell === line.cells[0] || isTestName(cell.label));
+  if (!nameCell) return [];
+  // A specimen or fraction may have a column of its own: "Glucose | Urine". A lone letter is a flag.
+  const index = line.cells.indexOf(nameCell);
+  const isNamePart = ({ label, tokens, text }) =>
+    !tokens.some(isNumeric) &&
+    text.length > 2 &&
+    ((isModifier(label) && !label.match.tags.has('normal')) || label?.kind === 'analyte');
+  const isExtensible = nameCell.label.kind === 'analyte' && !nameCell.tokens.some(isNumeric);
+  return line.cells
+    .slice(Math.max(0, index - 1), index + 2)
+    .filter((cell) => cell === nameCell || (isExtensible && isNamePart(cell)));
+}
+
+/** Sets `captionTokens` on each numeric token: the text between it and the number before it. */
+function attachCaptions(tokens) {
+  let captionTokens = [];
+  for (const token of tokens) {
+    if (isNumeric(token)) token.captionTokens = captionTokens;
+    if (isNumeric(token) || (isUnit(token) && !isBracketed(token))) captionTokens = [];
+    else captionTokens.push(token);
+  }
+}
+
+export const joinWords = (tokens) =>
+  tokens
+    .filter(isWord)
+    .map((token) => token.text)
+    .join(' ');
+
+/** An inline caption, as in "Previous: 2.1", overrides the column in which a number stands. */
+function applyCaptionRole(token) {
+  const caption = joinWords(token.captionTokens.slice(-6));
+  if (!caption || /(?:in|of|within|outside) ?range$/.test(caption)) return;
+  const tags = collectTags(segmentHeader(caption));
+  const isStatus = /^(?:normal|low|high)$/.test(caption);
+  const role = isStatus ? undefined : getRole(tags);
+  if (role === 'previous' || (!token.role && /^(?:result|range|optimal|change)$/.test(role))) {
+    token.role = role;
+  }
+}
+
+/** "<0.2" may be a result or a one-sided range. */
+function isCensoredValue(token, numerics, name) {
+  const hasRangeCaption = segmentRangeLabel(joinWords(token.captionTokens)).some(
+    ({ tags, text }) => tags.length > 0 && tags[0] !== 'connector' && !/^(?:low|high)$/.test(text),
+  );
+  if (hasRangeCaption || token.captionTokens.some(({ type }) => type === 'age')) return false;
+  if (token.role === 'result') return true;
+  if (token.isVerbal || isBracketed(token)) return false;
+  const others = numerics.filter((other) => other !== token && other.role !== 'previous');
+  if (others.some((other) => other.type === 'number' && other.left < token.left)) return false;
+  if (others.length === 0) return name?.kind !== 'unknown';
+  return !isPlainNumber(others[0]);
+}
+
+function listValues(numerics, name) {
+  const values = numerics.filter((token) => {
+    if (token.type !== 'number' || (token.role ?? 'result') !== 'result') return false;
+    if (name?.match.rule && isUnit(token.next) && isDuration(token.next)) return false;
+    return !token.comparator || isCensoredValue(token, numerics, name);
+  });
+  if (values.length > 0 || !name?.match.rule) return values;
+  // The header may belong to an earlier table: a lone number with a unit is then still a result.
+  const measurements = numerics.filter((token) => isPlainNumber(token) && isUnit(token.next));
+  return measurements.filter(
+    (token) => token.column && token.role !== 'previous' && !isRangeRole(token.role),
+  );
+}
+
+/**
+ * Reads a line as `{ line, name, tokens, values }`: its label, the tokens outside the name of a
+ * test, and the numbers among them that could be a result.
+ */
+export function createEntry(line) {
+  if (line.isHeader) return { line, name: null, nameTokens: [], tokens: [], values: [] };
+  const nameCells = findNameCells(line);
+  const name = nameCells.length > 0 ? nameCells.map((cell) => cell.label).reduce(joinLabels) : null;
+  const nameTokens = name?.kind === 'analyte' ? nameCells.flatMap((cell) => cell.labelTokens) : [];
+  const nameTokenSet = new Set(nameTokens);
+  const tokens = line.tokens.filter((token) => !token.cell.isProse && !nameTokenSet.has(token));
+  const numerics = tokens.filter(isNumeric);
+  attachCaptions(tokens);
+  if (line.columns) assignColumns(numerics, line.columns);
+  numerics.slice(name?.kind === 'unknown' ? 1 : 0).forEach(applyCaptionRole);
+  const values = name?.kind === 'metadata' ? [] : listValues(numerics, name);
+  const noResultCell = line.cells.find(
+    (cell) => !cell.isProse && NO_RESULT_PATTERN.test(cell.foldedText),
+  );
+  const isReported = (token) =>
+    !noResultCell || token.role === 'result' || token.right < noResultCell.right;
+  return {
+    line,
+    name,
+    nameTokens,
+    tokens,
+    values: values.filter(isReported),
+    hasNoResult: Boolean(noResultCell),
+  };
+}
+
+export const hasValue = (entry) => entry.values.length > 0;

@@ -1,0 +1,95 @@
+import { locateSpan } from '../../layout/cells.js';
+import { collectTags, createLexicon, createTermPattern, listUnknownTerms } from '../lexicon.js';
+import { matchName } from '../names/matchName.js';
+import { isDate, isNumeric, isPlainNumber, isUnit, isWord } from '../tokens/tokenize.js';
+import { isDuration } from '../tokens/units.js';
+import { HEADER_TERMS } from '../vocabulary/headerTerms.js';
+import { RANGE_TERMS } from '../vocabulary/rangeTerms.js';
+import { METADATA_TERMS, METHOD_LABEL_TERMS } from '../vocabulary/reportTerms.js';
+
+export const segmentHeader = createLexicon(HEADER_TERMS);
+export const segmentRangeLabel = createLexicon(RANGE_TERMS);
+
+const MAX_LABEL_LENGTH = 120;
+const METADATA_PATTERN = createTermPattern(METADATA_TERMS);
+const METHOD_PATTERN = createTermPattern(METHOD_LABEL_TERMS);
+
+const isFullyKnown = (terms) => listUnknownTerms(terms).length === 0;
+const startsWith = (text, pattern) => text.replace(/^[^a-z]{1,4}/, '').search(pattern) === 0;
+
+function classifyLabel(text, match) {
+  if (startsWith(text, METHOD_PATTERN)) return 'method';
+  if (match.isAnalyte) return 'analyte';
+  if (match.unknownCount === 0) return 'qualifier';
+  if (isFullyKnown(segmentRangeLabel(text)) || isFullyKnown(segmentHeader(text))) return 'caption';
+  return startsWith(text, METADATA_PATTERN) ? 'metadata' : 'unknown';
+}
+
+/**
+ * A label is text that may introduce numbers. Its `kind` is analyte ("Free T4"), qualifier
+ * ("Total", "CLIA"), method, caption ("Luteal phase", "Ergebnis"), metadata or unknown.
+ */
+export function createLabel(printedText, foldedText, box) {
+  const text = foldedText.slice(0, MAX_LABEL_LENGTH);
+  const match = matchName(text);
+  const kind = classifyLabel(text, match);
+  return { ...box, printedText: printedText.slice(0, MAX_LABEL_LENGTH), text, match, kind };
+}
+
+export const isTestName = (label) => label?.kind === 'analyte' || label?.kind === 'unknown';
+
+/** Creates the label of consecutive `tokens` of one cell. A unit among them is not matched. */
+export function createTokenLabel(tokens) {
+  const [{ cell, start }, { end }] = [tokens[0], tokens.at(-1)];
+  const foldedText = tokens
+    .map((token) => {
+      const isOmitted = token.type === 'age' || (isUnit(token) && !isDuration(token));
+      const separator = token.previous?.end === token.start ? '' : ' ';
+      return isOmitted ? ' ' : separator + token.text;
+    })
+    .join('');
+  return createLabel(cell.text.slice(start, end), foldedText.trim(), locateSpan(cell, start, end));
+}
+
+const isInteger = (token) => isPlainNumber(token) && /^\d+$/.test(token.text);
+
+/** "CA 125" and "Glucose 2 hours" keep their numbers when a value follows. */
+function belongsToName(token, lastNumber) {
+  if (!isInteger(token) || token === lastNumber) return false;
+  if (isDuration(token.next)) return token.next.text !== 'h' || token.value <= 4;
+  return !isUnit(token.next) && token.previous?.text !== ':' && lastNumber?.left > token.cell.right;
+}
+
+/** A row number or order code, as in "3. Ferritin". */
+function isEnumerator(token) {
+  if (!isInteger(token)) return false;
+  const following = /^[.)-]$/.test(token.next?.text ?? '') ? token.next.next : token.next;
+  if (!following || !isWord(following)) return false;
+  return (
+    following !== token.next || matchName(token.cell.foldedText.slice(token.end, 60)).isAnalyte
+  );
+}
+
+function findLabelTokens(tokens, lastNumber) {
+  const start = tokens.findIndex(
+    (token) => !/^(?:code|date|time|symbol)$/.test(token.type) || token.text === '(',
+  );
+  if (start === -1) return [];
+  const endsLabel = (token, index) =>
+    index >= start && (isDate(token) || (isNumeric(token) && !belongsToName(token, lastNumber)));
+  const end = tokens.findIndex(endsLabel);
+  return tokens.slice(start, end === -1 ? undefined : end);
+}
+
+/** Sets `label` and `labelTokens` on each of a line's cells that begins with words. */
+export function labelCells(cells) {
+  const lastNumber = cells.flatMap((cell) => cell.tokens).findLast(isPlainNumber);
+  const firstToken = cells[0].tokens[0];
+  if (firstToken !== lastNumber && isEnumerator(firstToken)) firstToken.type = 'code';
+  for (const cell of cells) {
+    const tokens = findLabelTokens(cell.tokens, lastNumber);
+    if (!tokens.some(isWord)) continue;
+    cell.labelTokens = tokens;
+    cell.label = createTokenLabel(tokens);
+  }
+}

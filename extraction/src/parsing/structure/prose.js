@@ -1,0 +1,98 @@
+import { getHeightRatio, getVerticalGap, isLeftAligned } from '../../layout/geometry.js';
+import { splitTerms } from '../lexicon.js';
+import { isExactMarker } from '../names/matchName.js';
+import { isNumeric, isPlainNumber, isUnit, isWord } from '../tokens/tokenize.js';
+import * as terms from '../vocabulary/sentenceTerms.js';
+
+const createWordSet = (...termLists) => new Set(termLists.flatMap(splitTerms));
+const REPORTING_WORDS = createWordSet(terms.REPORTING_TERMS);
+const CONNECTING_WORDS = createWordSet(terms.CONNECTING_TERMS);
+const SENTENCE_WORDS = createWordSet(
+  terms.REPORTING_TERMS,
+  terms.PERSONAL_TERMS,
+  terms.COMMENTARY_TERMS,
+  terms.CLAUSE_TERMS,
+);
+
+const isFunctionWord = (token) =>
+  SENTENCE_WORDS.has(token?.text) || CONNECTING_WORDS.has(token?.text);
+
+/** "Serum TSH level 4.86 mU/L [0.27 - 4.2]; this is above the limit" is a row, however it ends. */
+function startsWithResult({ label, labelTokens }) {
+  const number = labelTokens?.at(-1).next;
+  if (!number || !isNumeric(number)) return false;
+  if (label.kind === 'caption') return /range|result|value/.test(label.text);
+  if (!isExactMarker(label.match) || CONNECTING_WORDS.has(number.previous.text)) return false;
+  return !isFunctionWord(isUnit(number.next) ? number.next.next : number.next);
+}
+
+/** "FSH 7.2 IU/L, LH 5.1 IU/L" */
+function isResultList({ tokens }) {
+  const firstIndex = tokens.findIndex(isPlainNumber);
+  const lastNumber = tokens.findLast(isPlainNumber);
+  const separator = tokens.findLast(
+    (token) => /^(?:[,;]|and|und|et|y)$/.test(token.text) && token.start < lastNumber?.start,
+  );
+  return (
+    separator?.start > tokens[firstIndex]?.start &&
+    isUnit(lastNumber.next) &&
+    separator.next !== lastNumber
+  );
+}
+
+function isSentence(cell) {
+  const words = cell.tokens.filter(isWord);
+  if (words.length < 2) return false;
+  if (isResultList(cell)) return true;
+  if (startsWithResult(cell)) return false;
+  const countIn = (wordSet) => words.filter((word) => wordSet.has(word.text)).length;
+  const hasNumber = cell.tokens.some(isNumeric);
+  if (isExactMarker(cell.label?.match) && !hasNumber) return false;
+  return (
+    (hasNumber && countIn(REPORTING_WORDS) > 0) ||
+    (words.length >= 3 && countIn(SENTENCE_WORDS) >= 2) ||
+    (words.length >= (hasNumber ? 4 : 6) && countIn(SENTENCE_WORDS) >= 1) ||
+    (words.length >= 8 && countIn(CONNECTING_WORDS) >= 3)
+  );
+}
+
+function isNextLine(upper, lower) {
+  return (
+    isLeftAligned(upper, lower, 6) &&
+    getVerticalGap(upper, lower) < 1.2 &&
+    Math.abs(Math.log(getHeightRatio(upper, lower))) < 0.35
+  );
+}
+
+function continuesSentence(upper, lower) {
+  if (/[.!?:]$/.test(upper.text)) return false;
+  if (isFunctionWord(upper.tokens.at(-1)) || upper.text.endsWith(',')) return true;
+  if (startsWithResult(lower)) return /^[a-z]{3}/.test(lower.text);
+  const wordCount = lower.tokens.filter(isWord).length;
+  return /^[a-zµ]|\.$/.test(lower.text) || (wordCount >= 3 && !lower.label);
+}
+
+/** Sets `isProse` on cells of running text, and returns them grouped as `{ page, cells }`. */
+export function findParagraphs(lines) {
+  const paragraphs = [];
+  let openParagraphs = [];
+  for (const line of lines) {
+    const extendedParagraphs = [];
+    for (const cell of line.cells) {
+      const above = openParagraphs.find(
+        ({ page, cells }) => page === line.page && isNextLine(cells.at(-1), cell),
+      );
+      const isLastCell = cell === line.cells.at(-1);
+      cell.isProse =
+        isSentence(cell) ||
+        Boolean(above && isLastCell && continuesSentence(above.cells.at(-1), cell));
+      if (!cell.isProse) continue;
+      const paragraph = above ?? { page: line.page, cells: [] };
+      if (!above) paragraphs.push(paragraph);
+      paragraph.cells.push(cell);
+      extendedParagraphs.push(paragraph);
+    }
+    openParagraphs = extendedParagraphs;
+  }
+  return paragraphs;
+}

@@ -1,0 +1,136 @@
+import { locateSpan } from '../../layout/cells.js';
+import { matchDate } from './dates.js';
+import { NUMBER, parseNumber } from './numbers.js';
+import { JOINED_UNIT, UNIT } from './units.js';
+
+const OR_EQUAL = '(?: ?(?:or equal to|ou egale?|o igual))?';
+const SYMBOL = String.raw`=?[<>](?: ?(?:or|ou|o|/)? ?=)?|[≤≥]`;
+const BELOW = String.raw`(?:less than|inf(?:erieure?|erior|\.)?|menor(?:es)?)${OR_EQUAL}(?: ?(?:a|de|que))?|up ?to|below|under|bis(?: zu)?|unter|kleiner(?: als)?|jusqu'a|moins de|hasta|menos de|max\.?`;
+const ABOVE = String.raw`(?:(?:greater|more) than|sup(?:erieure?|erior|\.)?|mayor(?:es)?)${OR_EQUAL}(?: ?(?:a|de|que))?|at least|above|over|ab|uber|großer(?: als)?|mind(?:estens|\.)|plus de|mas de`;
+const COMPARATOR = `(?:(?<symbol>${SYMBOL})|(?<below>${BELOW})|(?<above>${ABOVE}))`;
+const SUFFIX = String.raw` ?(?:or|and|&|ou|et|o|y|oder|und) (?:(?<orAbove>more|greater|higher|above|over|plus|mas|mehr)|(?<orBelow>less|lower|below|under|moins|menos|weniger))\b`;
+const RANGE_SEPARATOR = ' ?(?:-{1,2}|to|a|bis) ?';
+const YEARS = String.raw`(?:years?|yrs?|y|jahren?|j|ans|anos)(?![a-z])`;
+const AGE_SPAN = String.raw`${COMPARATOR}? ?(?<first>\d{1,3})(?:(?: ?${YEARS})?${RANGE_SEPARATOR}(?<last>\d{1,3}))?(?<orAbove>\+)?`;
+// Digits that are part of an analyte's name or of a cycle day.
+const NAME_WITH_DIGITS = [
+  String.raw`(?:(?:1|24)[.,] ?)?(?:25|17)[ -]{0,3}\(?(?:[o0]h|h[yi]droxy?i?|di ?-?(?:h[yi]drox[yi]|oh)|beta|alpha|alfa|[ßβα]|b(?![a-z]))`,
+  String.raw`b[ -]?12(?![.,]\d)|(?:hb ?)?a ?1 ?c|f?t-?[34]|t [34](?= )|(?<=vit[a-z.]{0,6} )d[ ,-]{1,2}25(?= ?$)`,
+  String.raw`(?:days?|jours?|tag|dias?|cd) ?\d{1,2}(?: ?- ?\d{1,2})?(?![.,]?\d)`,
+  String.raw`\d{1,2}(?:st|nd|rd|th|eme|ere?|e|[rd][ao]|\.? ?(?=gen|trim)|[a°] (?=gen))(?![a-z\d])|\d\. ?(?:gen|trim)[a-z]{0,9}`,
+].join('|');
+
+function readComparator({ symbol, below, above, orAbove, orBelow }) {
+  if (symbol) return /[<≤]/.test(symbol) ? '<' : '>';
+  if (below || orBelow) return '<';
+  return above || orAbove ? '>' : null;
+}
+
+function readAge(groups) {
+  const [first, comparator] = [Number(groups.first), readComparator(groups)];
+  const exclusiveOffset = /^[<>]$/.test(groups.symbol ?? '') ? 1 : 0;
+  if (comparator === '<') return { ageMin: null, ageMax: Math.max(0, first - exclusiveOffset) };
+  if (comparator === '>') return { ageMin: first + exclusiveOffset, ageMax: null };
+  return { ageMin: first, ageMax: Number(groups.last ?? first) };
+}
+
+function readRange(groups, decimalSeparator) {
+  const [low, high] = [groups.low, groups.high].map((text) => parseNumber(text, decimalSeparator));
+  return { low: low.value, high: high.value, isAmbiguous: low.isAmbiguous || high.isAmbiguous };
+}
+
+function readNumber(groups, decimalSeparator) {
+  const comparator = readComparator(groups);
+  const isVerbal = comparator !== null && !groups.symbol;
+  return { ...parseNumber(groups.digits, decimalSeparator), comparator, isVerbal };
+}
+
+// In order of precedence. The second item is what the token's first character can be.
+const TOKEN_RULES = [
+  ['time', /\d/, String.raw`\d{1,2}[:h]\d\d(?::\d\d)?(?![.,]?\d)(?: ?[ap]m\b)?`],
+  [
+    'age',
+    /[ae]/,
+    String.raw`(?:age[sd]?|alter|edad):? ?${AGE_SPAN}(?![.,]?\d)(?: ?${YEARS})?`,
+    readAge,
+  ],
+  ['age', /[\w<>≤≥]/, `${AGE_SPAN} ?${YEARS}`, readAge],
+  ['word', /[\da-dfhjt]/, NAME_WITH_DIGITS],
+  ['unit', /[a-z1*/%]/, String.raw`(?!(?<!\d ?)1[ue])${UNIT}`],
+  ['unit', /[a-z]/, String.raw`(?<=\d ?)${JOINED_UNIT}`],
+  [
+    'range',
+    /[\d.]/,
+    `(?<low>${NUMBER})%?${RANGE_SEPARATOR}<? ?(?<high>${NUMBER})(?!-\\d)`,
+    readRange,
+  ],
+  [
+    'range',
+    /[bez]/,
+    `(?:between|entre|zwischen) (?<low>${NUMBER}) (?:and|et|y|und) (?<high>${NUMBER})`,
+    readRange,
+  ],
+  ['code', /\d/, String.raw`\d{1,12}(?:[-/]\d{1,12}){1,4}`],
+  ['number', /[\w.<>=≤≥]/, `(?:${COMPARATOR} ?)?(?<digits>${NUMBER})(?:${SUFFIX})?`, readNumber],
+  ['code', /\d/, String.raw`\d[\d.,]{0,40}`],
+  ['word', /[a-zœßβα]/, String.raw`[a-z]\d{1,2}(?![.,]?\d)|[a-z]{1,3}\d{4,20}|[a-zœßβα]{1,60}`],
+  ['symbol', /\S/, String.raw`\S`],
+].map(([type, firstCharacter, source, readGroups]) => ({
+  type,
+  firstCharacter,
+  pattern: new RegExp(source, 'y'),
+  readGroups,
+}));
+
+const RULES_BY_CHARACTER = new Map(
+  [...'0123456789abcdefghijklmnopqrstuvwxyz'].map((character) => [
+    character,
+    TOKEN_RULES.filter((rule) => rule.firstCharacter.test(character)),
+  ]),
+);
+const LOCATED_TYPES = new Set(['number', 'range', 'unit', 'date']);
+
+function matchToken(text, index, decimalSeparator) {
+  const date = matchDate(text, index);
+  if (date) return { type: 'date', ...date };
+  for (const { type, pattern, readGroups } of RULES_BY_CHARACTER.get(text[index]) ?? TOKEN_RULES) {
+    pattern.lastIndex = index;
+    const match = pattern.exec(text);
+    if (match)
+      return { type, length: match[0].length, ...readGroups?.(match.groups, decimalSeparator) };
+  }
+  return null;
+}
+
+/**
+ * Splits `cell.foldedText` into tokens `{ type, text, start, end, cell, previous, next }` of type
+ * date, time, age, unit, range, number, code, word or symbol. Numbers, ranges, units and dates
+ * also have a box and a `confidence`.
+ */
+export function tokenizeCell(cell, decimalSeparator) {
+  const { foldedText } = cell;
+  const tokens = [];
+  for (let start = 0; start < foldedText.length;) {
+    const token =
+      foldedText[start] === ' ' ? null : matchToken(foldedText, start, decimalSeparator);
+    if (!token) {
+      start += 1;
+      continue;
+    }
+    const [end, previous] = [start + token.length, tokens.at(-1)];
+    Object.assign(token, { text: foldedText.slice(start, end), start, end, cell, previous });
+    if (LOCATED_TYPES.has(token.type)) Object.assign(token, locateSpan(cell, start, end));
+    if (previous) previous.next = token;
+    tokens.push(token);
+    start = end;
+  }
+  return tokens;
+}
+
+export const getPrintedText = ({ cell, start, end }) => cell.text.slice(start, end);
+export const isNumeric = (token) => token.type === 'number' || token.type === 'range';
+export const isPlainNumber = (token) => token.type === 'number' && token.comparator === null;
+export const isWord = (token) => token.type === 'word';
+export const isUnit = (token) => token?.type === 'unit';
+export const isDate = (token) => token.type === 'date';
+export const isBracketed = (token) => /^[([]$/.test(token.previous?.text ?? '');

@@ -1,0 +1,57 @@
+/** Words of a report outside its result rows, in folded form. Terms are regular expressions. */
+
+/** Headings, keyed by the kind of section that they open, in order of precedence. */
+export const SECTION_TERMS = {
+  processedSemen: `post wash, post prep[a-z]*, post processing, post thaw, after wash[a-z]*,
+    after prep[a-z]*, after processing, (?:washed|prepared|processed) (?:sample|specimen), swim up,
+    nach aufbereitung, apres (?:preparation|migration|lavage), test de migration,
+    post capacitacion, (?:tras|post) lavado, capacitado`,
+  history: `(?:previous|prior|earlier|past|historical) (?:results?|values?), vorbefunde?, vorwerte,
+    resultats anterieurs, resultados (?:anteriores|previos)`,
+  otherSpecimen: `urin[a-z]*, orina, uroanalisis, harn[a-z]*, ecbu, saliva[a-z]*, speichel[a-z]*,
+    csf, cerebrospinal, stool`,
+  semen: `semen, seminal, seminogram+[ae]?, e?sperm[a-z]*, e[jy]a[ck]ula[a-z]*, androlog[a-z]*,
+    pre wash`,
+  commentary: `interpret[a-z]*, comments?, notes?, remarks?, guidelines?, guidance, beurteilung,
+    hinweise?, kommentar, commentaires?, comentarios?, observaciones, medications?, supplements`,
+  blood: `blood, serum, plasma, [a-z]*chemi(?:stry|e), biochimie, [a-z]*quimica, ha?ematolog[a-z]*,
+    hamatologie, ha?emogram+[ae]?, hormon[a-z]*, endo[ck]rin[a-z]*, i[mn]munolog[a-z]*,
+    immunoassays?, thyroid, metabolic, vitamin[a-z]*, lipids?, diabetes, blut[a-z]*, sang,
+    sanguine?, sangre, suero`,
+};
+
+/** Labels of numbers that are not results. They match at the start of a label. */
+export const METADATA_TERMS = `age, alter, edad, sexe?o?, gender, dob, born, birth, geb[a-z]*, nee?,
+  date, datum, fecha, time, hora, heure, page, seite, pagina, pag, patient[a-z]*, paciente, name,
+  nom, nombre, surname, mrs?, ms, mme, dr, doctor, physician, phone, tel[a-z]*, fax, mobile, npi,
+  mrn, nhs, id, uhid, account, acct, accession, client, order[a-z]*, req[a-z]*, lab, laboratory,
+  hosp[a-z]*, unit no, ref no, ref by, your ref, our ref, reg[a-z]*, bill[a-z]*, invoice, barcode,
+  specimen (?:id|no|number), sample (?:id|no|number), report[a-z]*, collect[a-z]*, received, printed,
+  room, suite, po box, address, zip, version, dossier, auftrag[a-z]*, folio, dni, cycle day,
+  day of cycle, zyklustag, lmp, copyright, kit, visit`;
+
+export const METHOD_LABEL_TERMS = 'method, methodology, methode, metodo, technique, tecnica';
+
+export const NO_RESULT_TERMS = `pending, to follow, awaited, awaiting, in progress, in process,
+  cancell?ed, not (?:done|performed|tested|reported|applicable|available|assessed|assessable),
+  tnp, qns, n/a, insufficient (?:sample|specimen), ha?emoly[sz]ed, rejected, folgt, ausstehend,
+  in arbeit, storniert, entfallt, en cours, en attente, annulee?, non realisee?, pendiente,
+  en proceso, en curso, anulado, cancelado, no realizado`;
+
+export const NO_SPERM_TERMS = `nil, none, zero, absent, no sperm[a-z]*, azoospermi[ae], keine,
+  aucun, absence, ausencia, ausentes, no se observan`;
+
+export const FASTING_TERMS = 'fasting, fasted, nuchtern, nuechtern, a jeun, ayunas, ayuno';
+
+/** Labels of dates. `collection` and `nonEnglishCollection` give the collection date. */
+export const DATE_LABEL_TERMS = {
+  other: `birth, dob, d.o.b, born, received?, receipt, reached, report(?:ed|ing)?, printed, issued,
+    resulted, released, filed, entered, ordered, registered, registration, authori[sz]ed, lmp,
+    period, previous, prior, last, next, repeat, geb[a-z]*, [a-z]*eingang[a-z]*, befund[a-z]*,
+    nee?, naissance, edite, recu, nacimiento, recepcion, informe, emision, impresion`,
+  nonEnglishCollection: `[a-z]*(?:ent|ab)nahme[a-z]*, entnommen, abgenommen, [a-z]*gewinnung,
+    [a-z]*abgabe[a-z]*, probendatum, prelevee?s?, prelevement, recueil(?:li)?, prise de sang, toma,
+    tomada, extraccion, extraida, recogida, recoleccion, obtencion, muestra, muestreo`,
+  collection: `collected(?:on)?, collection, coll, drawn?, taken, sampled, sampling, obtained,
+    produced, (?:sample|specimen|test) date, date of (?:sample|specimen|test)`,
+};
