@@ -1,6 +1,5 @@
 import { addDays, getToday } from '../dates/index.js';
 import { DomainError } from '../errors.js';
-import { listKnownTasks } from './todayProtocol.js';
 
 /**
  * Validates a parsed `PUT /task-checks` body and fixes its `checkedAt`. Storage must then ignore a
@@ -19,9 +18,7 @@ export function resolveTaskCheck(check, { timeZone }, now) {
 }
 
 /** Idempotently records a check in `todayProtocol.checks`; follow it with `rebuildTodayProtocol`. */
-export function applyTaskCheck(todayProtocol, { taskId, date, done }) {
-  const taskKey = listKnownTasks(todayProtocol).find(({ id }) => id === taskId)?.key;
-  if (!taskKey) return todayProtocol;
+export function applyTaskCheck(todayProtocol, { taskKey, date, done }) {
   const checks = todayProtocol.checks.filter(
     (check) => check.taskKey !== taskKey || check.date !== date,
   );

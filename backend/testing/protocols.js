@@ -1,0 +1,48 @@
+// API calls for the protocol lifecycle. They work on the clients of both servers.
+import { randomUUID } from 'node:crypto';
+import { getMarker } from '@seedleaf/domain';
+import { expectSuccess } from './apiClient.js';
+
+export const getTodayProtocol = (member) => expectSuccess(member.get('/protocol/today'));
+
+export async function listQueueItems(reviewer) {
+  return (await expectSuccess(reviewer.get('/review/queue?limit=100'))).items;
+}
+
+/** The open draft that `report` prompted, with its `url`, or undefined. */
+export async function findDraft(reviewer, report) {
+  const items = await listQueueItems(reviewer);
+  const item = items.find(({ basedOnReportId }) => basedOnReportId === report.id);
+  if (!item) return undefined;
+  const url = `/review/protocols/${item.id}`;
+  return { ...(await expectSuccess(reviewer.get(url))), url, report };
+}
+
+/** Saves a typed report. `values` maps a marker code to its canonical value. */
+export function saveValues(member, values, collectedOn = '2025-12-14') {
+  const rows = Object.entries(values).map(([markerCode, value]) => ({
+    markerCode,
+    value,
+    unit: getMarker(markerCode).canonicalUnit,
+  }));
+  return expectSuccess(member.post('/reports/manual', { collectedOn, rows }));
+}
+
+export async function openDraft({ member, reviewer }, values, collectedOn) {
+  return findDraft(reviewer, await saveValues(member, values, collectedOn));
+}
+
+/** Returns the member's `GET /protocol/today` body, with the `report` behind it. */
+export async function approvePlan(clients, values, collectedOn) {
+  const { url, report } = await openDraft(clients, values, collectedOn);
+  await expectSuccess(clients.reviewer.post(`${url}/approve`, {}));
+  return { ...(await getTodayProtocol(clients.member)), report };
+}
+
+export const findTask = ({ tasks }, taskKey) => tasks.find(({ key }) => key === taskKey);
+
+/** A `PUT /task-checks` body that checks `taskKey` on the date of `plan`. */
+export function createCheck(plan, taskKey, fields) {
+  const taskId = findTask(plan, taskKey).id;
+  return { id: randomUUID(), taskId, date: plan.date, done: true, ...fields };
+}
