@@ -44,4 +44,5 @@ export * from './overlays/Sheet';
 export { showToast, useToast } from './overlays/toastStore';
 export * from './overlays/useDiscardGuard';
 export * from './overlays/useDisclosure';
+export * from './overlays/useSheetRequest';
 export * from './UiProvider';
