@@ -1,5 +1,6 @@
 import { convertToCanonical, getMarker } from '@seedleaf/domain';
 import { resolveMarker } from '../names/resolveMarker.js';
+import { isFootnoteCode } from '../tokens/tokenize.js';
 import { resolveUnit } from '../tokens/units.js';
 import { listFlagReasons } from './confidence.js';
 
@@ -7,6 +8,7 @@ const MAX_UNIT_LENGTH = 30;
 const MAX_OTHER_NAME_WORDS = 8;
 const MAX_VALUE = 1e9;
 
+const UNITLESS_PATTERN = /\b(?:ph|inr|homa|ratio|index|indice|quotient|score|gravity)\b/;
 const PHASE_PATTERNS = Object.entries({
   mid_luteal: /mid.?luteal/,
   luteal: /luteal|lutea\b/,
@@ -26,7 +28,7 @@ function hasResultEvidence(reading, markerCode) {
   const { name, valueToken, unitToken, ranges, isCommentary, isOnNameLine } = reading;
   const isInResultColumn = valueToken.role === 'result' && !valueToken.column?.isInherited;
   const hasRange = ranges.usedRanges.length > 0;
-  if (valueToken.value >= MAX_VALUE) return false;
+  if (valueToken.value >= MAX_VALUE || (isFootnoteCode(valueToken) && !unitToken)) return false;
   if (isCommentary && !(unitToken && (hasRange || (markerCode && !valueToken.comparator))))
     return false;
   if (markerCode) {
@@ -39,12 +41,14 @@ function hasResultEvidence(reading, markerCode) {
   }
   const isName =
     /[a-z].?[a-z\d]|^k$/.test(name.text) && name.text.split(' ').length <= MAX_OTHER_NAME_WORDS;
-  const isInOwnCell = !valueToken.previous && isOnNameLine;
+  const isInOwnCell =
+    isOnNameLine && /^:? ?$/.test(valueToken.cell.text.slice(0, valueToken.start));
+  const isUnitless = UNITLESS_PATTERN.test(name.text);
   return (
     isName &&
     (reading.hasOwnUnit ||
       (hasRange && (isOnNameLine || unitToken)) ||
-      (isInResultColumn && isInOwnCell))
+      ((isInResultColumn || isUnitless) && isInOwnCell))
   );
 }
 

@@ -59,6 +59,8 @@ function hasUnclearText({ valueToken, unitToken, ranges, isUnitRepaired, page })
 function isImplausible(row, { page, flag }) {
   if (row.valueCanonical === null) return false;
   if (!isPlausibleValue(row.markerCode, row.valueCanonical)) return true;
+  // A total of 100% is the sum of the motile and immotile grades.
+  if (row.markerCode === 'SPERM_MOTILITY_TOTAL') return row.value === 100;
   if (row.markerCode === 'SPERM_MORPHOLOGY') return row.value > MAX_STRICT_MORPHOLOGY;
   const isFarAbove =
     row.labRefUnit === row.unit && row.value > MAX_OCR_RANGE_EXCESS * (row.labRefHigh ?? Infinity);

@@ -9,7 +9,15 @@ const SEX_SYMBOLS = { '♀': 'female', '♂': 'male' };
 const STATUS_PATTERN = /^(?:[a-z]|normal|high|low|optimal|borderline|(?:de|in|su)[a-z]{3,8}ent)$/;
 
 function readQualifiers(tokens) {
-  const tags = collectTags(segmentRangeLabel(joinWords(tokens)));
+  const terms = segmentRangeLabel(joinWords(tokens));
+  // In "High · Expected range 2-12", the tier before the keyword is the status of the result.
+  const keywordIndex = terms.findLastIndex(
+    ({ tags, text }) => tags[0] === 'keyword' && text !== 'range',
+  );
+  const isStatus = ({ tags, text }, index) =>
+    tags[0] === 'abnormalTier' &&
+    (index < keywordIndex || (/^(?:high|low)$/.test(text) && terms[index + 1]?.text === 'range'));
+  const tags = collectTags(terms.filter((term, index) => !isStatus(term, index)));
   for (const { text } of tokens) if (SEX_SYMBOLS[text]) tags.add(SEX_SYMBOLS[text]);
   const sexes = ['female', 'male'].filter((sex) => tags.has(sex));
   const age = tokens.find(({ type }) => type === 'age');

@@ -34,11 +34,17 @@ function readFlag({ token, entry }, ranges) {
 /** The unit may also stand before the value, in the name, in a range or in the column's title. */
 function findUnitToken(value, entries) {
   if (value.unit) return value.unit;
-  const isOwnUnit = (token) =>
+  const isMeasure = (token) =>
     isUnit(token) && !isDuration(token) && token.previous?.role !== 'change';
   const lines = [value.entry, ...entries.slice(0, MAX_LINES_TO_UNIT)].map((entry) => entry.line);
   const tokens = lines.flatMap((line) => line.tokens).filter((token) => !token.cell.isProse);
-  return tokens.find(isOwnUnit) ?? value.token.column?.unit;
+  return tokens.find(isMeasure) ?? value.token.column?.unit;
+}
+
+/** Tests that the unit is the value's, and that neither is part of a phrase such as "28 day cycle". */
+function isOwnUnit(unitToken, { unit, entry, token }) {
+  if (!unit) return entry.line.tokens.includes(unitToken) && unitToken.cell !== token.cell;
+  return !(isDuration(unit) && unit.next && isWord(unit.next));
 }
 
 /** Returns text that stands where a unit should, although it is none that the grammar knows. */
@@ -105,7 +111,7 @@ export function readBlock(block, dateOrder) {
     name: block.name,
     valueToken: value.token,
     unitToken,
-    hasOwnUnit: line.tokens.includes(unitToken),
+    hasOwnUnit: isOwnUnit(unitToken, value),
     printedUnit: unitToken
       ? getUnitText(unitToken)
       : (value.impliedUnit ?? findUnparsedUnit(value)),
@@ -117,7 +123,7 @@ export function readBlock(block, dateOrder) {
     section: line.section,
     isCommentary: line.isCommentary,
     isOnNameLine: value.entry === block.entries[0],
-    isLayoutUncertain: value.isUncertain || Boolean(block.isDistantChild),
+    isLayoutUncertain: value.isUncertain || Boolean(block.isInterrupted),
     nearbyText: block.entries
       .slice(0, 3)
       .flatMap((entry) =>

@@ -1,8 +1,8 @@
 import { mergeBoxes } from '../../boxes.js';
 import { createTermPattern } from '../lexicon.js';
-import { hasAnalyte, segmentName } from '../names/matchName.js';
+import { findMention } from '../names/findMention.js';
 import { joinWords } from '../structure/entries.js';
-import { createLabel, segmentRangeLabel } from '../structure/labels.js';
+import { segmentRangeLabel } from '../structure/labels.js';
 import {
   getPrintedText,
   isBracketed,
@@ -24,6 +24,11 @@ const PERSONAL_PATTERN = createTermPattern(terms.PERSONAL_TERMS);
 const COMMENTARY_PATTERN = createTermPattern(terms.COMMENTARY_TERMS);
 const HISTORY_PATTERN = createTermPattern(terms.HISTORY_TERMS);
 const COMPARISON_PATTERN = new RegExp(`${createTermPattern(terms.COMPARISON_TERMS).source}$`);
+// In "ferritin was normal and her cortisol was 140", the value belongs to another test.
+const NEW_SUBJECT_PATTERN =
+  /;|(?:,|\b(?:and|but|while|with|und|et|y)) (?!(?:which|at|is|was|has|came|measur|now|taken|it|a (?:marker|measure))|[a-z]+ at\b)[a-z]/;
+const UNITLESS_LINK_PATTERN = /^\W{0,3}(?:(?:level )?(?:was|of|is|de|von|a)|.{0,30} at)?\W{0,3}$/;
+const CLAUSE_END_PATTERN = /^(?:[,;(.]|and|but|which|with|und|et|y)$/;
 const DOSE_PATTERN = /^(?:m?c?g|ug|iu|ui|ie|units?|micro|milli|daily|once|twice|tablet)/;
 const ABBREVIATION_PATTERN = /^(?:[a-z]|dr|mrs?|ms|ref|vs|approx|ca|vit|mio)$/;
 
@@ -36,46 +41,6 @@ function splitSentences(tokens) {
     if (/^[.!?•]$/.test(token.text) && !isAbbreviation) sentences.push([]);
   }
   return sentences;
-}
-
-const joinTokens = (tokens, getText) =>
-  tokens
-    .map(
-      (token, index) =>
-        (index > 0 && token.previous?.end !== token.start ? ' ' : '') + getText(token),
-    )
-    .join('');
-
-const isNameTerm = (term) =>
-  term?.tags.length > 0 &&
-  term.start !== null &&
-  !/^(?:neutral|normal|grade.)$/.test(term.tags[0]) &&
-  !/^(?:no|not|last)$/.test(term.text);
-
-/** Finds the last test named in `tokens`, with its qualifiers, and the words on either side. */
-function findMention(tokens) {
-  const text = joinTokens(tokens, (token) => token.text);
-  const nameTerms = segmentName(text);
-  const analyteIndex = nameTerms.findLastIndex(hasAnalyte);
-  if (analyteIndex === -1) return null;
-  const isJoined = (index) =>
-    !/[,;:]/.test(text.slice(nameTerms[index - 1].start ?? 0, nameTerms[index].start));
-  const isSpecimen = (term) => /^(?:serum|plasma|blood|de|du|en)$/.test(term?.text);
-  let [first, last] = [analyteIndex, analyteIndex];
-  while (
-    first > 0 &&
-    (nameTerms[first].start === null ||
-      ((isNameTerm(nameTerms[first - 1]) || isSpecimen(nameTerms[first - 1])) && isJoined(first)))
-  )
-    first -= 1;
-  while (nameTerms[last + 1]?.start === null || isNameTerm(nameTerms[last + 1])) last += 1;
-  const [start, end] = [nameTerms[first].start, nameTerms[last + 1]?.start ?? text.length];
-  const printedText = joinTokens(tokens, getPrintedText).slice(start, end);
-  return {
-    name: createLabel(printedText, text.slice(start, end), {}),
-    lead: text.slice(0, start),
-    link: text.slice(end),
-  };
 }
 
 function findRange(tokens) {
@@ -93,7 +58,7 @@ function findRange(tokens) {
 /** Tests that the clause states the member's current value: not a threshold, target or old value. */
 function statesResult({ lead, link }, value, trailingText) {
   const clause = `${lead.split(/[,;]/).at(-1)} ${link}`;
-  if (link.split(' ').length > MAX_LINK_WORDS + 1 || link.includes(';')) return false;
+  if (link.split(' ').length > MAX_LINK_WORDS + 1 || NEW_SUBJECT_PATTERN.test(link)) return false;
   if (
     COMMENTARY_PATTERN.test(clause.replace(/(?:in|\d) may/, '')) ||
     COMPARISON_PATTERN.test(link.trim())
@@ -104,53 +69,64 @@ function statesResult({ lead, link }, value, trailingText) {
   return isReported || (!value.isVerbal && !COMMENTARY_PATTERN.test(trailingText));
 }
 
-const isMeasurement = (token, next) => token.type === 'number' && isUnit(next) && !isDuration(next);
+function takeClause(tokens) {
+  const end = tokens.findIndex(({ text }) => CLAUSE_END_PATTERN.test(text));
+  return end === -1 ? tokens : tokens.slice(0, end);
+}
+
+/** "41% progressive motility" */
+function findMentionAfter(clauseTokens) {
+  const mention = clauseTokens.some(isNumeric) ? null : findMention(clauseTokens.slice(0, 4));
+  return /^(?:(?:of|de|were) )?(?:normal )?$/.test(mention?.lead) ? { ...mention, link: '' } : null;
+}
+
+function createReading({ mention, valueToken, unitToken, labRange, precedingTokens }) {
+  const tokens = [...precedingTokens.slice(-8), valueToken, labRange?.token ?? valueToken];
+  return {
+    name: mention.name,
+    valueToken,
+    unitToken,
+    hasOwnUnit: Boolean(unitToken),
+    printedUnit: unitToken && getPrintedText(unitToken),
+    ranges: { labRange, printedRanges: [], usedRanges: labRange ? [labRange] : [] },
+    isSentence: true,
+    isOnNameLine: true,
+    nearbyText: `${mention.lead} ${mention.link}`,
+    box: mergeBoxes(tokens.map(({ cell }) => cell)),
+  };
+}
 
 function readSentence(tokens, page) {
   const text = joinWords(tokens);
   const isAboutMember = REPORTING_PATTERN.test(text) || PERSONAL_PATTERN.test(text);
   if (!isAboutMember && COMMENTARY_PATTERN.test(text)) return [];
   let clauseStart = 0;
-  return tokens.flatMap((token, index) => {
+  return tokens.flatMap((valueToken, index) => {
     const next = tokens[index + 1];
-    const unitToken = isMeasurement(token, next) ? next : undefined;
-    const isUnitless = isPlainNumber(token) && !isUnit(next) && !DOSE_PATTERN.test(next?.text);
-    if (!unitToken && !isUnitless) return [];
-    const before = tokens.slice(Math.max(clauseStart, index - MAX_TOKENS_BEFORE_VALUE), index);
-    const mention = findMention(before);
-    // In "rose from 2.1 to 3.4", the name also governs the second number.
-    if (unitToken && !COMPARISON_PATTERN.test(joinWords(before))) clauseStart = index + 2;
-    if (
-      !mention ||
-      (!unitToken &&
-        !/^\W{0,3}(?:(?:level )?(?:was|of|is|de|von|a)|.{0,30} at)?\W{0,3}$/.test(mention.link))
-    )
-      return [];
-    if (!unitToken) clauseStart = index + 1;
+    if (valueToken.type !== 'number' || isDuration(next)) return [];
+    const unitToken = isUnit(next) ? next : undefined;
+    if (!unitToken && (valueToken.comparator || DOSE_PATTERN.test(next?.text))) return [];
 
-    const after = tokens.slice(index + (unitToken ? 2 : 1), index + MAX_TOKENS_AFTER_VALUE);
-    const clauseEnd = after.findIndex((other) =>
-      /^(?:[,;(]|and|but|which|with|und|et|y)$/.test(other.text),
+    const precedingTokens = tokens.slice(
+      Math.max(clauseStart, index - MAX_TOKENS_BEFORE_VALUE),
+      index,
     );
-    if (
-      !statesResult(mention, token, joinWords(clauseEnd === -1 ? after : after.slice(0, clauseEnd)))
-    )
-      return [];
-    const labRange = findRange(after);
-    const cells = [...before.slice(-8), token, labRange?.token ?? token].map(({ cell }) => cell);
+    const valueEnd = index + (unitToken ? 2 : 1);
+    const followingTokens = tokens.slice(valueEnd, valueEnd + MAX_TOKENS_AFTER_VALUE);
+    const clauseTokens = takeClause(followingTokens);
+    const mentionAfter = unitToken?.text === '%' && findMentionAfter(clauseTokens);
+    const mention = mentionAfter || findMention(precedingTokens);
+    if (!unitToken && !UNITLESS_LINK_PATTERN.test(mention?.link)) return [];
+    // In "rose from 2.1 mU/L to 3.4 mU/L", the name also governs the second number.
+    if (!COMPARISON_PATTERN.test(mention?.link))
+      clauseStart = valueEnd + (mentionAfter ? clauseTokens.length : 0);
+    if (!mention || !statesResult(mention, valueToken, joinWords(clauseTokens))) return [];
+
+    const labRange = findRange(followingTokens);
     return {
-      name: mention.name,
-      valueToken: token,
-      unitToken,
-      hasOwnUnit: Boolean(unitToken),
-      printedUnit: unitToken && getPrintedText(unitToken),
-      ranges: { labRange, printedRanges: [], usedRanges: labRange ? [labRange] : [] },
+      ...createReading({ mention, valueToken, unitToken, labRange, precedingTokens }),
       page,
-      isSentence: true,
       isAboutMember,
-      isOnNameLine: true,
-      nearbyText: `${mention.lead} ${mention.link}`,
-      box: mergeBoxes(cells),
     };
   });
 }

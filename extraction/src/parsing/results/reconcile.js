@@ -69,6 +69,8 @@ function reconcileMarker(results, dateOrder) {
   const current = [
     ({ reading }) => !reading.isSentence,
     ({ reading }) => reading.section !== 'history',
+    ({ reading }) => !reading.isCommentary || reading.ranges.usedRanges.length > 0,
+    ({ reading }) => !reading.isLayoutUncertain,
     ({ reading }) => reading.unitToken || reading.ranges.usedRanges.length > 0,
   ].reduce(preferMatches, results);
   const newest = keepNewest(current, dateOrder);

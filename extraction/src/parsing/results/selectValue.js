@@ -2,7 +2,7 @@ import { convertToCanonical } from '@seedleaf/domain';
 import { getHeight, getHeightRatio } from '../../layout/geometry.js';
 import { hasValue } from '../structure/entries.js';
 import { findNewestDate } from '../tokens/dates.js';
-import { getPrintedText, isBracketed, isDate, isUnit } from '../tokens/tokenize.js';
+import { getPrintedText, isBracketed, isDate, isFootnoteCode, isUnit } from '../tokens/tokenize.js';
 import { resolveUnit } from '../tokens/units.js';
 import { preferMatches } from './preferMatches.js';
 
@@ -60,7 +60,7 @@ function selectEntries({ entries }, dateOrder) {
 
 /** Tests whether a number looks like a code, a footnote or a label of a range bar. */
 function isIncidental({ token, entry, unit }, block, bounds) {
-  if (/^0\d$/.test(token.text) && !unit) return true;
+  if (isFootnoteCode(token) && !unit) return true;
   if (isBracketed(token)) return true;
   if (entry === block.entries[0]) return token.role !== 'result' && token.right < block.name.left;
   const isBareLine = entry.tokens.every(({ type }) => type === 'number');

@@ -10,10 +10,10 @@ const MAX_UNTITLED_GAP = 1;
 
 const TEXT_ROLES = new Set(['name', 'unit', 'flag', 'date']);
 
+const isRangeLike = (token) => token.type === 'range' || (token.comparator && isBracketed(token));
+
 function getTypeCost(token, { role }) {
-  if (token.type === 'range' || (token.comparator && isBracketed(token))) {
-    return isRangeRole(role) ? 0 : WRONG_TYPE_COST;
-  }
+  if (isRangeLike(token)) return isRangeRole(role) ? 0 : WRONG_TYPE_COST;
   if (TEXT_ROLES.has(role)) return WRONG_TYPE_COST;
   if (role === 'other' || role === 'unknown') return TEXT_COLUMN_COST / 2;
   return role === 'range' && isPlainNumber(token) ? TEXT_COLUMN_COST : 0;
@@ -46,10 +46,12 @@ function alignTokens(tokens, columns) {
 }
 
 /**
- * Sets `column` and `role` on the numeric `tokens` of a line. `isMisaligned` marks a result that
+ * Sets `column` and `role` on the `numericTokens` of a line. `isMisaligned` marks a result that
  * lies as near to a column of previous results as to its own.
  */
-export function assignColumns(tokens, columns) {
+export function assignColumns(numericTokens, columns) {
+  const hasRangeColumn = columns.some(({ role }) => isRangeRole(role));
+  const tokens = numericTokens.filter((token) => hasRangeColumn || !isRangeLike(token));
   if (tokens.length === 0) return;
   const hasResultColumn = columns.some(({ role }) => role === 'result');
   const assignedColumns = alignTokens(tokens, columns);

@@ -1,7 +1,14 @@
 import { mergeBoxes } from '../../boxes.js';
 import { getHorizontalGap } from '../../layout/geometry.js';
 import { collectTags, createTermPattern } from '../lexicon.js';
-import { isBracketed, isNumeric, isPlainNumber, isUnit, isWord } from '../tokens/tokenize.js';
+import {
+  isBracketed,
+  isFootnoteCode,
+  isNumeric,
+  isPlainNumber,
+  isUnit,
+  isWord,
+} from '../tokens/tokenize.js';
 import { isDuration } from '../tokens/units.js';
 import { NO_RESULT_TERMS } from '../vocabulary/reportTerms.js';
 import { assignColumns } from './columns.js';
@@ -63,7 +70,7 @@ function applyCaptionRole(token) {
   const caption = joinWords(token.captionTokens.slice(-6));
   if (!caption || /(?:in|of|within|outside) ?range$/.test(caption)) return;
   const tags = collectTags(segmentHeader(caption));
-  const isStatus = /^(?:normal|low|high)$/.test(caption);
+  const isStatus = /^(?:normale?s?|low|high|optimal)$/.test(caption);
   const role = isStatus ? undefined : getRole(tags);
   if (role === 'previous' || (!token.role && /^(?:result|range|optimal|change)$/.test(role))) {
     token.role = role;
@@ -77,7 +84,11 @@ function isCensoredValue(token, numerics, name) {
   );
   if (hasRangeCaption || token.captionTokens.some(({ type }) => type === 'age')) return false;
   if (token.role === 'result') return true;
-  if (token.isVerbal || isBracketed(token)) return false;
+  const followsTextResult = token.captionTokens.some(
+    ({ cell }) => cell.label?.kind === 'unknown' && cell.label !== name,
+  );
+  if (token.isVerbal || isBracketed(token) || /[=≤≥]/.test(token.text) || followsTextResult)
+    return false;
   const others = numerics.filter((other) => other !== token && other.role !== 'previous');
   if (others.some((other) => other.type === 'number' && other.left < token.left)) return false;
   if (others.length === 0) return name?.kind !== 'unknown';
@@ -87,6 +98,7 @@ function isCensoredValue(token, numerics, name) {
 function listValues(numerics, name) {
   const values = numerics.filter((token) => {
     if (token.type !== 'number' || (token.role ?? 'result') !== 'result') return false;
+    if (isFootnoteCode(token) && token.previous && !token.next && token.cell.label) return false;
     if (name?.match.rule && isUnit(token.next) && isDuration(token.next)) return false;
     return !token.comparator || isCensoredValue(token, numerics, name);
   });
@@ -106,7 +118,10 @@ export function createEntry(line) {
   if (line.isHeader) return { line, name: null, nameTokens: [], tokens: [], values: [] };
   const nameCells = findNameCells(line);
   const name = nameCells.length > 0 ? nameCells.map((cell) => cell.label).reduce(joinLabels) : null;
-  const nameTokens = name?.kind === 'analyte' ? nameCells.flatMap((cell) => cell.labelTokens) : [];
+  // The words of any other label may be the caption of a range.
+  const nameTokens = nameCells
+    .flatMap((cell) => cell.labelTokens)
+    .filter((token) => name.kind === 'analyte' || isNumeric(token));
   const nameTokenSet = new Set(nameTokens);
   const tokens = line.tokens.filter((token) => !token.cell.isProse && !nameTokenSet.has(token));
   const numerics = tokens.filter(isNumeric);

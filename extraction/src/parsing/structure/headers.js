@@ -28,6 +28,8 @@ export function getRole(tags) {
 const isTitleNumber = (token) =>
   Boolean(token.previous) && !isUnit(token.next) && /^(?:[1-6]|19\d\d|20\d\d)$/.test(token.text);
 
+const isRequestNumber = (token) => /^\d{6,}$/.test(token.text);
+
 /** A narrow gap can leave "Result" in one cell with the title after it. */
 function splitTitles(cell, terms) {
   const splitIndex = terms.findIndex(
@@ -65,8 +67,9 @@ export function readTitles(cell) {
 }
 
 const mayHoldTitles = (line) =>
-  line.tokens.every((token) => !isNumeric(token) || isTitleNumber(token)) &&
-  line.cells.every((cell) => !cell.isProse);
+  line.tokens.every(
+    (token) => !isNumeric(token) || isTitleNumber(token) || isRequestNumber(token),
+  ) && line.cells.every((cell) => !cell.isProse);
 
 const isBareDate = (title) => title.date && !title.date.cell.tokens.some(isWord);
 
@@ -74,7 +77,7 @@ const isBareDate = (title) => title.date && !title.date.cell.tokens.some(isWord)
 export function readHeader(line) {
   if (!mayHoldTitles(line)) return null;
   // "Collected: 3 May   Reported: 4 May" is a form, not a header.
-  if (/[a-z] ?: +\S.*[a-z] ?: +\S/.test(line.text.slice(0, 300))) return null;
+  if (line.cells.filter((cell) => /(?:^|\D): ?\S/.test(cell.text)).length > 1) return null;
   const titles = line.cells.flatMap(readTitles);
   if (
     titles.some((title, index) => index > 0 && isBareDate(title) && isBareDate(titles[index - 1]))
@@ -87,8 +90,13 @@ export function readHeader(line) {
   const hasCompanion = roles.has('name') || roles.has('unit') || titles.some(isBareDate);
   const hasValueColumn =
     roles.has('result') || roles.has('previous') || (roles.has('range') && hasCompanion);
-  const hasSeveralRoles = roles.size + Number(titles.some(isBareDate)) >= 2;
-  return hasValueColumn && hasSeveralRoles && knownCount * 2 >= titles.length ? titles : null;
+  const tableRoles = [...roles].filter((role) => role !== 'other');
+  const hasSeveralRoles = tableRoles.length + Number(titles.some(isBareDate)) >= 2;
+  return hasValueColumn &&
+    hasSeveralRoles &&
+    knownCount * 2 >= titles.length - line.tokens.filter(isRequestNumber).length
+    ? titles
+    : null;
 }
 
 /** Returns the titles of a line that may be another row of the header beside it, or else null. */

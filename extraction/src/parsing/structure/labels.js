@@ -1,7 +1,14 @@
 import { locateSpan } from '../../layout/cells.js';
 import { collectTags, createLexicon, createTermPattern, listUnknownTerms } from '../lexicon.js';
 import { matchName } from '../names/matchName.js';
-import { isDate, isNumeric, isPlainNumber, isUnit, isWord } from '../tokens/tokenize.js';
+import {
+  isDate,
+  isFootnoteCode,
+  isNumeric,
+  isPlainNumber,
+  isUnit,
+  isWord,
+} from '../tokens/tokenize.js';
 import { isDuration } from '../tokens/units.js';
 import { HEADER_TERMS } from '../vocabulary/headerTerms.js';
 import { RANGE_TERMS } from '../vocabulary/rangeTerms.js';
@@ -19,10 +26,12 @@ const startsWith = (text, pattern) => text.replace(/^[^a-z]{1,4}/, '').search(pa
 
 function classifyLabel(text, match) {
   if (startsWith(text, METHOD_PATTERN)) return 'method';
-  if (match.isAnalyte) return 'analyte';
+  const isMetadata = startsWith(text, METADATA_PATTERN);
+  if (match.isAnalyte)
+    return isMetadata && match.terms[0].tags.length === 0 ? 'metadata' : 'analyte';
   if (match.unknownCount === 0) return 'qualifier';
   if (isFullyKnown(segmentRangeLabel(text)) || isFullyKnown(segmentHeader(text))) return 'caption';
-  return startsWith(text, METADATA_PATTERN) ? 'metadata' : 'unknown';
+  return isMetadata ? 'metadata' : 'unknown';
 }
 
 /**
@@ -43,7 +52,8 @@ export function createTokenLabel(tokens) {
   const [{ cell, start }, { end }] = [tokens[0], tokens.at(-1)];
   const foldedText = tokens
     .map((token) => {
-      const isOmitted = token.type === 'age' || (isUnit(token) && !isDuration(token));
+      const isOmitted =
+        token.type === 'age' || isFootnoteCode(token) || (isUnit(token) && !isDuration(token));
       const separator = token.previous?.end === token.start ? '' : ' ';
       return isOmitted ? ' ' : separator + token.text;
     })

@@ -21,8 +21,11 @@ const isFunctionWord = (token) =>
 function startsWithResult({ label, labelTokens }) {
   const number = labelTokens?.at(-1).next;
   if (!number || !isNumeric(number)) return false;
-  if (label.kind === 'caption') return /range|result|value/.test(label.text);
-  if (!isExactMarker(label.match) || CONNECTING_WORDS.has(number.previous.text)) return false;
+  if (label.kind === 'caption' && /range|result/.test(label.text)) return true;
+  const isKnown =
+    label.kind === 'caption' ||
+    (label.kind === 'analyte' && label.match.unbracketedUnknownCount === 0);
+  if (!isKnown || CONNECTING_WORDS.has(number.previous.text)) return false;
   return !isFunctionWord(isUnit(number.next) ? number.next.next : number.next);
 }
 

@@ -42,7 +42,7 @@ function continuesName(upper, lower, next) {
   if (lower.line.isHeading && !lower.name.text.includes(':')) return false;
   if (lower.name.kind !== 'qualifier')
     return upper.name.kind === 'unknown' && /^[a-z]{3}/.test(lower.name.printedText);
-  if (lower.line.cells[0].tokens.some(isNumeric)) return false;
+  if (!isModifier(lower.name) || lower.line.cells[0].tokens.some(isNumeric)) return false;
   // A qualifier between two rows belongs to the nearer one.
   const belongsToNext =
     areStacked(lower, next) &&

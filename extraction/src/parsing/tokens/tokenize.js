@@ -73,7 +73,11 @@ const TOKEN_RULES = [
   ['code', /\d/, String.raw`\d{1,12}(?:[-/]\d{1,12}){1,4}`],
   ['number', /[\w.<>=≤≥]/, `(?:${COMPARATOR} ?)?(?<digits>${NUMBER})(?:${SUFFIX})?`, readNumber],
   ['code', /\d/, String.raw`\d[\d.,]{0,40}`],
-  ['word', /[a-zœßβα]/, String.raw`[a-z]\d{1,2}(?![.,]?\d)|[a-z]{1,3}\d{4,20}|[a-zœßβα]{1,60}`],
+  [
+    'word',
+    /[a-zœßβα]/,
+    String.raw`[a-z]\d{1,2}(?![.,]?\d)|[a-z]{1,3}\d{4,20}|[a-zœßβα]{1,60}(?:(?:(?<=t)[34]|(?<=b)12)(?![.,]?\d)|(?<=a)1c)?`,
+  ],
   ['symbol', /\S/, String.raw`\S`],
 ].map(([type, firstCharacter, source, readGroups]) => ({
   type,
@@ -133,4 +137,6 @@ export const isPlainNumber = (token) => token.type === 'number' && token.compara
 export const isWord = (token) => token.type === 'word';
 export const isUnit = (token) => token?.type === 'unit';
 export const isDate = (token) => token.type === 'date';
+/** A code such as "01", which names the laboratory that ran a test. */
+export const isFootnoteCode = (token) => /^0\d$/.test(token.text);
 export const isBracketed = (token) => /^[([]$/.test(token.previous?.text ?? '');

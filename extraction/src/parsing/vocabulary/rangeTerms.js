@@ -40,7 +40,8 @@ export const RANGE_TERMS = {
   connector: `phase, fase, adult, adults, adulte, adultes, adulto, adultos, adultas, erwachsene,
     early, mid, late, first, second, third, 1st, 2nd, 3rd, risk, level, levels, value, values,
     valeur, valeurs, valor, valores, by, age, for, in, is, the, of, de, la, en, lab, biological,
-    lower, upper, within, out, above, below, very, potential, possible`,
+    lower, upper, within, out, above, below, very, potential, possible, outside, needs attention, good,
+    view trends, view trend, details, learn more, final`,
 };
 
 /** What a lab prints beside a value that is outside its range. */

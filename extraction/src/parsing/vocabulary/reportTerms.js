@@ -28,7 +28,7 @@ export const METADATA_TERMS = `age, alter, edad, sexe?o?, gender, dob, born, bir
   hosp[a-z]*, unit no, ref no, ref by, your ref, our ref, reg[a-z]*, bill[a-z]*, invoice, barcode,
   specimen (?:id|no|number), sample (?:id|no|number), report[a-z]*, collect[a-z]*, received, printed,
   room, suite, po box, address, zip, version, dossier, auftrag[a-z]*, folio, dni, cycle day,
-  day of cycle, zyklustag, lmp, copyright, kit, visit`;
+  day of cycle, zyklustag, lmp, copyright, conversion, kit, visit`;
 
 export const METHOD_LABEL_TERMS = 'method, methodology, methode, metodo, technique, tecnica';
 

@@ -1,0 +1,47 @@
+import { createLabel } from '../structure/labels.js';
+import { getPrintedText } from '../tokens/tokenize.js';
+import { hasAnalyte, segmentName } from './matchName.js';
+
+const joinTokens = (tokens, getText) =>
+  tokens
+    .map(
+      (token, index) =>
+        (index > 0 && token.previous?.end !== token.start ? ' ' : '') + getText(token),
+    )
+    .join('');
+
+const isNameTerm = (term) =>
+  term?.tags.length > 0 &&
+  !/^(?:neutral|normal|grade.|d2|d3)$/.test(term.tags[0]) &&
+  !/^(?:no|not|last|after|nach|us)$/.test(term.text);
+
+const isSpecimenTerm = (term) => /^(?:serum|plasma|blood)$/.test(term.text);
+
+/**
+ * Finds the last test that `tokens` of a sentence name, with its qualifiers. Returns its `name`,
+ * the `lead` text before it and the `link` text after it, or null.
+ */
+export function findMention(tokens) {
+  const text = joinTokens(tokens, (token) => token.text);
+  const terms = segmentName(text);
+  const analyteIndex = terms.findLastIndex(hasAnalyte);
+  if (analyteIndex === -1) return null;
+
+  // A term whose `start` is null begins inside a word.
+  const extendsLeft = (index) =>
+    terms[index].start === null ||
+    ((isNameTerm(terms[index - 1]) || isSpecimenTerm(terms[index - 1])) &&
+      !/[,;:]/.test(text.slice(terms[index - 1].start ?? 0, terms[index].start)));
+  let [first, last] = [analyteIndex, analyteIndex];
+  while (first > 0 && extendsLeft(first)) first -= 1;
+  while (terms[last + 1]?.start === null || isNameTerm(terms[last + 1])) last += 1;
+
+  const start = terms[first].start;
+  const nameText = text.slice(start, terms[last + 1]?.start).replace(/[ ,;:(=-]{1,6}$/, '');
+  const end = start + nameText.length;
+  return {
+    name: createLabel(joinTokens(tokens, getPrintedText).slice(start, end), nameText, {}),
+    lead: text.slice(0, start),
+    link: text.slice(end).trim(),
+  };
+}

@@ -1,0 +1,79 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { testLayout } from '../../../evaluation/layoutTest.js';
+import { createTextPages } from '../../../evaluation/textPages.js';
+import { parseReport } from '../index.js';
+
+for (const [title, text, expectedRow, source] of [
+  ['an unknown unit', 'Vitamin D    32 xyz    30-100', 'VITAMIN_D 32 xyz 30..100 !unknown_unit'],
+  ['a unit of another marker', 'FSH    7 mIU/L', 'FSH 7 mIU/L !unknown_unit'],
+  ['no unit', 'Ferritin    45    15-150', 'FERRITIN 45 15..150 !missing_unit'],
+  ['an implausible value', 'HbA1c    54 %', 'HBA1C 54 % !implausible_value'],
+  [
+    'an ambiguous separator',
+    'Vitamin B12    1,250 pg/mL',
+    'VITAMIN_B12 1250 pg/mL !ambiguous_number',
+  ],
+  ['a misspelt name', 'Feritin    45 ng/mL', 'FERRITIN 45 ng/mL !uncertain_name'],
+  ['an unknown qualifier', 'Prolactin fraction    9 ng/mL', 'PROLACTIN 9 ng/mL !uncertain_name'],
+  [
+    'a flag that contradicts the value',
+    'TSH    1.8 H    mIU/L    0.4-4.0',
+    'TSH 1.8 mIU/L 0.4..4 !flag_mismatch',
+  ],
+  ['an inverted range', 'TSH    1.8 mIU/L    4.0-0.4', 'TSH 1.8 mIU/L 4..0.4 !uncertain_range'],
+  [
+    'a range of another analyte',
+    'Free T4    7.1 ng/dL    4.5-12.0',
+    'FREE_T4 7.1 ng/dL 4.5..12 !uncertain_range',
+  ],
+  [
+    'glucose not stated to be fasting',
+    'Glucose    88 mg/dL',
+    'GLUCOSE_FASTING 88 mg/dL !fasting_unknown',
+  ],
+  [
+    'a decimal point lost by OCR',
+    'TSH    186 mIU/L    0.4-4.0',
+    'TSH 186 mIU/L 0.4..4 !implausible_value',
+    'ocr',
+  ],
+  ['µ read as p', 'Homocysteine    8.8 pmol/L', 'HOMOCYSTEINE 8.8 µmol/L !unclear_text', 'ocr'],
+]) {
+  testLayout(`${title} is flagged`, text, [expectedRow], source);
+}
+
+testLayout(
+  'two values of one marker are both kept and flagged',
+  `
+TSH    1.8 mIU/L    0.4-4.0
+TSH    2.6 mIU/L    0.4-4.0
+TSH    1.8 mIU/L    0.4-4.0`,
+  ['TSH 1.8 mIU/L 0.4..4 !duplicate_marker', 'TSH 2.6 mIU/L 0.4..4 !duplicate_marker'],
+);
+
+testLayout(
+  'look-alike characters and dropped spaces need no flag',
+  `
+HbAlc    36 mmo1/mol    20-41
+SerumfreeT4level13.9pmol/L[12.0-22.0]
+TSH    1.93 ulU/mL    0.45-4.5
+SerumvitaminB12level342ng/L[197-771]
+25-0H Vitamin D    68 nmoI/L`,
+  [
+    'HBA1C 36 mmol/mol 20..41',
+    'FREE_T4 13.9 pmol/L 12..22',
+    'TSH 1.93 µIU/mL 0.45..4.5',
+    'VITAMIN_B12 342 ng/L 197..771',
+    'VITAMIN_D 68 nmol/L',
+  ],
+  'ocr',
+);
+
+test('one improbable digit flags the row', () => {
+  const pages = createTextPages('Ferritin    45 ng/mL', 'ocr');
+  pages[0].words[1].characterConfidences = [0.99, 0.55];
+  const [row] = parseReport(pages).rows;
+  assert.deepEqual([row.value, row.flagReasons], [45, ['unclear_text']]);
+  assert.ok(row.confidence < 0.7);
+});

@@ -1,0 +1,116 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { scoreResult } from '@seedleaf/domain';
+import { parseText, testLayout } from '../../../evaluation/layoutTest.js';
+
+const listRanges = (text) =>
+  parseText(text).rows.map(({ printedRanges }) =>
+    printedRanges.map(({ low, high, sex, cyclePhase, ageMin, ageMax, tier }) =>
+      [
+        `${low ?? ''}..${high ?? ''}`,
+        cyclePhase ?? sex,
+        (ageMin ?? ageMax) && `age ${ageMin ?? ''}..${ageMax ?? ''}`,
+        tier,
+      ]
+        .filter(Boolean)
+        .join(' '),
+    ),
+  );
+
+test('scoring selects the printed range that fits the member, not the first', () => {
+  const [row] = parseText('Ferritin    20    ng/mL    M: 30-400  F: 13-150').rows;
+  assert.deepEqual(scoreResult(row, { sexAtBirth: 'female', age: 30 }).referenceRange, {
+    low: 13,
+    high: 150,
+  });
+  assert.equal(scoreResult(row, { sexAtBirth: 'male', age: 30 }).status, 'attention');
+});
+
+test('a sex on its own line applies to the age bands below it', () => {
+  const text = `
+SHBG     48    nmol/L     Men
+                          20-49 years   18.3 - 54.1
+                          >= 50 years   20.6 - 76.7
+                          Women
+                          20-49 years   32.4 - 128`;
+  assert.deepEqual(listRanges(text), [
+    ['18.3..54.1 male age 20..49', '20.6..76.7 male age 50..', '32.4..128 female age 20..49'],
+  ]);
+});
+
+test('captions may follow their ranges', () => {
+  const text = `
+LH     6,1    mUI/mL     2,4 - 12,6 (fase folicular)
+                         14,0 - 95,6 (pico ovulatorio)
+                         1,0 - 11,4 (fase lútea)`;
+  assert.deepEqual(listRanges(text), [
+    ['2.4..12.6 follicular', '14..95.6 ovulatory', '1..11.4 luteal'],
+  ]);
+});
+
+test('ranges centred on their row are not given to the row above', () => {
+  const text = `
+TSH     1,6    mU/l     0,27 - 4,2
+                        Follikelphase 3,5 - 12,5
+FSH     7,0    U/l      Ovulationsphase 4,7 - 21,5
+                        Lutealphase 1,7 - 7,7
+                        Follikelphase 2,4 - 12,6
+LH      5,0    U/l      Ovulationsphase 14 - 95,6
+                        Lutealphase 1,0 - 11,4`;
+  assert.deepEqual(listRanges(text), [
+    [],
+    ['3.5..12.5 follicular', '4.7..21.5 ovulatory', '1.7..7.7 luteal'],
+    ['2.4..12.6 follicular', '14..95.6 ovulatory', '1..11.4 luteal'],
+  ]);
+});
+
+test('an age column without the word "years" is not a range', () => {
+  const text = `
+AMH      2.4 ng/mL
+   Age         Range
+   25-29       0.89 - 9.85
+   30-34       0.58 - 8.13`;
+  assert.deepEqual(listRanges(text), [['0.89..9.85 age 25..29', '0.58..8.13 age 30..34']]);
+});
+
+testLayout(
+  'the sufficient tier is the range',
+  `
+Vitamin D, 25-OH     24    ng/mL    Deficient: <20
+                                    Insufficient: 20 - 29
+                                    Sufficient: 30 - 100
+                                    Toxic: >100`,
+  ['VITAMIN_D 24 ng/mL 30..100 (4 ranges)'],
+);
+
+testLayout(
+  'one-sided ranges in symbols and in words',
+  `
+Estradiol       31     pg/mL    < OR = 39
+Homocystein     9.1    umol/L   bis 12
+Folate          12     ng/mL    Greater than 5.4
+hs-CRP          0.8    mg/L     Up to 3.0
+Vitamin D       44     ng/mL    30 or more`,
+  [
+    'ESTRADIOL 31 pg/mL ..39',
+    'HOMOCYSTEINE 9.1 umol/L ..12',
+    'FOLATE 12 ng/mL 5.4..',
+    'HS_CRP 0.8 mg/L ..3',
+    'VITAMIN_D 44 ng/mL 30..',
+  ],
+);
+
+testLayout(
+  'a result in two units is one row with the range of its own unit',
+  `
+Glucose, fasting     90 mg/dL    70-99       5.0 mmol/L    3.9-5.5
+HbA1c (NGSP)         5.4 %       4.0-5.6
+HbA1c (IFCC)         36 mmol/mol   20-38
+Vitamin D            30 ng/mL (75 nmol/L)    30-100 ng/mL`,
+  ['GLUCOSE_FASTING 90 mg/dL 70..99', 'HBA1C 5.4 % 4..5.6', 'VITAMIN_D 30 ng/mL 30..100'],
+);
+
+test('a range in another unit keeps that unit', () => {
+  const [row] = parseText('Vitamin D     30 ng/mL     50 - 125 nmol/L').rows;
+  assert.deepEqual([row.unit, row.labRefLow, row.labRefUnit], ['ng/mL', 50, 'nmol/L']);
+});

@@ -1,0 +1,76 @@
+import { testLayout } from '../../../evaluation/layoutTest.js';
+
+testLayout(
+  'a letter gives current values, not earlier ones, targets or doses',
+  `
+Her ferritin has risen from 9 ug/L to 38 ug/L. Last year her TSH was 5.2 mU/L. Her TSH
+is now 1.9 mU/L (0.27-4.2), which suggests that the dose is right. Her free testosterone
+was 12 pmol/L and her progesterone was less than 0.5 nmol/L. We aim for a vitamin D of
+75 nmol/L, so she takes vitamin D 1000 IU and folic acid 5 mg daily.`,
+  [
+    'FERRITIN 38 ug/L',
+    'TSH 1.9 mU/L 0.27..4.2',
+    '"free testosterone" 12 pmol/L',
+    'PROGESTERONE <0.5 nmol/L',
+  ],
+);
+
+testLayout(
+  'results listed on one line',
+  'Day 3 bloods: FSH 7.2 IU/L, LH 5.1 IU/L, anti-Mullerian hormone (AMH) 18.4 pmol/L',
+  ['FSH 7.2 IU/L', 'LH 5.1 IU/L', 'AMH 18.4 pmol/L'],
+);
+
+testLayout(
+  'a semen analysis in a sentence, with values before and after their names',
+  `
+His semen analysis showed a volume of 2.8 ml and a sperm concentration of 34 million/ml, with
+41% progressive motility and 5% normal forms.`,
+  [
+    'SEMEN_VOLUME 2.8 ml',
+    'SPERM_CONCENTRATION 34 million/ml',
+    'SPERM_MOTILITY_PROGRESSIVE 41 %',
+    'SPERM_MORPHOLOGY 5 %',
+  ],
+);
+
+testLayout(
+  'sentences in German, French and Spanish',
+  `
+Der AMH-Wert lag bei 1,8 ng/ml, das TSH betrug 2,1 mU/l (Norm 0,3 bis 4,2).
+
+Votre ferritine est à 24 µg/L et votre vitamine B12 est de 410 pg/mL.
+
+Su prolactina fue de 18,5 ng/mL.`,
+  [
+    'AMH 1.8 ng/ml',
+    'TSH 2.1 mU/l 0.3..4.2',
+    'FERRITIN 24 µg/L',
+    'VITAMIN_B12 410 pg/mL',
+    'PROLACTIN 18.5 ng/mL',
+  ],
+);
+
+testLayout(
+  'numbers in commentary are not results',
+  `
+Ferritin     45    ng/mL    15-150
+
+HbA1c 6.5% or higher indicates diabetes.
+A TSH of 10 mIU/L is usually treated.
+Vitamin D <20 ng/mL suggests deficiency.
+In one study the mean AMH was 2.3 ng/mL.
+If your prolactin is 100 ng/mL, see a doctor.
+Conversion: testosterone 1 ng/mL = 3.47 nmol/L`,
+  ['FERRITIN 45 ng/mL 15..150'],
+);
+
+testLayout(
+  'the value of another test in the same sentence is not taken',
+  'Her ferritin was normal and her cortisol was 140 ng/mL.',
+  [],
+);
+
+testLayout('a value without a unit is flagged', 'Her AMH was 14.2 when we measured it.', [
+  'AMH 14.2 !missing_unit',
+]);

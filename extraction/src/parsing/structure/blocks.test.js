@@ -1,0 +1,125 @@
+import { testLayout } from '../../../evaluation/layoutTest.js';
+
+testLayout(
+  'a card gives the value above its range bar, not a tick label',
+  `
+TSH
+Normal range: 0.45 - 4.50 uIU/mL
+            1.93
+     0.45              4.5
+
+Potassium
+Normal range: 3.5 - 5.2 mmol/L
+              4.4
+     3.5               5.2`,
+  ['TSH 1.93 uIU/mL 0.45..4.5', '"Potassium" 4.4 mmol/L 3.5..5.2'],
+);
+
+testLayout(
+  'cards in a grid',
+  `
+Ferritin                              Iron
+Normal range: 15 - 150 ng/mL          Normal range: 27 - 159 ug/dL
+       31                                       88
+  15          150                        27           159
+
+Vitamin B12                           Folate
+Normal range: 232 - 1,245 pg/mL       Normal value: >3.0 ng/mL
+       418                            Value
+  232         1,245                   >20.0`,
+  [
+    'FERRITIN 31 ng/mL 15..150',
+    '"Iron" 88 ug/dL 27..159',
+    'VITAMIN_B12 418 pg/mL 232..1245',
+    'FOLATE >20 ng/mL 3..',
+  ],
+);
+
+testLayout(
+  'a card with captions ignores the previous value',
+  `
+Serum ferritin level                   View trends
+Previous result: 12 ug/L
+Result: 34 ug/L
+Normal range: 13 to 150 ug/L
+
+Serum TSH level
+Your result
+2.1 mU/L
+The normal range is between 0.27 and 4.2`,
+  ['FERRITIN 34 ug/L 13..150', 'TSH 2.1 mU/L 0.27..4.2'],
+);
+
+testLayout(
+  'a card with a header of its own',
+  `
+Prolactin
+Your Value          Standard Range
+14.2 ng/mL          4.8 - 23.3 ng/mL`,
+  ['PROLACTIN 14.2 ng/mL 4.8..23.3'],
+);
+
+testLayout(
+  'a dated history gives its newest value',
+  `
+Vitamin D
+12 Mar 2025      31 nmol/L
+20 Sep 2026      72 nmol/L
+15 Jan 2026      55 nmol/L`,
+  ['VITAMIN_D 72 nmol/L'],
+);
+
+testLayout(
+  'a list with a date on each row gives the newest of each test',
+  `
+18-Aug-2026   Serum TSH level        2.2 mU/L     (0.27 - 4.2)
+02-Feb-2026   Serum TSH level        5.1 mU/L     (0.27 - 4.2)`,
+  ['TSH 2.2 mU/L 0.27..4.2'],
+);
+
+testLayout(
+  'a card without a result does not take the value of the next',
+  `
+Ferritin
+Pending
+
+Cortisol
+140 ng/mL`,
+  ['"Cortisol" 140 ng/mL'],
+);
+
+testLayout(
+  'a record with a field on each line',
+  `
+Test:        Anti-Mullerian Hormone
+Result:      14.2
+Units:       pmol/L
+Ref. range:  4.1 - 58.0`,
+  ['AMH 14.2 pmol/L 4.1..58'],
+);
+
+testLayout(
+  'a status beside or above the value is not a name',
+  `
+Ferritin                    Optimal
+In range     68 ng/mL
+Range 15-150
+
+Vitamin D
+Needs attention
+21 ng/mL     Low
+Range 30-100`,
+  ['FERRITIN 68 ng/mL 15..150', 'VITAMIN_D 21 ng/mL 30..100'],
+);
+
+testLayout(
+  'tiles with the value above the name',
+  `
+45 ng/mL
+Ferritin
+
+
+14.2 ng/mL
+Prolactin`,
+  ['FERRITIN 45 ng/mL', 'PROLACTIN 14.2 ng/mL'],
+);

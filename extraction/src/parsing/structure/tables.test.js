@@ -1,0 +1,204 @@
+import { testLayout } from '../../../evaluation/layoutTest.js';
+
+testLayout(
+  'a previous result, its date and a lab code are not the result',
+  `
+Test                     Current Result and Flag   Previous Result and Date   Units    Reference Interval
+TSH 01                     2.140                     3.010    03/14/2025      uIU/mL   0.450-4.500
+Hemoglobin A1c 01          5.9      High             5.5      03/14/2025      %        4.8-5.6
+   Please Note: 01
+        Prediabetes: 5.7 - 6.4
+        Diabetes: >6.4
+        Glycemic control for adults with diabetes: <7.0
+Ferritin 02                                          44       03/14/2025      ng/mL    15-150
+Folate (Folic Acid), Serum >20.0                     14.1     03/14/2025      ng/mL    >3.0`,
+  ['TSH 2.14 uIU/mL 0.45..4.5', 'HBA1C 5.9 % 4.8..5.6', 'FOLATE >20 ng/mL 3..'],
+);
+
+testLayout(
+  'a previous column may precede the result, under a header of two lines',
+  `
+                 Previous     Current                Reference
+Test             Result       Result      Units      Range
+Ferritin         18           41          ug/L       13 - 150
+Vitamin B12                   388         ng/L       197 - 771`,
+  ['FERRITIN 41 ug/L 13..150', 'VITAMIN_B12 388 ng/L 197..771'],
+);
+
+testLayout(
+  'the value may precede the name',
+  `
+Result    Units     Test             Range
+1.8       mIU/L     TSH              0.4-4.0
+139       mmol/L    Sodium           133-146`,
+  ['TSH 1.8 mIU/L 0.4..4', '"Sodium" 139 mmol/L 133..146'],
+);
+
+testLayout(
+  'row numbers, method columns and separate Min and Max columns',
+  `
+No.   Test Name                  Technology    Value    Units     Min     Max
+1     25-OH VITAMIN D (TOTAL)    C.L.I.A       18.4     ng/mL     30      100
+2     VITAMIN B - 12             E.C.L.I.A     1,245    pg/mL     211     911
+3     CA 125                     C.M.I.A       12       U/mL              35`,
+  ['VITAMIN_D 18.4 ng/mL 30..100', 'VITAMIN_B12 1245 pg/mL 211..911', '"CA 125" 12 U/mL ..35'],
+);
+
+testLayout(
+  'the newest dated column is the result wherever it stands',
+  `
+Component    Ref Range & Units      3/14/2026   9/2/2025   1/20/2025
+TSH          0.40 - 4.50 mIU/L      1.62        2.90       4.71 (H)
+Ferritin     16 - 154 ng/mL                     22         9 (L)`,
+  ['TSH 1.62 mIU/L 0.4..4.5'],
+);
+
+testLayout(
+  'dated columns beside a Result column are history',
+  `
+Analyse       Ergebnis    Einheit   Referenzbereich    12.03.25   04.11.24
+TSH basal     1,92        mU/l      0,27 - 4,20        2,44       3,10
+Ferritin      11     -    µg/l      15   -   150       19         25`,
+  ['TSH 1.92 mU/l 0.27..4.2', 'FERRITIN 11 µg/l 15..150'],
+);
+
+testLayout(
+  'dated columns whose order is ambiguous are flagged',
+  `
+Test     03/04/2026   04/03/2026   Units
+TSH      1.6          2.9          mIU/L`,
+  ['TSH 1.6 mIU/L !uncertain_layout'],
+);
+
+testLayout(
+  'several numbers under no header are flagged',
+  'TSH      2.9     1.6     mIU/L    0.4-4.0',
+  ['TSH 2.9 mIU/L 0.4..4 !uncertain_layout'],
+);
+
+testLayout(
+  'columns continue on the next page',
+  `
+Test          Previous    Result    Units    Range
+TSH           2.9         1.6       mIU/L    0.4-4.0\f
+Ferritin      20          45        ug/L     15-150`,
+  ['TSH 1.6 mIU/L 0.4..4', 'FERRITIN 45 ug/L 15..150'],
+);
+
+testLayout(
+  'a transposed table gives its newest row',
+  `
+Date           FSH          LH           Oestradiol
+               IU/L         IU/L         pmol/L
+14 Jan 2026    9.4          6.0          150
+17 Mar 2026    7.1          4.8          171
+Reference      3.5-12.5     2.4-12.6     45-854`,
+  ['FSH 7.1 IU/L 3.5..12.5', 'LH 4.8 IU/L 2.4..12.6', 'ESTRADIOL 171 pmol/L 45..854'],
+);
+
+testLayout(
+  'tables side by side',
+  `
+Test        Result   Units   Range        Test         Result   Units    Range
+TSH         1.6      mIU/L   0.4-4.0      Ferritin     45       ug/L     15-150
+Sodium      140      mmol/L  133-146      Free T4      15.2     pmol/L   12-22
+Prolactin   Pending                       Iron         17       umol/L   10-30
+                                          Folate       9.1      ug/L     >3.9`,
+  [
+    'TSH 1.6 mIU/L 0.4..4',
+    '"Sodium" 140 mmol/L 133..146',
+    'FERRITIN 45 ug/L 15..150',
+    'FREE_T4 15.2 pmol/L 12..22',
+    '"Iron" 17 umol/L 10..30',
+    'FOLATE 9.1 ug/L 3.9..',
+  ],
+);
+
+testLayout(
+  'pending and cancelled tests give no row',
+  `
+AMH             Pending                 1.0-4.0 ng/mL
+hs-CRP          Cancelled               <3.0 mg/L
+Homocysteine    TNP                     <15 umol/L
+Progesterone    <0.2 ng/mL              0.1-0.9`,
+  ['PROGESTERONE <0.2 ng/mL 0.1..0.9'],
+);
+
+testLayout(
+  'a wrapped name is read whole, whichever line holds the value',
+  `
+Test                   Result   Units    Range
+Sex Hormone Binding
+Globulin               52       nmol/L   32-128
+
+Testosterone,          1.1      ng/dL    0.1-0.9
+Free
+
+17-Hydroxy
+Progesterone           0.8      ng/mL    0.2-1.3
+
+Thyroid Stimulating    1.7      mIU/L    0.4-4.0
+Hormone`,
+  [
+    'SHBG 52 nmol/L 32..128',
+    '"Testosterone, Free" 1.1 ng/dL 0.1..0.9',
+    '"17-Hydroxy Progesterone" 0.8 ng/mL 0.2..1.3',
+    'TSH 1.7 mIU/L 0.4..4',
+  ],
+);
+
+testLayout(
+  'a row under a heading inherits its name',
+  `
+TESTOSTERONE
+   Total        512     ng/dL    264-916
+   Free         11.2    ng/dL    5.0-21.0
+FERRITIN
+   (CLIA)       88      ng/mL    30-400`,
+  [
+    'TESTOSTERONE_TOTAL 512 ng/dL 264..916',
+    '"TESTOSTERONE Free" 11.2 ng/dL 5..21',
+    'FERRITIN 88 ng/mL 30..400',
+  ],
+);
+
+testLayout(
+  'dot leaders and table borders separate cells',
+  `
+Ferritina..............45 ng/mL......(15 - 150)
+| TSH | 1,85 | µUI/mL | 0,27 - 4,20 |
+Homocisteína . . . . . . 8,2 µmol/L    Hasta 15`,
+  ['FERRITIN 45 ng/mL 15..150', 'TSH 1.85 µUI/mL 0.27..4.2', 'HOMOCYSTEINE 8.2 µmol/L ..15'],
+);
+
+testLayout(
+  'the unit may be in the name, and the flag before the value',
+  `
+Ferritin (ug/L)        L 11       15-150
+Vitamin D [nmol/L]     * 38       50-150`,
+  ['FERRITIN 11 ug/L 15..150', 'VITAMIN_D 38 nmol/L 50..150'],
+);
+
+testLayout(
+  'the standard range is preferred to an optimal range',
+  `
+Biomarker     Result    Optimal range    Standard range    Units
+TSH           2.8       1.0 - 2.0        0.4 - 4.5         mIU/L`,
+  ['TSH 2.8 mIU/L 0.4..4.5'],
+);
+
+testLayout(
+  'addresses, identifiers and tables of interpretation give no rows',
+  `
+14 Sample Street, Suite 200        Phone: 555 0100
+Age: 34 years                      Lab No. : 000771
+Test                Result     Units      Reference
+HbA1c               5.4        %          4.0 - 5.6
+Interpretation
+Non diabetic        <5.7
+At risk             5.7 - 6.4
+HbA1c (%)           6      7      8
+Mean glucose        126    154    183
+Page 1 of 2`,
+  ['HBA1C 5.4 % 4..5.6'],
+);
