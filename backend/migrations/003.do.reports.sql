@@ -9,14 +9,10 @@ create table reports (
   -- The collection date that extraction read from the document.
   printed_collected_on date,
   created_at timestamptz not null,
-  -- When the current extraction was requested: at upload or at the last retry.
-  queued_at timestamptz,
   confirmed_at timestamptz
 );
 
 create index reports_user_id_index on reports (user_id, collected_on desc);
-create index reports_in_progress_index on reports (queued_at)
-  where status in ('uploaded', 'reading');
 
 create table report_files (
   report_id uuid not null references reports on delete cascade,
@@ -33,13 +29,12 @@ create index report_files_user_id_index on report_files (user_id, content_hash);
 
 -- Rows exactly as extraction read them. Confirmation compares the member's rows with these.
 create table extracted_rows (
-  id uuid primary key,
   report_id uuid not null references reports on delete cascade,
-  user_id uuid not null references users on delete cascade,
   row_index integer not null,
+  user_id uuid not null references users on delete cascade,
   fields jsonb not null,
   crop_path text,
-  unique (report_id, row_index)
+  primary key (report_id, row_index)
 );
 
 create index extracted_rows_user_id_index on extracted_rows (user_id);

@@ -1,1 +1,2 @@
-export {};
+export * from './questionRules.js';
+export * from './responses.js';

@@ -1,1 +1,5 @@
-export {};
+export * from './confirmation.js';
+export * from './constants.js';
+export * from './extractionOutcome.js';
+export * from './reportRules.js';
+export * from './responses.js';

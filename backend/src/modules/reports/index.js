@@ -1,0 +1,4 @@
+import { jobs } from './jobs.js';
+import { registerRoutes } from './routes.js';
+
+export const reportsModule = { registerRoutes, jobs };

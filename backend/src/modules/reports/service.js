@@ -1,0 +1,6 @@
+export { listReportFiles, listReports } from './readService.js';
+export {
+  getUncertainRow,
+  readUncertainRowCrop,
+  resolveUncertainRow,
+} from './uncertainRowService.js';
