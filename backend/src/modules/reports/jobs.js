@@ -1,5 +1,5 @@
 import { buildExtractionOutcome, buildFailedOutcome, isReportInProgress } from '@seedleaf/domain';
-import { ExtractionError } from '../../../../extraction/src/ExtractionError.js';
+import { ExtractionError } from '@seedleaf/extraction';
 import { enqueueJob } from '../../infrastructure/jobQueue.js';
 import { runMemberTransaction } from '../../infrastructure/memberTransaction.js';
 import { releaseFiles, storeFiles } from '../../infrastructure/storedFiles.js';

@@ -8,8 +8,7 @@ import {
   newReportSchema,
   parseInput,
 } from '@seedleaf/domain';
-import { ExtractionError } from '../../../../extraction/src/ExtractionError.js';
-import { detectFileType } from '../../../../extraction/src/fileType.js';
+import { detectFileType, ExtractionError } from '@seedleaf/extraction';
 
 const SIGNATURE_BYTES = 4096;
 

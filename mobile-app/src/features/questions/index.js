@@ -1,2 +1,18 @@
-export const questionsScreens = {};
-export const specialistScreens = {};
+import { ComposeQuestionScreen } from './screens/ComposeQuestionScreen';
+import { QuestionsScreen } from './screens/QuestionsScreen';
+import { QuestionThreadScreen } from './screens/QuestionThreadScreen';
+import { SpecialistInboxScreen } from './screens/SpecialistInboxScreen';
+import { SpecialistQuestionScreen } from './screens/SpecialistQuestionScreen';
+
+export { NewAnswerNotice } from './components/NewAnswerNotice';
+
+export const questionsScreens = {
+  Questions: QuestionsScreen,
+  ComposeQuestion: ComposeQuestionScreen,
+  QuestionThread: QuestionThreadScreen,
+};
+
+export const specialistScreens = {
+  SpecialistInbox: SpecialistInboxScreen,
+  SpecialistQuestion: SpecialistQuestionScreen,
+};

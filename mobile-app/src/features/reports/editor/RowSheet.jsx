@@ -1,0 +1,74 @@
+import { getMarker, submittedRowSchema } from '@seedleaf/domain';
+import TestTube from 'lucide-react-native/icons/test-tube';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionRow,
+  FormFooter,
+  FormTextField,
+  Sheet,
+  useDisclosure,
+  useFormSubmit,
+  useSchemaForm,
+} from '../../../shared/components';
+import { getResultFormValues, ResultFields } from '../../markers';
+import { RowCrop } from '../components/RowCrop';
+import { getCropUrl } from '../queries';
+import { TestPickerSheet } from './TestPickerSheet';
+
+/** Edits `draft.row`, and calls `onSave` with the parsed row. A new draft has no `key`. */
+export function RowSheet({
+  draft: { key, row, originalRow },
+  reportId,
+  isVisible,
+  onClose,
+  onSave,
+}) {
+  const { t } = useTranslation();
+  const testPicker = useDisclosure();
+  const form = useSchemaForm(submittedRowSchema, {
+    printedName: '',
+    sourceRowIndex: null,
+    ...row,
+    ...getResultFormValues(row),
+  });
+  const { control } = form;
+  const markerCode = useWatch({ control, name: 'markerCode' });
+  const submitRow = useFormSubmit(form, onSave);
+  const isNew = key === undefined;
+
+  function selectMarker(selectedCode) {
+    form.setValue('markerCode', selectedCode, { shouldDirty: true });
+    // An added row has no printed name of its own, so it takes the new marker's.
+    if (!originalRow && selectedCode !== markerCode) form.setValue('printedName', '');
+  }
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      onClose={onClose}
+      title={isNew ? t('reports.editor.add') : t('reports.editor.edit')}
+      hasUnsavedChanges={form.formState.isDirty}
+      footer={<FormFooter control={control} title={t('common.done')} onSubmit={submitRow} />}
+    >
+      {originalRow?.hasCrop && (
+        <RowCrop url={getCropUrl(reportId, originalRow)} name={originalRow.printedName} />
+      )}
+      <ActionRow
+        icon={TestTube}
+        title={getMarker(markerCode)?.name ?? t('reports.editor.otherTest')}
+        subtitle={markerCode ? t('reports.editor.changeMarker') : t('reports.editor.assignMarker')}
+        onPress={testPicker.open}
+      />
+      {markerCode === null && (
+        <FormTextField control={control} name="printedName" label={t('reports.editor.testName')} />
+      )}
+      <ResultFields control={control} markerCode={markerCode} />
+      <TestPickerSheet
+        disclosure={testPicker}
+        selectedCodes={[markerCode]}
+        onSelect={selectMarker}
+      />
+    </Sheet>
+  );
+}
