@@ -36,7 +36,7 @@ describeContract('auth', (server) => {
         isEmailVerified: false,
         timeZone: 'UTC',
         reminderTime: null,
-        unitSystem: 'si',
+        unitSystem: 'conventional',
       },
     );
     assert.equal(await getTokenStatus(body.token), 200);

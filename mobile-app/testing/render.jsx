@@ -30,8 +30,8 @@ async function renderRoot(createRootElement, options) {
     services.hideSplashScreen.mockClear();
     render(createRootElement(services));
     await waitFor(() => expect(services.hideSplashScreen).toHaveBeenCalled(), {
-      interval: 1,
-      timeout: 100_000,
+      interval: 5,
+      timeout: 45_000,
     });
   }
   await launch();

@@ -33,7 +33,7 @@ export function insertUser(context, { email, password, role = 'member', displayN
     timeZone: 'UTC',
     typicalCycleLength: null,
     reminderTime: null,
-    unitSystem: 'si',
+    unitSystem: 'conventional',
     disclaimerAcceptedAt: null,
     createdAt: context.clock.now().toISOString(),
     healthProfile: healthProfileSchema.parse({}),
