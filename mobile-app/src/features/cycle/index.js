@@ -3,6 +3,5 @@ import { PartnerCycleScreen } from './screens/PartnerCycleScreen';
 
 export { PARTNER_SUMMARY_KEY, useIsCycleTabVisible, usePartnerSummary } from './queries';
 export { useCycleSummary } from './useCycleSummary';
-export { useSheetRequest } from './useSheetRequest';
 
 export const cycleScreens = { Cycle: CycleScreen, PartnerCycle: PartnerCycleScreen };

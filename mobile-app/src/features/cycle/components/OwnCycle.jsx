@@ -1,9 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePrivacyMask } from '../../../shared/components';
+import { usePrivacyMask, useSheetRequest } from '../../../shared/components';
 import { buildCycleMarks } from '../calendarMarks';
-import { useSheetRequest } from '../useSheetRequest';
 import { CycleCalendar } from './CycleCalendar';
 import { CycleHistory } from './CycleHistory';
 import { CycleNotices } from './CycleNotices';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryState, Screen } from '../../../shared/components';
-import { usePartnerSummary, useSheetRequest } from '../../cycle';
+import { QueryState, Screen, useSheetRequest } from '../../../shared/components';
+import { usePartnerSummary } from '../../cycle';
 import { EndLinkSheet } from '../components/EndLinkSheet';
 import { LinkedView } from '../components/LinkedView';
 import { LinkSheet } from '../components/LinkSheet';
