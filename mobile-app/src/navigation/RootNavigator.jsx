@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { STAFF_ROLES } from '@seedleaf/domain';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { AppLock } from '../features/auth';
 import { useUser } from '../shared/session';
@@ -10,7 +11,7 @@ import { getStackScreens } from './screens';
 import { renderStaffHomeLayout } from './renderStaffHomeLayout';
 
 // The default on phones. Without it, a browser leaves inactive tabs in the keyboard focus order.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const RootStack = createNativeStackNavigator();
 

@@ -5,10 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, EmptyState } from '../../../shared/components';
 import { spacing } from '../../../shared/theme';
+import { useReports } from '../../reports';
 
+const PENDING_STATUSES = ['uploaded', 'reading', 'needs_confirm'];
+
+/** Renders nothing while a first report is already on its way. */
 export function FirstReportCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { data: reports } = useReports();
+  if (reports?.some(({ status }) => PENDING_STATUSES.includes(status))) return null;
   return (
     <Card padding="none" style={styles.card}>
       <EmptyState

@@ -6,16 +6,26 @@ import { LatestInsightCard } from '../../insights';
 import { HealthRingsCard, ReferralNotices, useResults } from '../../markers';
 import { NewPartnerNotice } from '../../partner';
 import { NewPlanNotice } from '../../protocol';
+import { NewAnswerNotice } from '../../questions';
+import { PendingReportsCard } from '../../reports';
 import { FirstReportCard } from '../components/FirstReportCard';
 import { HomeHeader } from '../components/HomeHeader';
 import { Shortcuts } from '../components/Shortcuts';
 import { SummaryTiles } from '../components/SummaryTiles';
 
-function HealthOverview() {
+function HealthOverview({ onRetry }) {
+  const { data, error } = useResults();
   return (
-    <QueryState query={useResults()} skeleton={<SkeletonCard lineCount={6} />}>
-      {({ results }) => (
-        <FadeIn>{results.length > 0 ? <HealthRingsCard /> : <FirstReportCard />}</FadeIn>
+    <QueryState
+      query={{ data, error, refetch: onRetry }}
+      skeleton={<SkeletonCard lineCount={6} />}
+      isEmpty={({ results }) => results.length === 0}
+      empty={<FirstReportCard />}
+    >
+      {() => (
+        <FadeIn>
+          <HealthRingsCard />
+        </FadeIn>
       )}
     </QueryState>
   );
@@ -27,16 +37,16 @@ export function HomeScreen() {
     'isEmailNoticeDismissed',
     false,
   );
+  const refetchAll = () => queryClient.refetchQueries({ type: 'active' });
   return (
-    <Screen
-      header={<HomeHeader />}
-      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
-    >
+    <Screen header={<HomeHeader />} onRefresh={refetchAll}>
       <ReferralNotices />
+      <PendingReportsCard />
       <NewPlanNotice />
+      <NewAnswerNotice />
       <NewPartnerNotice />
       <SummaryTiles />
-      <HealthOverview />
+      <HealthOverview onRetry={refetchAll} />
       <LatestInsightCard />
       {!isEmailNoticeDismissed && (
         <VerifyEmailNotice onDismiss={() => setIsEmailNoticeDismissed(true)} />

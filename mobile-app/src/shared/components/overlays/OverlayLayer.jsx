@@ -44,18 +44,19 @@ export function Coverable({ cover: ownCover, children }) {
   const { activeModalId } = useContext(LayerContext);
   const inheritedCover = useContext(CoverContext);
   const cover = ownCover || inheritedCover;
+  const isCoverInLayer = Boolean(cover) && !activeModalId;
   return (
     <CoverContext value={cover}>
       <View
         collapsable={false}
-        aria-hidden={Boolean(cover)}
-        style={[styles.content, cover && styles.hidden]}
+        aria-hidden={isCoverInLayer}
+        style={[styles.content, isCoverInLayer && styles.hidden]}
       >
         {children}
       </View>
       {cover && (
         <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
-          {!activeModalId && cover}
+          {isCoverInLayer && cover}
         </View>
       )}
     </CoverContext>

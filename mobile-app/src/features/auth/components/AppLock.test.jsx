@@ -1,0 +1,96 @@
+import { screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import {
+  createFakeServer,
+  createTestServices,
+  renderScreen,
+  setAppState,
+} from '../../../../testing';
+import { fillField, pressButton } from '../../../../testing/interactions';
+import { Button, Sheet, Text, TextField, useDisclosure } from '../../../shared/components';
+import { AppLock } from './AppLock';
+
+const LOCK_TITLE = 'Seedleaf is locked';
+
+function NoteField() {
+  const [note, setNote] = useState('');
+  return <TextField label="Note" value={note} onChangeText={setNote} />;
+}
+
+function ProtectedScreen() {
+  const sheet = useDisclosure();
+  return (
+    <AppLock>
+      <Text>Ferritin 12</Text>
+      <Button title="Open sheet" onPress={sheet.open} />
+      <Sheet title="Edit" isVisible={sheet.isVisible} onClose={sheet.close}>
+        <NoteField />
+      </Sheet>
+    </AppLock>
+  );
+}
+
+async function renderLock({ isAuthenticated, isBiometricLockEnabled = true }) {
+  const server = createFakeServer();
+  const services = createTestServices(server);
+  const { authenticate } = services.biometrics;
+  authenticate.mockResolvedValue(isAuthenticated);
+  const preferences = { isBiometricLockEnabled };
+  return {
+    authenticate,
+    ...(await renderScreen(ProtectedScreen, { server, services, preferences })),
+  };
+}
+
+it('never locks when it is disabled', async () => {
+  const { authenticate } = await renderLock({ isBiometricLockEnabled: false });
+  await setAppState('background');
+  await setAppState('active');
+  expect(screen.getByText('Ferritin 12')).toBeVisible();
+  expect(authenticate).not.toHaveBeenCalled();
+});
+
+it('locks at launch, and does not repeat a cancelled prompt by itself', async () => {
+  const { authenticate } = await renderLock({ isAuthenticated: false });
+  await setAppState('inactive');
+  await setAppState('active');
+  expect(screen.getByText(LOCK_TITLE)).toBeVisible();
+  expect(screen.queryByText('Ferritin 12')).toBeNull();
+  expect(authenticate).toHaveBeenCalledTimes(1);
+
+  authenticate.mockResolvedValue(true);
+  await pressButton('Use face or fingerprint');
+  expect(await screen.findByText('Ferritin 12')).toBeVisible();
+});
+
+it('covers the content while inactive without locking', async () => {
+  const { authenticate } = await renderLock({ isAuthenticated: true });
+  await screen.findByText('Ferritin 12');
+  await setAppState('inactive');
+  expect(screen.queryByText('Ferritin 12')).toBeNull();
+  await setAppState('active');
+  expect(screen.getByText('Ferritin 12')).toBeVisible();
+  expect(authenticate).toHaveBeenCalledTimes(1);
+});
+
+it('locks on resume above an open sheet, whose text survives', async () => {
+  const { authenticate, client } = await renderLock({ isAuthenticated: true });
+  await pressButton('Open sheet');
+  await fillField('Note', 'Half typed');
+  authenticate.mockResolvedValue(false);
+  await setAppState('background');
+  await setAppState('active');
+  expect(authenticate).toHaveBeenCalledTimes(2);
+  expect(screen.getAllByText(LOCK_TITLE)).toHaveLength(1);
+  expect(screen.queryByLabelText('Note')).toBeNull();
+
+  await pressButton('Use my password');
+  await fillField('Password', 'not the password');
+  await pressButton('Unlock');
+  expect(await screen.findByText(/don't match/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Note')).toBeNull();
+
+  await fillField('Password', client.password);
+  await pressButton('Unlock');
+  expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Half typed');
+});
