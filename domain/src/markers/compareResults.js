@@ -1,9 +1,10 @@
 import { getMarker } from './catalogue/index.js';
-import { MARKER_STATUSES } from './constants.js';
 import { getLatestResults } from './latestResults.js';
 import { listCaveats } from './notes.js';
 import { removeFloatError, roundToDecimals } from './numbers.js';
 import { getRangeOffset } from './scoreResult.js';
+
+const DIRECTION_SIGNS = { low: -1, high: 1 };
 
 const isHormone = ({ category, specimen }) =>
   category === 'hormone' || (category === 'reproductive' && specimen === 'blood');
@@ -40,21 +41,18 @@ function getMovementReason(previous, latest) {
       getRangeOffset(getMarker(latest.markerCode), getRoundedValue(result), latest.optimalRange),
     ),
   );
-  const statusChange =
-    MARKER_STATUSES.indexOf(latest.status) - MARKER_STATUSES.indexOf(previous.status);
+  const isSameStatus = previous.status === latest.status;
+  const hasCrossedRange = previousOffset * DIRECTION_SIGNS[latest.direction] < 0;
 
-  if (previousOffset * latestOffset < 0 && latest.status === 'attention') return 'overshoot';
   if (previous.comparator || latest.comparator) {
     const flags = [...previous.scoringFlags, ...latest.scoringFlags];
     const isCertain = !flags.includes('spans_statuses') && getMovement(previous, latest) !== null;
-    if (!isCertain || statusChange <= 0) return 'censored';
+    if (!isCertain || isSameStatus) return 'censored';
   }
-  if (Math.abs(latestOffset) < Math.abs(previousOffset)) {
-    return statusChange < 0 ? 'different_range' : 'toward_optimal';
-  }
-  if (latestOffset === 0) return statusChange === 0 ? 'stayed_optimal' : 'different_range';
-  if (statusChange > 0 && previousOffset * latestOffset >= 0) return 'different_range';
-  return previousOffset * latestOffset < 0 ? 'overshoot' : 'away_from_optimal';
+  if (hasCrossedRange && latest.status === 'attention') return 'overshoot';
+  if (Math.abs(latestOffset) < Math.abs(previousOffset)) return 'toward_optimal';
+  if (latestOffset === 0) return isSameStatus ? 'stayed_optimal' : 'different_range';
+  return hasCrossedRange ? 'overshoot' : 'away_from_optimal';
 }
 
 /**

@@ -53,11 +53,13 @@ function getPrintedRangeSign({ markerCode, value, unit }, labRange) {
   return value > (labRange.high ?? Infinity) ? 1 : 0;
 }
 
-function findReferral(marker, value, { sexAtBirth, cyclePhase }) {
+/** A limit such as "<20" cannot show that a value is high, so only a matching direction counts. */
+function findReferral(marker, value, comparator, { sexAtBirth, cyclePhase }) {
   const [threshold] = marker.referrals
     .filter(
       ({ sex = sexAtBirth, phase = cyclePhase }) => sex === sexAtBirth && phase === cyclePhase,
     )
+    .filter(({ when }) => when.startsWith(comparator ?? ''))
     .filter(({ when, value: limit }) => OPERATORS[when](value, limit))
     .sort((a, b) => URGENCY_LEVELS.indexOf(b.urgency) - URGENCY_LEVELS.indexOf(a.urgency));
   if (!threshold) return null;
@@ -105,7 +107,7 @@ export function scoreResult(row, { sexAtBirth, age, cyclePhase: inferredPhase })
     direction,
     ...ranges,
     rangeSource: labRange ? 'lab' : 'default',
-    referral: findReferral(marker, scoringValue, member),
+    referral: findReferral(marker, scoringValue, row.comparator, member),
     cyclePhase,
     scoringFlags: SCORING_FLAGS.filter((flag) => flagStates[flag]),
   };

@@ -1,0 +1,118 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { saveResults } from '../../../../backend/testing/results';
+import { createFakeServer, renderScreen } from '../../../testing';
+import { HealthRingsCard, markersScreens } from '.';
+
+const { Markers, MarkerDetail } = markersScreens;
+const PRIVACY_MODE = { isPrivacyModeEnabled: true };
+
+const findButton = (name) => screen.findByRole('button', { name });
+const pressButton = async (name) => fireEvent.press(await findButton(name));
+
+async function createRetestedMember(profile) {
+  const server = createFakeServer();
+  const client = await server.createMember({ unitSystem: 'conventional', ...profile });
+  await saveResults(client, '2026-06-01', { VITAMIN_D: 18 });
+  const { TSH } = await saveResults(client, '2026-12-14', {
+    TSH: 45,
+    VITAMIN_D: { value: 90, unit: 'nmol/L' },
+    FERRITIN: { value: 60, unit: 'xyz' },
+    other: { markerCode: null, printedName: 'Haemoglobin', value: 13.1, unit: 'g/dL' },
+  });
+  return { server, client, params: { confirmedReportId: TSH.reportId, markerCode: 'VITAMIN_D' } };
+}
+
+describe('Markers', () => {
+  it('offers an upload when there are no results', async () => {
+    const { navigatedRoutes } = await renderScreen(Markers);
+    await pressButton('Upload a lab report');
+    expect(navigatedRoutes).toMatchObject([{ name: 'UploadReport' }]);
+  });
+
+  it('shows statuses, a referral, what moved and the other rows', async () => {
+    const { navigatedRoutes } = await renderScreen(Markers, await createRetestedMember());
+    expect(await screen.findByText('See a doctor within a week')).toBeOnTheScreen();
+    expect(screen.getByText('18 → 36.1 ng/mL')).toBeOnTheScreen();
+    expect(await findButton(/^Ferritin, 60 xyz, Not scored/)).toBeOnTheScreen();
+    await pressButton('Other results (1)');
+    expect(screen.getByText('13.1 g/dL')).toBeOnTheScreen();
+
+    fireEvent.press(screen.getByRole('checkbox', { name: /Needs attention, 1 marker/ }));
+    expect(screen.queryByText('Vitamins')).toBeNull();
+    await pressButton(/^TSH, 45 mIU\/L, Needs attention/);
+    expect(navigatedRoutes).toEqual([{ name: 'MarkerDetail', params: { markerCode: 'TSH' } }]);
+  });
+
+  it('says when the usual ranges may not apply', async () => {
+    const options = await createRetestedMember();
+    options.client.user = (
+      await options.client.put('/me/health-profile', { isBreastfeeding: true })
+    ).body;
+    await renderScreen(Markers, options);
+    expect(await screen.findByText(/while you are breastfeeding/)).toBeOnTheScreen();
+  });
+});
+
+describe('MarkerDetail', () => {
+  it('shows the change, the printed value and a spoken chart summary', async () => {
+    await renderScreen(MarkerDetail, await createRetestedMember({ unitSystem: 'si' }));
+    expect(await screen.findByText('Up 45 nmol/L since 1 Jun 2026')).toBeOnTheScreen();
+    expect(screen.getByText('Printed as 18 ng/mL')).toBeOnTheScreen();
+    expect(screen.getByText('75–125 nmol/L')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText(/2 results\. 45 nmol\/L on 1 June 2026: Needs attention\. 90/),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps an invalid or unsent edit in the form, then saves it', async () => {
+    const { setOffline } = await renderScreen(MarkerDetail, await createRetestedMember());
+    await pressButton(/^Edit the result of 1 June 2026/);
+    fireEvent.changeText(screen.getByLabelText('Value'), '1,250');
+    await pressButton('Save');
+    expect(await screen.findByText(/can be read in two ways/)).toBeOnTheScreen();
+
+    await setOffline(true);
+    fireEvent.changeText(screen.getByLabelText('Value'), '40,1');
+    await pressButton('Save');
+    expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
+    await setOffline(false);
+    await pressButton('Save');
+    expect(await screen.findByText('Down 4 ng/mL since 1 Jun 2026')).toBeOnTheScreen();
+  });
+
+  it('deletes a result after confirmation and still explains the marker', async () => {
+    await renderScreen(MarkerDetail, {
+      ...(await createRetestedMember()),
+      params: { markerCode: 'TSH' },
+    });
+    await pressButton(/^Edit the result/);
+    await pressButton('Delete');
+    await pressButton('Delete result');
+    expect(await screen.findByText('Not tested yet')).toBeOnTheScreen();
+    expect(screen.getByText(/tells your thyroid to work/)).toBeOnTheScreen();
+  });
+});
+
+describe('HealthRingsCard', () => {
+  it('distinguishes an empty ring from one with no data', async () => {
+    await renderScreen(HealthRingsCard, await createRetestedMember());
+    expect(
+      await screen.findByLabelText('Hormones, 0% optimal or in range, 1 of 6 tested'),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Metabolic, No data, 0 of 5 tested')).toBeOnTheScreen();
+  });
+});
+
+describe('privacy mode', () => {
+  it.each([
+    ['Markers', Markers, 'Vitamins'],
+    ['MarkerDetail', MarkerDetail, 'History'],
+    ['HealthRingsCard', HealthRingsCard, 'My Health'],
+  ])('masks the text and labels of %s', async (_name, Component, loadedText) => {
+    await renderScreen(Component, { ...(await createRetestedMember()), preferences: PRIVACY_MODE });
+    await screen.findByText(loadedText);
+    const privatePattern = /36\.1|\b(18|45|90)\b|100%|Needs attention/;
+    expect(screen.queryAllByText(privatePattern)).toHaveLength(0);
+    expect(screen.queryAllByLabelText(privatePattern)).toHaveLength(0);
+  });
+});
