@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { isReportInProgress } from '@seedleaf/domain';
 import { expectSuccess } from './apiClient.js';
 
 /** Bytes that pass as a PDF by their signature, for tests whose extractor is a stub. */
@@ -17,6 +19,11 @@ export function createUploadForm({ files = [createPdfBytes()], ...fields } = {})
 /** Uploads as `member`, runs the extraction job on `server` and returns the report. */
 export async function uploadAndExtract(server, member, formOptions) {
   const { id } = await expectSuccess(member.post('/reports', createUploadForm(formOptions)));
-  await server.runJobs();
-  return expectSuccess(member.get(`/reports/${id}`));
+  // A running worker may take the job before runJobs does.
+  while (true) {
+    await server.runJobs();
+    const report = await expectSuccess(member.get(`/reports/${id}`));
+    if (!isReportInProgress(report)) return report;
+    await sleep(100);
+  }
 }
