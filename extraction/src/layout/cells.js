@@ -4,8 +4,9 @@ import { getHorizontalGap } from './geometry.js';
 // In text heights. One monospace blank is 0.6 wide, and justified prose stretches further.
 const MAX_WORD_GAP = 0.85;
 const MAX_PROSE_GAP = 1.4;
-const MAX_SEGMENT_GAP = 0.5;
 const MAX_RANGE_PART_GAP = 4;
+// In character widths, for a wide monospace face.
+const MAX_BLANK_WIDTH = 1.6;
 
 const SEPARATOR_PATTERN = /[.·]{2,}|…+|[-_=]{3,}|[|│┃¦]|^[._]$/g;
 const COMPARATOR_PATTERN = /^[<>≤≥]=?$/;
@@ -54,9 +55,11 @@ function continuesCell(words, index) {
   const [previous, word] = [words[index - 1], words[index]];
   if (!previous) return false;
   const gap = getHorizontalGap(previous, word);
-  if (gap < (previous.segmentIndex === word.segmentIndex ? MAX_WORD_GAP : MAX_SEGMENT_GAP)) {
+  const characterWidth =
+    (word.right - word.left + previous.right - previous.left) /
+    (word.text.length + previous.text.length);
+  if (gap < MAX_WORD_GAP || word.left - previous.right < MAX_BLANK_WIDTH * characterWidth)
     return true;
-  }
   if (gap < MAX_PROSE_GAP && /^[a-z]{2,}[.,]?$|,$/.test(previous.text) && /^\D/.test(word.text)) {
     return true;
   }
@@ -80,7 +83,10 @@ export function splitCells(lineWords) {
   }));
 }
 
-/** Returns the box of `cell.text.slice(start, end)` and its lowest character probability. */
+/**
+ * Returns the box of `cell.text.slice(start, end)`, with the lowest probability of its characters
+ * (`confidence`) and of its digits (`digitConfidence`).
+ */
 export function locateSpan(cell, start, end) {
   const parts = [];
   let offset = 0;
@@ -92,9 +98,14 @@ export function locateSpan(cell, start, end) {
     else if (wordStart < wordEnd) parts.push(sliceWord(word, wordStart, wordEnd));
     offset += word.text.length + 1;
   }
-  const span = mergeBoxes(parts);
-  span.confidence = Math.min(
-    ...parts.map((part) => Math.min(...(part.characterConfidences ?? [part.confidence]))),
-  );
+  const span = Object.assign(mergeBoxes(parts), { confidence: 1, digitConfidence: 1 });
+  for (const { text, confidence, characterConfidences } of parts) {
+    for (let index = 0; index < text.length; index++) {
+      const probability = characterConfidences?.[index] ?? confidence;
+      span.confidence = Math.min(span.confidence, probability);
+      if (text[index] >= '0' && text[index] <= '9')
+        span.digitConfidence = Math.min(span.digitConfidence, probability);
+    }
+  }
   return span;
 }

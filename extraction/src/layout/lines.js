@@ -5,43 +5,66 @@ const MAX_WORDS_PER_LINE = 120;
 const MAX_WORD_LENGTH = 200;
 const OPEN_LINE_COUNT = 3;
 
-const MIN_VERTICAL_OVERLAP = 0.5;
-const MAX_HORIZONTAL_OVERLAP = 0.6;
+// In text heights.
+const MIN_WORD_OVERLAP = 0.72;
+const MIN_LINE_OVERLAP = 0.35;
+const MIN_OVERLAP_MARGIN = 0.25;
+const MAX_HORIZONTAL_OVERLAP = 0.3;
 
 const isUsableWord = (word) =>
   word.text.length > 0 && word.text.length <= MAX_WORD_LENGTH && getHeight(word) > 0;
 
-/** Compares with the nearest word of the line only, so that a line can follow residual skew. */
-function measureOverlap(lineWords, word) {
+function findNearestWord(lineWords, word) {
   let nearestWord = lineWords[0];
   let nearestGap = Infinity;
   for (const lineWord of lineWords) {
-    const gap = getHorizontalGap(lineWord, word);
-    if (gap < nearestGap) [nearestWord, nearestGap] = [lineWord, gap];
+    const gap = Math.max(lineWord.left - word.right, word.left - lineWord.right);
+    if (gap < nearestGap) {
+      nearestWord = lineWord;
+      nearestGap = gap;
+    }
   }
-  const overlap = -getVerticalGap(nearestWord, word);
-  const isStacked = nearestGap < -MAX_HORIZONTAL_OVERLAP && overlap < 0.8;
-  return isStacked ? 0 : overlap;
+  return nearestWord;
 }
 
-/** Groups words into lines, ordered top to bottom, each an array of words ordered left to right. */
-export function groupLines(words) {
+/** A word is compared with its nearest neighbour only, so that a line can follow residual skew. */
+function groupAlignedWords(words) {
   const lines = [];
-  const sortedWords = words.filter(isUsableWord).sort((a, b) => getCenterY(a) - getCenterY(b));
-  for (const word of sortedWords) {
-    let bestLine = null;
-    let bestOverlap = MIN_VERTICAL_OVERLAP;
-    for (const line of lines.slice(-OPEN_LINE_COUNT)) {
-      if (line.bottom <= word.top || line.words.length >= MAX_WORDS_PER_LINE) continue;
-      const overlap = measureOverlap(line.words, word);
-      if (overlap > bestOverlap) [bestLine, bestOverlap] = [line, overlap];
-    }
-    if (bestLine) {
-      bestLine.words.push(word);
-      bestLine.bottom = Math.max(bestLine.bottom, word.bottom);
-    } else {
-      lines.push({ words: [word], bottom: word.bottom });
-    }
+  for (const word of words.sort((a, b) => getCenterY(a) - getCenterY(b))) {
+    const line = lines
+      .slice(-OPEN_LINE_COUNT)
+      .findLast(
+        (lineWords) =>
+          lineWords.length < MAX_WORDS_PER_LINE &&
+          getVerticalGap(findNearestWord(lineWords, word), word) < -MIN_WORD_OVERLAP,
+      );
+    if (line) line.push(word);
+    else lines.push([word]);
   }
-  return lines.map((line) => line.words.sort((a, b) => a.left - b.left));
+  return lines;
+}
+
+/** The vertical overlap of two lines; zero when a word of one is above a word of the other. */
+function measureOverlap(upper, lower) {
+  if (!lower || getVerticalGap(upper.at(-1), lower[0]) >= 0) return 0;
+  const pairs = lower.map((word) => [word, findNearestWord(upper, word)]);
+  if (pairs.some((pair) => getHorizontalGap(...pair) < -MAX_HORIZONTAL_OVERLAP)) return 0;
+  return Math.max(...pairs.map((pair) => -getVerticalGap(...pair)));
+}
+
+/**
+ * Groups words into lines, ordered top to bottom, each an array of words ordered left to right.
+ * Text that is offset from its row joins it, unless it is centred between two lines.
+ */
+export function groupLines(words) {
+  const groups = groupAlignedWords(words.filter(isUsableWord));
+  const overlaps = groups.map((group, index) => measureOverlap(group, groups[index + 1]));
+  const lines = [];
+  groups.forEach((group, index) => {
+    const rivalOverlap = Math.max(overlaps[index - 2] ?? 0, overlaps[index]);
+    const minOverlap = Math.max(MIN_LINE_OVERLAP, rivalOverlap + MIN_OVERLAP_MARGIN);
+    if (overlaps[index - 1] > minOverlap) lines.at(-1).push(...group);
+    else lines.push(group);
+  });
+  return lines.map((line) => line.sort((a, b) => a.left - b.left));
 }

@@ -52,8 +52,12 @@ function findTerms(trie, { letters, wordsByStart, wordsByEnd }, start) {
     if (!node) break;
     if (node.terms.length === 0) continue;
     const exactTerm = node.terms.find((term) => letters.startsWith(term.text, start));
-    if (end - start >= MIN_EMBEDDED_TERM_LENGTH) terms.push(exactTerm ?? node.terms[0]);
-    else if (exactTerm && wordsByStart.has(start) && wordsByEnd.has(end)) terms.push(exactTerm);
+    if (end - start < MIN_EMBEDDED_TERM_LENGTH) {
+      if (exactTerm && wordsByStart.has(start) && wordsByEnd.has(end)) terms.push(exactTerm);
+    } else if (exactTerm || !/^\d\D/.test(node.terms[0].text)) {
+      // The test keeps "Ihr" from matching "1 hr".
+      terms.push(exactTerm ?? node.terms[0]);
+    }
   }
   return terms;
 }

@@ -1,6 +1,6 @@
 import { getHorizontalGap, getVerticalGap } from '../../layout/geometry.js';
 import { createTermPattern } from '../lexicon.js';
-import { resolveDate } from '../tokens/dates.js';
+import { getDateKey, resolveDate } from '../tokens/dates.js';
 import { isDate, isWord } from '../tokens/tokenize.js';
 import { DATE_LABEL_TERMS } from '../vocabulary/reportTerms.js';
 
@@ -26,6 +26,21 @@ function classifyLabel(text) {
 
 function readLabelKind(date, line, lineAbove) {
   const index = line.tokens.indexOf(date);
+  // "Collected  22/05/25  19/11/25" heads a cumulative table: its first date is not the label's.
+  const next = line.tokens
+    .slice(index + 1, index + 4)
+    .find(({ type }) => type !== 'time' && type !== 'symbol');
+  if (
+    next &&
+    (isDate(next) || /^\d+[-/]\d+[-/]/.test(next.text)) &&
+    !lineAbove?.cells.some(
+      (cell) =>
+        getHorizontalGap(cell, date) < 0 &&
+        classifyLabel(cell.foldedText) &&
+        !cell.tokens.some(isDate),
+    )
+  )
+    return undefined;
   const wrappedTokens = date.cell.isProse && lineAbove?.cells[0].isProse ? lineAbove.tokens : [];
   const before = [...wrappedTokens, ...line.tokens.slice(0, index)].slice(-MAX_LABEL_TOKENS);
   const words = before.slice(before.findLastIndex(isDate) + 1).filter(isWord);
@@ -33,26 +48,43 @@ function readLabelKind(date, line, lineAbove) {
     ? words
     : words.filter(({ cell }) => cell === words.at(-1).cell);
   const kind = classifyLabel(labelWords.map(({ text }) => text).join(' '));
-  if (kind || date.previous || !lineAbove || getVerticalGap(lineAbove, line) > 2) return kind;
+  if (
+    kind ||
+    date.cell.isProse ||
+    date.previous?.text === ':' ||
+    !lineAbove ||
+    getVerticalGap(lineAbove, line) > 2
+  )
+    return kind;
   const cellAbove = lineAbove.cells.find((cell) => getHorizontalGap(cell, date) < 0);
   return cellAbove && !cellAbove.tokens.some(isDate)
     ? classifyLabel(cellAbove.foldedText)
     : undefined;
 }
 
-/** Lists the report's date tokens, each with the `labelKind` of the words that introduce it. */
-export const listDates = (lines) =>
-  lines.flatMap((line, index) =>
+const isLegible = ({ digitConfidence }) => digitConfidence >= MIN_DATE_CONFIDENCE;
+const hasCollectionLabel = ({ labelKind }) => Boolean(labelKind) && labelKind !== 'other';
+
+/**
+ * Lists the report's date tokens. Each gets the `labelKind` of the words that introduce it, and
+ * `isCollectionDate` if the same date is labelled as the collection date anywhere.
+ */
+export function listDates(lines) {
+  const dates = lines.flatMap((line, index) =>
     line.tokens
       .filter((token) => isDate(token) && !token.isMonthOnly)
       .map((date) =>
         Object.assign(date, { labelKind: readLabelKind(date, line, lines[index - 1]) }),
       ),
   );
+  const collectionKeys = new Set(dates.filter(hasCollectionLabel).map(getDateKey));
+  for (const date of dates) date.isCollectionDate = collectionKeys.has(getDateKey(date));
+  return dates;
+}
 
 /** Returns 'dayFirst' or 'monthFirst' when the report's other dates or its language settle it. */
 export function detectDateOrder(dates) {
-  const legibleDates = dates.filter(({ confidence }) => confidence >= MIN_DATE_CONFIDENCE);
+  const legibleDates = dates.filter(isLegible);
   const isMonthFirst = legibleDates.some((date) => !date.dayFirst);
   const isDayFirst = legibleDates.some((date) => !date.monthFirst);
   if (isDayFirst !== isMonthFirst) return isDayFirst ? 'dayFirst' : 'monthFirst';
@@ -68,12 +100,11 @@ export function findCollectionDate(dates, readings, dateOrder) {
   const resultDates = readings
     .map(({ dateToken }) => dateToken)
     .filter((date) => date && !date.isMonthOnly && date.labelKind !== 'other');
-  const labelledDates = dates.filter(({ labelKind }) => labelKind && labelKind !== 'other');
+  const labelledDates = dates.filter(hasCollectionLabel);
   const isCumulative = readings.some(
     ({ dateToken, valueToken }) => dateToken && dateToken === valueToken.column?.date,
   );
   const candidates = isCumulative || labelledDates.length === 0 ? resultDates : labelledDates;
   const values = new Set(candidates.map((date) => resolveDate(date, dateOrder)));
-  const isLegible = candidates.some(({ confidence }) => confidence >= MIN_DATE_CONFIDENCE);
-  return values.size === 1 && isLegible ? [...values][0] : null;
+  return values.size === 1 && candidates.some(isLegible) ? [...values][0] : null;
 }

@@ -24,10 +24,11 @@ const CYCLE_DAY_PATTERN =
   /(?:cycle ?day|day of cycle|zyklustag|jour du cycle|dia del ciclo)[ :]{0,4}(\d{1,2})\b|\b(?:day|dia) (\d{1,2}) (?:of (?:her |your |the )?cycle|del ciclo)|\b(\d{1,2})(?:e|eme|\.) (?:jour du cycle|zyklustag)/;
 const LAST_EARLY_FOLLICULAR_DAY = 5;
 
-/** True or false when `text` says whether the member fasted, or else null. */
+/** Returns 'fasting', 'fed' or 'unknown' as `text` states it, or null when it does not mention it. */
 export function readFastingState(text) {
-  if (NON_FASTING_PATTERN.test(text)) return false;
-  return FASTING_PATTERN.test(text) && !UNKNOWN_FASTING_PATTERN.test(text) ? true : null;
+  if (NON_FASTING_PATTERN.test(text)) return 'fed';
+  if (UNKNOWN_FASTING_PATTERN.test(text)) return 'unknown';
+  return FASTING_PATTERN.test(text) ? 'fasting' : null;
 }
 
 function readSex(text) {
@@ -52,7 +53,7 @@ export function readReportContext(lines) {
     .join('\n');
   return {
     sex: readSex(statements),
-    isFasting: readFastingState(statements),
+    fastingState: readFastingState(statements),
     cyclePhase: readCyclePhase(statements),
     hasSemenAnalysis: lines.some(
       ({ text }) => SECTION_PATTERNS.semen.test(text) || /sperm|semen|mo[tbv]ili[td]/.test(text),

@@ -1,6 +1,10 @@
+import { splitTerms } from '../lexicon.js';
 import { createLabel } from '../structure/labels.js';
 import { getPrintedText } from '../tokens/tokenize.js';
+import { CONNECTING_TERMS } from '../vocabulary/sentenceTerms.js';
 import { hasAnalyte, segmentName } from './matchName.js';
+
+const LINK_WORDS = new Set(splitTerms(`${CONNECTING_TERMS}, high, low, your, range, normalrange`));
 
 const joinTokens = (tokens, getText) =>
   tokens
@@ -14,6 +18,10 @@ const isNameTerm = (term) =>
   term?.tags.length > 0 &&
   !/^(?:neutral|normal|grade.|d2|d3)$/.test(term.tags[0]) &&
   !/^(?:no|not|last|after|nach|us)$/.test(term.text);
+
+// After a name, a method or specimen is part of it too: "testosterone, total, LC/MS".
+const isSuffixTerm = (term) =>
+  isNameTerm(term) || (/^(?:neutral|d2|d3)$/.test(term?.tags[0]) && !LINK_WORDS.has(term.text));
 
 const isSpecimenTerm = (term) => /^(?:serum|plasma|blood)$/.test(term.text);
 
@@ -34,7 +42,11 @@ export function findMention(tokens) {
       !/[,;:]/.test(text.slice(terms[index - 1].start ?? 0, terms[index].start)));
   let [first, last] = [analyteIndex, analyteIndex];
   while (first > 0 && extendsLeft(first)) first -= 1;
-  while (terms[last + 1]?.start === null || isNameTerm(terms[last + 1])) last += 1;
+  const extendsRight = (index) =>
+    terms[index + 1]?.start === null ||
+    isSuffixTerm(terms[index + 1]) ||
+    (/^(?:in|im|en|de|a)$/.test(terms[index + 1]?.text) && isNameTerm(terms[index + 2]));
+  while (extendsRight(last)) last += 1;
 
   const start = terms[first].start;
   const nameText = text.slice(start, terms[last + 1]?.start).replace(/[ ,;:(=-]{1,6}$/, '');

@@ -15,6 +15,8 @@ const RULES = MARKER_RULES.map((rule) => ({
 // "TSH with reflex to free T4" is a TSH result.
 const REFLEX_PATTERN = /(?:with|w\/?)? ?(?:reflex|rflx?|rfx).{0,80}/;
 
+const CYCLE_DAY_PATTERN = /\b(?:days?|jours?|j|tag|dias?|cd) ?\d{1,2}(?: ?- ?\d{1,2})?/;
+
 export const hasAnalyte = (term) => term.tags.some((tag) => ANALYTE_TAGS.has(tag));
 
 function findRule(tags) {
@@ -48,7 +50,7 @@ function describeName(text) {
  * `unknownCount` counts the words outside the vocabulary; `isCorrected` marks a misspelling.
  */
 export function matchName(foldedText) {
-  const text = foldedText.replace(REFLEX_PATTERN, '');
+  const text = foldedText.replace(REFLEX_PATTERN, '').replace(CYCLE_DAY_PATTERN, '');
   const match = describeName(text);
   if (match.unknownCount === 0) return match;
   const correctedText = correctSpelling(text, listUnknownTerms(match.terms));

@@ -40,12 +40,11 @@ function isBloodResult({ name, section, unitToken, nearbyText }, hasKnownUnit, c
   if (rule.condition === 'highSensitivity') {
     return segmentName(nearbyText).some(({ tags }) => tags.includes('highSensitivity'));
   }
-  return rule.condition !== 'fasting' || getFastingState({ nearbyText }, context) !== false;
+  return rule.condition !== 'fasting' || getFastingState({ nearbyText }, context) !== 'fed';
 }
 
-/** True or false when the report says whether the member fasted, or else null. */
 export const getFastingState = ({ nearbyText }, context) =>
-  context.isFasting ?? readFastingState(nearbyText);
+  context.fastingState ?? readFastingState(nearbyText);
 
 /** Returns the code of the marker that `reading` measures, or null for any other test. */
 export function resolveMarker(reading, context) {

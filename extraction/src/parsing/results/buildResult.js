@@ -1,4 +1,4 @@
-import { convertToCanonical, getMarker } from '@seedleaf/domain';
+import { convertToCanonical, getMarker, listUnits } from '@seedleaf/domain';
 import { resolveMarker } from '../names/resolveMarker.js';
 import { isFootnoteCode } from '../tokens/tokenize.js';
 import { resolveUnit } from '../tokens/units.js';
@@ -7,7 +7,10 @@ import { listFlagReasons } from './confidence.js';
 const MAX_UNIT_LENGTH = 30;
 const MAX_OTHER_NAME_WORDS = 8;
 const MAX_VALUE = 1e9;
+// In characters: room for a flag or a range after a value that has no unit.
+const MAX_SUFFIX_LENGTH = 16;
 
+const IDENTIFIER_PATTERN = /^\d{4,}$/;
 const UNITLESS_PATTERN = /\b(?:ph|inr|homa|ratio|index|indice|quotient|score|gravity)\b/;
 const PHASE_PATTERNS = Object.entries({
   mid_luteal: /mid.?luteal/,
@@ -23,45 +26,62 @@ function readStatedPhase(markerCode, { name, nearbyText, isSentence }, context) 
   return namedPhase ?? (/\b(?:day|jour|tag|dia|cd) ?\d/.test(text) ? null : context.cyclePhase);
 }
 
-/** Separates results from addresses, counts of pages and figures in tables of interpretation. */
-function hasResultEvidence(reading, markerCode) {
-  const { name, valueToken, unitToken, ranges, isCommentary, isOnNameLine } = reading;
-  const isInResultColumn = valueToken.role === 'result' && !valueToken.column?.isInherited;
-  const hasRange = ranges.usedRanges.length > 0;
-  if (valueToken.value >= MAX_VALUE || (isFootnoteCode(valueToken) && !unitToken)) return false;
-  if (isCommentary && !(unitToken && (hasRange || (markerCode && !valueToken.comparator))))
-    return false;
-  if (markerCode) {
-    return (
-      Boolean(unitToken) ||
-      hasRange ||
-      isInResultColumn ||
-      (isOnNameLine && name.match.unknownCount === 0)
-    );
-  }
+function isMarkerResult({
+  name,
+  valueToken,
+  unitToken,
+  hasOwnRange,
+  isCommentary,
+  isInTable,
+  isOnNameLine,
+}) {
+  if (isCommentary) return Boolean(unitToken) && (hasOwnRange || !valueToken.comparator);
+  if (unitToken || hasOwnRange || (isInTable && valueToken.role === 'result')) return true;
+  return isOnNameLine && name.match.unknownCount === 0 && !IDENTIFIER_PATTERN.test(valueToken.text);
+}
+
+/** Separates results from addresses, identifiers and figures in tables of interpretation. */
+function isOtherResult(reading) {
+  const { name, valueToken, hasOwnUnit, hasOwnRange, isCommentary, isInTable } = reading;
   const isName =
     /[a-z].?[a-z\d]|^k$/.test(name.text) && name.text.split(' ').length <= MAX_OTHER_NAME_WORDS;
-  const isInOwnCell =
-    isOnNameLine && /^:? ?$/.test(valueToken.cell.text.slice(0, valueToken.start));
-  const isUnitless = UNITLESS_PATTERN.test(name.text);
+  if (!isName || (reading.isSentence && !reading.isAboutMember)) return false;
+  const isInResultColumn = isInTable && valueToken.role === 'result';
+  if (isCommentary) return hasOwnUnit && hasOwnRange;
+  if (valueToken.comparator)
+    return [hasOwnUnit, hasOwnRange, isInResultColumn].filter(Boolean).length > 1;
+  if (hasOwnUnit) return true;
+  if (
+    IDENTIFIER_PATTERN.test(valueToken.text) ||
+    valueToken.cell.tokens.at(-1).end > valueToken.end + MAX_SUFFIX_LENGTH
+  )
+    return false;
+  const startsCell = /^:? ?$/.test(valueToken.cell.text.slice(0, valueToken.start));
   return (
-    isName &&
-    (reading.hasOwnUnit ||
-      (hasRange && (isOnNameLine || unitToken)) ||
-      ((isInResultColumn || isUnitless) && isInOwnCell))
+    hasOwnRange ||
+    (reading.isOnNameLine && startsCell && (isInResultColumn || UNITLESS_PATTERN.test(name.text)))
   );
 }
 
-const trimName = (text) => text.replace(/[\s:=,;([*-]{1,8}$/, '').replace(/^([^(]*)\)$/, '$1');
+/** Motility has no unit but %, so a missing one needs no guess. The row is still flagged. */
+function findOnlyUnit(markerCode) {
+  const units = listUnits(markerCode);
+  return units.length === 1 ? units[0] : undefined;
+}
+
+const trimName = (text) =>
+  text.replace(/(?: 0\d)?[\s:=,;([*-]{0,8}$/, '').replace(/^([^(]*)\)$/, '$1');
 
 /** Returns `{ row, reading, reasons }`, or null when `reading` is not a test result. */
 export function buildResult(reading, context) {
   const markerCode = resolveMarker(reading, context);
-  if (!hasResultEvidence(reading, markerCode)) return null;
   const { valueToken, ranges, page, box } = reading;
+  if (valueToken.value >= MAX_VALUE || (isFootnoteCode(valueToken) && !reading.unitToken))
+    return null;
+  if (!(markerCode ? isMarkerResult(reading) : isOtherResult(reading))) return null;
   const resolve = (text) =>
     resolveUnit(markerCode, text?.slice(0, MAX_UNIT_LENGTH) ?? null, page.isOcr);
-  const { unit, isRepaired } = resolve(reading.printedUnit);
+  const { unit, isRepaired } = resolve(reading.printedUnit ?? findOnlyUnit(markerCode));
   const rangeUnit = resolve(reading.printedRangeUnit);
   const row = {
     markerCode,

@@ -6,9 +6,10 @@ import {
 } from '@seedleaf/domain';
 import { getFastingState } from '../names/resolveMarker.js';
 
-const MIN_VALUE_PROBABILITY = 0.75;
-const MIN_RANGE_PROBABILITY = 0.6;
-const MIN_UNIT_PROBABILITY = 0.4;
+const MIN_VALUE_DIGIT_PROBABILITY = 0.8;
+const MIN_RANGE_DIGIT_PROBABILITY = 0.7;
+// Lower, because most of the doubt is between equivalents: "." and ",", ">" and "≥", "l" and "I".
+const MIN_SYMBOL_PROBABILITY = 0.4;
 // A lost decimal point multiplies a number by at least ten.
 const MAX_OCR_RANGE_EXCESS = 4;
 const MAX_RANGE_DEVIATION = 4;
@@ -37,6 +38,7 @@ function getPosition({ value, comparator, labRefLow, labRefHigh }) {
 }
 
 function hasUnclearText({ valueToken, unitToken, ranges, isUnitRepaired, page }) {
+  const rangeTokens = ranges.usedRanges.map(({ token }) => token);
   // A digit next to a letter that OCR confuses with one, or a bare point, may be a broken number.
   const surroundingText = valueToken.cell.text.slice(
     Math.max(0, valueToken.start - 3),
@@ -48,9 +50,11 @@ function hasUnclearText({ valueToken, unitToken, ranges, isUnitRepaired, page })
       surroundingText,
     );
   return (
-    valueToken.confidence < MIN_VALUE_PROBABILITY ||
-    unitToken?.confidence < MIN_UNIT_PROBABILITY ||
-    ranges.usedRanges.some(({ token }) => token.confidence < MIN_RANGE_PROBABILITY) ||
+    valueToken.digitConfidence < MIN_VALUE_DIGIT_PROBABILITY ||
+    rangeTokens.some((token) => token.digitConfidence < MIN_RANGE_DIGIT_PROBABILITY) ||
+    [valueToken, unitToken, ...rangeTokens].some(
+      (token) => token?.confidence < MIN_SYMBOL_PROBABILITY,
+    ) ||
     isUnitRepaired ||
     isBroken
   );
@@ -107,14 +111,16 @@ export function listFlagReasons(row, reading, context) {
     unclear_text: hasUnclearText(reading),
     implausible_value: isImplausible(row, reading),
     unknown_unit: isMarker && row.unit !== null && row.valueCanonical === null,
-    missing_unit: isMarker && row.unit === null,
+    missing_unit: isMarker && !reading.printedUnit,
     ambiguous_number: reading.valueToken.isAmbiguous || reading.ranges.labRange?.token.isAmbiguous,
     uncertain_name: isMarker && (match.unbracketedUnknownCount > 0 || match.isCorrected),
     uncertain_layout: reading.isLayoutUncertain,
     flag_mismatch: hasFlagMismatch(row, reading),
     uncertain_range: hasUncertainRange(row, reading),
     fasting_unknown:
-      isMarker && match.rule.condition === 'fasting' && !getFastingState(reading, context),
+      isMarker &&
+      match.rule.condition === 'fasting' &&
+      getFastingState(reading, context) !== 'fasting',
   };
   return Object.keys(checks).filter((reason) => checks[reason]);
 }

@@ -2,7 +2,13 @@ import { collectTags } from '../lexicon.js';
 import { joinWords } from '../structure/entries.js';
 import { isRangeRole } from '../structure/headers.js';
 import { segmentRangeLabel } from '../structure/labels.js';
-import { isBracketed, isNumeric, isPlainNumber, isUnit } from '../tokens/tokenize.js';
+import {
+  isBracketed,
+  isFootnoteCode,
+  isNumeric,
+  isPlainNumber,
+  isUnit,
+} from '../tokens/tokenize.js';
 
 const PHASES = ['pregnancy', 'postmenopausal', 'ovulatory', 'follicular', 'luteal'];
 const SEX_SYMBOLS = { '♀': 'female', '♂': 'male' };
@@ -41,7 +47,12 @@ function isRangeToken(token, value) {
   if (!isNumeric(token) || token === value.token || token === value.secondValue?.token)
     return false;
   if (token.type === 'number' && /^(?:previous|change)$/.test(token.role)) return false;
-  return !isPlainNumber(token) || isRangeRole(token.role);
+  if (!isPlainNumber(token)) return true;
+  return (
+    isRangeRole(token.role) &&
+    (token.cell.label?.kind ?? 'caption') === 'caption' &&
+    !isFootnoteCode(token)
+  );
 }
 
 /** Lists the tokens after `token` up to the next number: the caption of "3.5-12.5 follicular". */

@@ -50,7 +50,7 @@ function isOwnUnit(unitToken, { unit, entry, token }) {
 /** Returns text that stands where a unit should, although it is none that the grammar knows. */
 function findUnparsedUnit({ token, entry }) {
   const isUnitText = (other) => other && isWord(other) && !FLAGS_BY_TEXT.has(other.text);
-  if (isUnitText(token.next)) return token.cell.text.slice(token.next.start).split(' ')[0];
+  if (isUnitText(token.next)) return token.cell.text.slice(token.next.start).split(/[ ([]/)[0];
   const unitColumn = entry.line.columns?.find(({ role }) => role === 'unit');
   const isUnitCell = (cell) =>
     cell !== token.cell &&
@@ -119,9 +119,12 @@ export function readBlock(block, dateOrder) {
     flag: readFlag(value, allRanges),
     ranges,
     dateToken: value.token.column?.date ?? rowDate,
+    dateAbove: line.dateAbove,
     page: line.page,
     section: line.section,
     isCommentary: line.isCommentary,
+    isInTable: line.isInTable,
+    hasOwnRange: ranges.usedRanges.some((range) => range.entry === value.entry || range.hasKeyword),
     isOnNameLine: value.entry === block.entries[0],
     isLayoutUncertain: value.isUncertain || Boolean(block.isInterrupted),
     nearbyText: block.entries

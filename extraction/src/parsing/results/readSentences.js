@@ -87,6 +87,7 @@ function createReading({ mention, valueToken, unitToken, labRange, precedingToke
     valueToken,
     unitToken,
     hasOwnUnit: Boolean(unitToken),
+    hasOwnRange: Boolean(labRange),
     printedUnit: unitToken && getPrintedText(unitToken),
     ranges: { labRange, printedRanges: [], usedRanges: labRange ? [labRange] : [] },
     isSentence: true,

@@ -67,8 +67,8 @@ Conversion: testosterone 1 ng/mL = 3.47 nmol/L`,
 
 testLayout(
   'the value of another test in the same sentence is not taken',
-  'Her ferritin was normal and her cortisol was 140 ng/mL.',
-  [],
+  'Her ferritin was normal and her cortisol was 140 ng/mL. Her TSH was fine, but her leptin was 9 mU/L.',
+  ['"cortisol" 140 ng/mL'],
 );
 
 testLayout('a value without a unit is flagged', 'Her AMH was 14.2 when we measured it.', [

@@ -1,6 +1,7 @@
 import { findUnit, removeFloatError } from '@seedleaf/domain';
 import { mergeBoxes } from '../../boxes.js';
-import { findNewestDate } from '../tokens/dates.js';
+import { readFastingState } from '../context/reportContext.js';
+import { findNewestDate, getDateKey } from '../tokens/dates.js';
 import { preferMatches } from './preferMatches.js';
 import { isSameQuantity } from './selectValue.js';
 
@@ -45,13 +46,14 @@ function sumMotilityGrades(results) {
 }
 
 function keepNewest(results, dateOrder) {
-  const dates = results.map(({ reading }) => reading.dateToken);
+  const dates = results.map(({ reading }) => reading.dateToken ?? reading.dateAbove);
   if (!dates.every(Boolean)) return results;
-  const distinctDates = [...new Map(dates.map((date) => [date.text, date])).values()];
+  const distinctDates = [...new Map(dates.map((date) => [getDateKey(date), date])).values()];
   const { index, isCertain } = findNewestDate(distinctDates, dateOrder);
-  return results.filter(
-    ({ reading }) => !isCertain || reading.dateToken.text === distinctDates[index].text,
-  );
+  const newestKey = getDateKey(distinctDates[index]);
+  return isCertain
+    ? results.filter((_, resultIndex) => getDateKey(dates[resultIndex]) === newestKey)
+    : results;
 }
 
 function isRepetition({ row: first }, { row: second }) {
@@ -63,6 +65,17 @@ function isRepetition({ row: first }, { row: second }) {
 
 const rateResult = ({ reasons, reading }) =>
   Math.min(reading.ranges.usedRanges.length, 1) - 2 * reasons.length;
+
+/** Complete table rows on pages of their own were read correctly, although the member must pick one. */
+const areSeparateSpecimens = (results) =>
+  new Set(results.map(({ reading }) => reading.page)).size === results.length &&
+  results.every((result) => {
+    const { isInTable, hasOwnRange, dateAbove } = result.reading;
+    return (
+      isInTable && hasOwnRange && dateAbove?.isCollectionDate && getCondition(result) !== 'semen'
+    );
+  }) &&
+  new Set(results.map(({ reading }) => reading.dateAbove)).size === results.length;
 
 /** Returns the results of one marker that remain. Weaker matches become "other" rows. */
 function reconcileMarker(results, dateOrder) {
@@ -77,7 +90,9 @@ function reconcileMarker(results, dateOrder) {
   const strongest = [
     (result) => getCondition(result) !== 'noTotal',
     ({ reading }) => reading.name.match.unbracketedUnknownCount === 0,
-    (result) => getCondition(result) !== 'fasting',
+    (result) =>
+      getCondition(result) !== 'fasting' ||
+      readFastingState(result.reading.nearbyText) === 'fasting',
   ].reduce(preferMatches, newest);
   const strongestSet = new Set(strongest);
   const weaker = newest.filter((result) => !strongestSet.has(result));
@@ -90,7 +105,9 @@ function reconcileMarker(results, dateOrder) {
       .some((other) => isRepetition(other, result));
     if (!isRepeated) distinct.push(result);
   }
-  if (distinct.length > 1) for (const result of distinct) result.reasons.push('duplicate_marker');
+  if (distinct.length > 1 && !areSeparateSpecimens(distinct)) {
+    for (const result of distinct) result.reasons.push('duplicate_marker');
+  }
   return [...distinct, ...weaker];
 }
 

@@ -37,6 +37,8 @@ function toPrintedRange({ low, high, sex, cyclePhase, ageMin, ageMax, tier }, ha
  */
 export function selectRanges(allRanges, value, entries) {
   const ranges = [
+    (range, index, list) =>
+      range.isQualified || !list[index - 1]?.isQualified || list[index - 1].entry !== range.entry,
     ({ token }) => token.role !== 'optimal',
     ({ unit }) => !unit || !value.unit || unit.text === value.unit.text,
     ({ entry }) => entry === value.entry || entry !== value.secondValue?.entry,

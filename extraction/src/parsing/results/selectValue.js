@@ -1,5 +1,5 @@
 import { convertToCanonical } from '@seedleaf/domain';
-import { getHeight, getHeightRatio } from '../../layout/geometry.js';
+import { getHeight, getHeightRatio, isLeftAligned } from '../../layout/geometry.js';
 import { hasValue } from '../structure/entries.js';
 import { findNewestDate } from '../tokens/dates.js';
 import { getPrintedText, isBracketed, isDate, isFootnoteCode, isUnit } from '../tokens/tokenize.js';
@@ -67,6 +67,21 @@ function isIncidental({ token, entry, unit }, block, bounds) {
   return isBareLine && (entry.tokens.length > 1 || bounds.has(token.value));
 }
 
+/** "<39" above "39 - 44" is the first tier of a scale, not a result. */
+function startsScale(token, entry, { entries }) {
+  if (!token.comparator) return false;
+  const index = entries.indexOf(entry);
+  const isNextTier = (other) =>
+    (other.type === 'range' || other.comparator) &&
+    isLeftAligned(other, token, 2) &&
+    other.captionTokens.length === 0;
+  const isBare = token.cell.tokens.length === 1 && !findFollowingUnit(token, entry);
+  return (
+    isBare &&
+    [entries[index - 1], entries[index + 1]].some((neighbor) => neighbor?.tokens.some(isNextTier))
+  );
+}
+
 function listBounds({ entries }) {
   const ranges = entries.flatMap((entry) =>
     entry.tokens.filter((token) => !entry.values.includes(token)),
@@ -81,7 +96,9 @@ function listBounds({ entries }) {
 export function selectValue(block, dateOrder) {
   const selection = selectEntries(block, dateOrder);
   const allCandidates = selection.entries.flatMap((entry) =>
-    entry.values.map((token) => ({ token, entry, unit: findFollowingUnit(token, entry) })),
+    entry.values
+      .filter((token) => !startsScale(token, entry, block))
+      .map((token) => ({ token, entry, unit: findFollowingUnit(token, entry) })),
   );
   if (allCandidates.length === 0) return null;
 
@@ -108,7 +125,7 @@ export function selectValue(block, dateOrder) {
     selection.isUncertain ||
     chosen.token.column?.isUncertain ||
     chosen.token.isMisaligned ||
-    (chosen.token.role ?? 'result') !== 'result' ||
+    chosen.token.role === 'previous' ||
     (isIncidental(chosen, block, bounds) && chosen.token.role !== 'result') ||
     !rivals.every(isRuledOut);
   return {

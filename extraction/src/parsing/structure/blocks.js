@@ -1,8 +1,8 @@
 import { getHeightRatio, getHorizontalGap, getVerticalGap } from '../../layout/geometry.js';
 import { getPrintedText, isUnit } from '../tokens/tokenize.js';
 import { resolveUnit } from '../tokens/units.js';
-import { hasValue, isModifier, joinLabels } from './entries.js';
-import { isTestName } from './labels.js';
+import { hasValue } from './entries.js';
+import { isModifier, isTestName, joinLabels } from './labels.js';
 
 const MAX_ENTRIES_PER_BLOCK = 24;
 const MAX_LINE_GAP = 4;

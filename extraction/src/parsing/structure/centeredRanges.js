@@ -53,7 +53,9 @@ function countLeadingLines(run, entryAbove, previousBlock, block) {
 export function assignLeadingRanges(blocks) {
   blocks.forEach((block, index) => {
     const previousBlock = blocks[index - 1];
-    const followsResult = block.looseEntries.length === 0 && previousBlock?.entries.some(hasValue);
+    const followsResult =
+      block.looseEntries.length === 0 &&
+      previousBlock?.entries.some((entry) => hasValue(entry) || entry.hasNoResult);
     const source =
       block.looseEntries.length > 0 || !previousBlock ? block.looseEntries : previousBlock.entries;
     const run = listTrailingRanges(source === block.looseEntries ? source : source.slice(1), block);

@@ -1,8 +1,8 @@
-import { mergeBoxes } from '../../boxes.js';
 import { getHorizontalGap } from '../../layout/geometry.js';
 import { collectTags, createTermPattern } from '../lexicon.js';
 import {
   isBracketed,
+  isDate,
   isFootnoteCode,
   isNumeric,
   isPlainNumber,
@@ -12,22 +12,20 @@ import {
 import { isDuration } from '../tokens/units.js';
 import { NO_RESULT_TERMS } from '../vocabulary/reportTerms.js';
 import { assignColumns } from './columns.js';
-import { getRole, isRangeRole } from './headers.js';
-import { createLabel, isTestName, segmentHeader, segmentRangeLabel } from './labels.js';
+import { getRole } from './headers.js';
+import { isModifier, isTestName, joinLabels, segmentHeader, segmentRangeLabel } from './labels.js';
 
+const STATUS_PATTERN =
+  /(?:in|of|within|outside|above|below)(?: normal| reference)? ?range$|\bnormale?s?\b(?! (?:range|val))/;
 const NO_RESULT_PATTERN = createTermPattern(NO_RESULT_TERMS);
 
-export const joinLabels = (first, second) =>
-  createLabel(
-    `${first.printedText} ${second.printedText}`,
-    `${first.text} ${second.text}`,
-    mergeBoxes([first, second]),
+const isUnderOtherTitle = (cell, { columns, isInTable }) =>
+  isInTable &&
+  columns.some(({ role }) => role === 'name') &&
+  columns.some(
+    (column) =>
+      /^(?:other|flag|unit|range)$/.test(column.role) && getHorizontalGap(cell, column) < 0,
   );
-
-/** Tests whether `label` consists of known qualifiers that change a name, such as "Free". */
-export const isModifier = (label) =>
-  label?.kind === 'qualifier' &&
-  [...label.match.tags].some((tag) => !/^(?:neutral|grade.|d2|d3)$/.test(tag));
 
 function findNameCells(line) {
   const cells = line.cells.filter((cell) => cell.label && !cell.isProse);
@@ -35,7 +33,10 @@ function findNameCells(line) {
   const nameCell =
     cells.find((cell) => cell.label.kind === 'analyte') ??
     cells.find((cell) => nameColumn && getHorizontalGap(cell, nameColumn) < 0) ??
-    cells.find((cell) => cell === line.cells[0] || isTestName(cell.label));
+    cells.find(
+      (cell) =>
+        (cell === line.cells[0] || isTestName(cell.label)) && !isUnderOtherTitle(cell, line),
+    );
   if (!nameCell) return [];
   // A specimen or fraction may have a column of its own: "Glucose | Urine". A lone letter is a flag.
   const index = line.cells.indexOf(nameCell);
@@ -67,14 +68,17 @@ export const joinWords = (tokens) =>
 
 /** An inline caption, as in "Previous: 2.1", overrides the column in which a number stands. */
 function applyCaptionRole(token) {
-  const caption = joinWords(token.captionTokens.slice(-6));
-  if (!caption || /(?:in|of|within|outside) ?range$/.test(caption)) return;
-  const tags = collectTags(segmentHeader(caption));
-  const isStatus = /^(?:normale?s?|low|high|optimal)$/.test(caption);
-  const role = isStatus ? undefined : getRole(tags);
-  if (role === 'previous' || (!token.role && /^(?:result|range|optimal|change)$/.test(role))) {
+  const caption = joinWords(token.captionTokens.slice(-6)).replace(STATUS_PATTERN, '');
+  const role = caption && getRole(collectTags(segmentHeader(caption)));
+  if (role === 'previous' || (!token.role && /^(?:result|range|change)$/.test(role)))
     token.role = role;
-  }
+}
+
+/** After the result, a number with a date of its own is an earlier one: "1,98 (12/03/2025)". */
+function markDatedValue(token) {
+  const neighbors = [token.next, token.next?.next, ...token.captionTokens];
+  if (!token.role && neighbors.some((other) => other && isDate(other) && !other.isCollectionDate))
+    token.role = 'previous';
 }
 
 /** "<0.2" may be a result or a one-sided range. */
@@ -92,22 +96,30 @@ function isCensoredValue(token, numerics, name) {
   const others = numerics.filter((other) => other !== token && other.role !== 'previous');
   if (others.some((other) => other.type === 'number' && other.left < token.left)) return false;
   if (others.length === 0) return name?.kind !== 'unknown';
-  return !isPlainNumber(others[0]);
+  return (
+    !isPlainNumber(others[0]) ||
+    (isUnit(token.next) && others[0].cell === token.cell && !isUnit(others[0].next))
+  );
 }
 
-function listValues(numerics, name) {
+function listValues(numerics, name, line) {
   const values = numerics.filter((token) => {
     if (token.type !== 'number' || (token.role ?? 'result') !== 'result') return false;
     if (isFootnoteCode(token) && token.previous && !token.next && token.cell.label) return false;
     if (name?.match.rule && isUnit(token.next) && isDuration(token.next)) return false;
     return !token.comparator || isCensoredValue(token, numerics, name);
   });
-  if (values.length > 0 || !name?.match.rule) return values;
+  if (values.length > 0 || line.isInTable || !line.tokens.some(isUnit)) return values;
   // The header may belong to an earlier table: a lone number with a unit is then still a result.
-  const measurements = numerics.filter((token) => isPlainNumber(token) && isUnit(token.next));
-  return measurements.filter(
-    (token) => token.column && token.role !== 'previous' && !isRangeRole(token.role),
+  const numbers = numerics.filter(
+    (token) => isPlainNumber(token) && !isDuration(token.next) && !isFootnoteCode(token),
   );
+  const [number] = numbers;
+  if (numbers.length !== 1 || number.role !== number.column?.role) return [];
+  const isUnderTitle = getHorizontalGap(number, number.column) < 0;
+  if (number.role === 'previous') return isUnderTitle ? [] : numbers;
+  const hasTextResult = number.captionTokens.some(({ cell }) => cell !== line.cells[0]);
+  return hasTextResult ? [] : numbers;
 }
 
 /**
@@ -119,16 +131,16 @@ export function createEntry(line) {
   const nameCells = findNameCells(line);
   const name = nameCells.length > 0 ? nameCells.map((cell) => cell.label).reduce(joinLabels) : null;
   // The words of any other label may be the caption of a range.
-  const nameTokens = nameCells
-    .flatMap((cell) => cell.labelTokens)
-    .filter((token) => name.kind === 'analyte' || isNumeric(token));
+  const nameTokens = name?.kind === 'analyte' ? nameCells.flatMap((cell) => cell.labelTokens) : [];
   const nameTokenSet = new Set(nameTokens);
   const tokens = line.tokens.filter((token) => !token.cell.isProse && !nameTokenSet.has(token));
   const numerics = tokens.filter(isNumeric);
   attachCaptions(tokens);
   if (line.columns) assignColumns(numerics, line.columns);
   numerics.slice(name?.kind === 'unknown' ? 1 : 0).forEach(applyCaptionRole);
-  const values = name?.kind === 'metadata' ? [] : listValues(numerics, name);
+  if (!numerics[0]?.captionTokens.some(isDate) && tokens.filter(isDate).length === 1)
+    numerics.slice(1).filter(isPlainNumber).forEach(markDatedValue);
+  const values = name?.kind === 'metadata' ? [] : listValues(numerics, name, line);
   const noResultCell = line.cells.find(
     (cell) => !cell.isProse && NO_RESULT_PATTERN.test(cell.foldedText),
   );

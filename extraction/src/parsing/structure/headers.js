@@ -140,12 +140,13 @@ function resolveDatedColumns(columns, dateOrder) {
   const isCaption = (column) => column.bottom <= span.top + 1 && getHorizontalGap(column, span) < 0;
   for (const column of undatedResults.filter(isCaption)) column.role = 'caption';
   for (const column of datedColumns) column.role = 'previous';
-  if (undatedResults.some(({ role }) => role === 'result')) return;
   const { index, isCertain } = findNewestDate(
     datedColumns.map(({ date }) => date),
     dateOrder,
   );
-  Object.assign(datedColumns[index], { role: 'result', isUncertain: !isCertain });
+  const newest = datedColumns[index];
+  if (undatedResults.some(({ role }) => role === 'result') && !newest.date.isCollectionDate) return;
+  Object.assign(newest, { role: 'result', isUncertain: !isCertain });
 }
 
 /** Converts a header's titles to columns: boxes with a `role`. */

@@ -1,7 +1,9 @@
+import { mergeBoxes } from '../../boxes.js';
 import { locateSpan } from '../../layout/cells.js';
-import { collectTags, createLexicon, createTermPattern, listUnknownTerms } from '../lexicon.js';
+import { createLexicon, createTermPattern, listUnknownTerms } from '../lexicon.js';
 import { matchName } from '../names/matchName.js';
 import {
+  getPrintedText,
   isDate,
   isFootnoteCode,
   isNumeric,
@@ -47,6 +49,21 @@ export function createLabel(printedText, foldedText, box) {
 
 export const isTestName = (label) => label?.kind === 'analyte' || label?.kind === 'unknown';
 
+/** Tests whether `label` has a term that changes which test a name means. */
+export const hasMeaning = (label) =>
+  [...label.match.tags].some((tag) => !/^(?:neutral|grade.|d2|d3)$/.test(tag));
+
+/** Tests whether `label` consists of known qualifiers that change a name, such as "Free". */
+export const isModifier = (label) => label?.kind === 'qualifier' && hasMeaning(label);
+
+/** A field such as "Sample: Urine" qualifies the name but is left out of its printed text. */
+export const joinLabels = (first, second) =>
+  createLabel(
+    /: ?\S/.test(second.text) ? first.printedText : `${first.printedText} ${second.printedText}`,
+    `${first.text} ${second.text}`,
+    mergeBoxes([first, second]),
+  );
+
 /** Creates the label of consecutive `tokens` of one cell. A unit among them is not matched. */
 export function createTokenLabel(tokens) {
   const [{ cell, start }, { end }] = [tokens[0], tokens.at(-1)];
@@ -65,9 +82,16 @@ const isInteger = (token) => isPlainNumber(token) && /^\d+$/.test(token.text);
 
 /** "CA 125" and "Glucose 2 hours" keep their numbers when a value follows. */
 function belongsToName(token, lastNumber) {
-  if (!isInteger(token) || token === lastNumber) return false;
-  if (isDuration(token.next)) return token.next.text !== 'h' || token.value <= 4;
-  return !isUnit(token.next) && token.previous?.text !== ':' && lastNumber?.left > token.cell.right;
+  if (!isInteger(token)) return false;
+  const { cell, next, previous } = token;
+  if (!previous && !isDuration(next)) return false;
+  if (isDuration(next)) {
+    // "22 H" is a value and its flag.
+    if (next.text === 'h')
+      return token.value <= 3 && token !== lastNumber && getPrintedText(next) === 'h';
+    return token !== lastNumber || matchName(cell.foldedText.slice(0, token.start)).isAnalyte;
+  }
+  return !isUnit(next) && previous?.text !== ':' && lastNumber?.left > cell.right;
 }
 
 /** A row number or order code, as in "3. Ferritin". */
@@ -97,8 +121,11 @@ export function labelCells(cells) {
   const firstToken = cells[0].tokens[0];
   if (firstToken !== lastNumber && isEnumerator(firstToken)) firstToken.type = 'code';
   for (const cell of cells) {
+    // Only the first cell's label can start with a number, as in "2 hour glucose".
+    if (cell !== cells[0] && isNumeric(cell.tokens[0])) continue;
     const tokens = findLabelTokens(cell.tokens, lastNumber);
-    if (!tokens.some(isWord)) continue;
+    if (!tokens.some(isWord) && !(tokens.some(isDuration) && tokens.some(isNumeric))) continue;
+    for (const token of tokens.filter(isNumeric)) token.type = 'code';
     cell.labelTokens = tokens;
     cell.label = createTokenLabel(tokens);
   }

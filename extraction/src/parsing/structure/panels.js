@@ -40,7 +40,9 @@ function findRowAnchors({ cells, tokens }) {
         [hasName, hasValue] = [false, false];
       }
     }
-    const isTextValue = hasName ? cell.label?.kind !== 'analyte' : /: ?\S/.test(cell.text);
+    const isTextValue = hasName
+      ? cell.label?.kind !== 'analyte' && !cell.tokens.every(isUnit)
+      : /: ?\S/.test(cell.text);
     hasName ||= Boolean(cell.label);
     hasValue ||= hasName && (isTextValue || hasNumber(cell));
   });

@@ -43,12 +43,12 @@ function isResultList({ tokens }) {
   );
 }
 
-function isSentence(cell) {
+function isSentence(cell, isAfterOpenSentence) {
   const words = cell.tokens.filter(isWord);
   if (words.length < 2) return false;
   if (isResultList(cell)) return true;
-  if (startsWithResult(cell)) return false;
   const countIn = (wordSet) => words.filter((word) => wordSet.has(word.text)).length;
+  if (startsWithResult(cell) && !(isAfterOpenSentence && countIn(SENTENCE_WORDS) > 0)) return false;
   const hasNumber = cell.tokens.some(isNumeric);
   if (isExactMarker(cell.label?.match) && !hasNumber) return false;
   return (
@@ -67,8 +67,10 @@ function isNextLine(upper, lower) {
   );
 }
 
+const endsSentence = (text) =>
+  /[.!?:]$/.test(text) && text.lastIndexOf('(') <= text.lastIndexOf(')');
+
 function continuesSentence(upper, lower) {
-  if (/[.!?:]$/.test(upper.text)) return false;
   if (isFunctionWord(upper.tokens.at(-1)) || upper.text.endsWith(',')) return true;
   if (startsWithResult(lower)) return /^[a-z]{3}/.test(lower.text);
   const wordCount = lower.tokens.filter(isWord).length;
@@ -85,10 +87,12 @@ export function findParagraphs(lines) {
       const above = openParagraphs.find(
         ({ page, cells }) => page === line.page && isNextLine(cells.at(-1), cell),
       );
-      const isLastCell = cell === line.cells.at(-1);
+      const upper = above?.cells.at(-1);
+      const isAfterOpenSentence =
+        Boolean(upper) && cell === line.cells.at(-1) && !endsSentence(upper.text);
       cell.isProse =
-        isSentence(cell) ||
-        Boolean(above && isLastCell && continuesSentence(above.cells.at(-1), cell));
+        isSentence(cell, isAfterOpenSentence) ||
+        (isAfterOpenSentence && continuesSentence(upper, cell));
       if (!cell.isProse) continue;
       const paragraph = above ?? { page: line.page, cells: [] };
       if (!above) paragraphs.push(paragraph);

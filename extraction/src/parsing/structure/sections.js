@@ -1,5 +1,5 @@
 import { createTermPattern } from '../lexicon.js';
-import { isNumeric, isWord } from '../tokens/tokenize.js';
+import { isDate, isNumeric, isPlainNumber, isUnit, isWord } from '../tokens/tokenize.js';
 import { SECTION_TERMS } from '../vocabulary/reportTerms.js';
 
 const MAX_HEADING_WORDS = 8;
@@ -18,14 +18,33 @@ function readHeading({ cells, tokens, text }) {
   return listsBothSpecimens ? 'blood' : kinds[0];
 }
 
-/** Sets `section`, `isCommentary` and `isHeading` on each line, from the headings on its page. */
+const isCompleteRow = ({ cells, tokens }) =>
+  !cells[0].isProse &&
+  [isPlainNumber, isUnit, ({ type }) => type === 'range'].every((predicate) =>
+    tokens.some(predicate),
+  );
+
+/**
+ * Sets `section`, `isCommentary` and `isHeading` on each line, from the headings on its page, and
+ * `dateAbove`: the last collection date or date heading before it.
+ */
 export function markSections(lines) {
   let state = {};
+  let dateAbove;
   for (const line of lines) {
     if (line.page !== state.page) state = { page: line.page };
     const heading = line.isHeader ? undefined : readHeading(line);
-    if (heading || line.isHeader) state.isCommentary = heading === 'commentary';
+    if (heading || line.isHeader || isCompleteRow(line))
+      state.isCommentary = heading === 'commentary';
     if (heading && heading !== 'commentary') state.section = heading;
+    const date = line.tokens.find(isDate);
+    if (
+      date &&
+      (date.isCollectionDate ||
+        (date === line.tokens[0] && !line.isHeader && line.cells.length < 3))
+    )
+      dateAbove = date;
+    line.dateAbove = dateAbove;
     line.section = state.section;
     line.isCommentary = Boolean(state.isCommentary);
     line.isHeading = Boolean(heading);

@@ -1,10 +1,12 @@
-import { getVerticalGap } from '../../layout/geometry.js';
-import { isUnit } from '../tokens/tokenize.js';
+import { getHorizontalGap, getVerticalGap } from '../../layout/geometry.js';
+import { isPlainNumber, isUnit } from '../tokens/tokenize.js';
 import { getRole, readHeader, readHeaderPart, resolveColumns, stackTitles } from './headers.js';
 
 // Rows of times or request numbers may separate a row of dates from the other titles.
 const MAX_LINES_WITHIN_HEADER = 5;
 const MAX_TITLE_COUNT = 40;
+// In text heights: the furthest that a row of a table lies below the row before it.
+const MAX_ROW_GAP = 5;
 
 const isAdjacent = (upper, lower) => upper?.page === lower.page && getVerticalGap(upper, lower) < 1;
 
@@ -21,7 +23,6 @@ function scaleColumns(columns, fromPage, toPage) {
     right: column.right * scale,
     top: column.top * scale,
     bottom: column.bottom * scale,
-    isInherited: true,
   }));
 }
 
@@ -29,7 +30,8 @@ function readTitleRow(line, previousLine, header) {
   const titles = readHeader(line);
   if (!titles) {
     const part = previousLine?.isHeader && isAdjacent(previousLine, line) && readHeaderPart(line);
-    return part ? stackTitles(header.titles, part) : null;
+    const isTestName = part?.length === 1 && /^(?:name|other)$/.test(getRole(part[0].tags));
+    return part && !isTestName ? stackTitles(header.titles, part) : null;
   }
   const isSameHeader =
     header?.lineCount <= MAX_LINES_WITHIN_HEADER &&
@@ -44,18 +46,40 @@ function readTitleRow(line, previousLine, header) {
   return isAboveValues ? stackTitles(part, titles) : titles;
 }
 
-/** Sets `isHeader` on the header lines of tables, and their `columns` on the lines below them. */
+const hasValueInColumn = ({ cells }, columns) =>
+  cells.some(
+    (cell) =>
+      isPlainNumber(cell.tokens[0]) &&
+      columns.some((column) => column.role === 'result' && getHorizontalGap(cell, column) < 2),
+  );
+
+/**
+ * Sets `isHeader` on the header lines of tables and their `columns` on the lines below them.
+ * `isInTable` is false where the rows have been interrupted, so that the columns may not apply.
+ */
 export function markTables(lines, dateOrder) {
-  let [header, columns] = [null, null];
+  let [header, columns, lastRow] = [null, null, null];
   lines.forEach((line, index) => {
     const previousLine = lines[index - 1];
     if (previousLine && previousLine.page !== line.page) {
-      [header, columns] = [null, scaleColumns(columns, previousLine.page, line.page)];
+      [header, columns, lastRow] = [
+        null,
+        scaleColumns(columns, previousLine.page, line.page),
+        null,
+      ];
     }
     const titles = readTitleRow(line, previousLine, header)?.slice(0, MAX_TITLE_COUNT);
     if (titles) [header, columns] = [{ titles, lineCount: 0 }, resolveColumns(titles, dateOrder)];
     else if (header) header.lineCount += isResultRow(line) ? Infinity : 1;
+
+    const hasValue = Boolean(columns) && hasValueInColumn(line, columns);
     line.isHeader = Boolean(titles);
     line.columns = columns;
+    line.isInTable =
+      (hasValue && isResultRow(line)) ||
+      (lastRow !== null && getVerticalGap(lastRow, line) < MAX_ROW_GAP);
+    const isRow =
+      hasValue || (isResultRow(line) && (line.cells.length > 2 || line.left > columns?.[0].right));
+    if (line.isHeader || (line.isInTable && isRow)) lastRow = line;
   });
 }

@@ -1,11 +1,19 @@
-import { getCenterY, getHorizontalGap, getVerticalGap } from '../../layout/geometry.js';
+import { getHorizontalGap, getVerticalGap } from '../../layout/geometry.js';
+import { getQuantile } from '../../statistics.js';
+import { isExactMarker } from '../names/matchName.js';
 import { isNumeric } from '../tokens/tokenize.js';
-import { hasValue, isModifier, joinLabels } from './entries.js';
-import { isTestName } from './labels.js';
+import { hasValue } from './entries.js';
+import { hasMeaning, isModifier, isTestName, joinLabels } from './labels.js';
 
+// In text heights.
 const MAX_LINE_GAP = 0.9;
+const MAX_ROW_GAP = 0.75;
+const DEFAULT_ROW_GAP = 0.48;
+const MIN_CELL_PADDING = 0.2;
+const MAX_NAME_LINES = 5;
 
-const getDistance = (upper, lower) => getCenterY(lower.line) - getCenterY(upper.line);
+const isRow = (entry) =>
+  hasValue(entry) || entry.hasNoResult || entry.tokens.some(({ role }) => role === 'previous');
 
 function areStacked(upper, lower) {
   return (
@@ -17,54 +25,112 @@ function areStacked(upper, lower) {
   );
 }
 
-const hasOpenBracket = (text) => text.lastIndexOf('(') > text.lastIndexOf(')');
+/** The usual gap between the names of two rows. Lines of one table cell are closer than this. */
+function measureRowGap(entries) {
+  const gaps = entries.flatMap((entry, index) => {
+    const next = entries[index + 1];
+    return next && hasValue(entry) && hasValue(next) ? getVerticalGap(entry.name, next.name) : [];
+  });
+  return Math.min(getQuantile(gaps, 0.25) ?? DEFAULT_ROW_GAP, MAX_ROW_GAP);
+}
 
-/** Tests whether a vocabulary term spans the line break: "Sex hormone binding / globulin". */
-function sharesTerm(upper, lower) {
+/** Tests whether the lines name a marker only together: "Sex hormone binding / globulin". */
+function completesName(upper, lower) {
   const { match } = joinLabels(upper, lower);
-  const separateCount = upper.match.terms.length + lower.match.terms.length;
+  const sharesTerm = match.terms.length < upper.match.terms.length + lower.match.terms.length;
   return (
-    Boolean(match.rule) && match.unbracketedUnknownCount === 0 && match.terms.length < separateCount
+    isExactMarker(match) &&
+    (sharesTerm || (match.rule !== upper.match.rule && match.rule !== lower.match.rule))
   );
 }
 
-function continuesName(upper, lower, next) {
-  if (lower.name.kind === 'method' || upper.name.kind === 'method') return false;
-  if (sharesTerm(upper.name, lower.name)) return true;
-  const isUnfinished = /[,/-]$/.test(upper.name.text) || hasOpenBracket(upper.name.text);
-  if (isUnfinished && !upper.tokens.some((token) => token.cell === upper.nameTokens[0]?.cell))
-    return true;
-  if (hasValue(lower)) {
-    return lower.name.kind === 'analyte' && isModifier(upper.name) && !upper.line.isHeading;
+function isUnfinished({ name, nameTokens }) {
+  const hasOpenBracket = name.text.lastIndexOf('(') > name.text.lastIndexOf(')');
+  return (hasOpenBracket || /[,/-]$/.test(name.text)) && !nameTokens.at(-1)?.next;
+}
+
+/** A qualifier between two rows, such as "Free", belongs to the nearer one. */
+function belongsToNext(upper, lower, next) {
+  if (!areStacked(lower, next) || next.name.kind !== 'analyte') return false;
+  const gapDifference =
+    getVerticalGap(upper.name, lower.name) - getVerticalGap(lower.name, next.name);
+  return Math.abs(gapDifference) > MIN_CELL_PADDING
+    ? gapDifference > 0
+    : completesName(lower.name, next.name);
+}
+
+/** Lines in one table cell are one name, except for a heading or method beside a complete name. */
+function continuesCell(stack, lower) {
+  const [upperName, lowerName] = [stack.entry.name, lower.name];
+  if (isExactMarker(upperName.match) && !hasMeaning(lowerName)) return false;
+  const isBloodMarker = ({ match }) => isExactMarker(match) && match.rule.condition !== 'semen';
+  if (isBloodMarker(upperName) && lowerName.kind === 'analyte')
+    return Boolean(joinLabels(upperName, lowerName).match.rule);
+  if (isExactMarker(lowerName.match) && !stack.hasRow) {
+    if (!isExactMarker(upperName.match))
+      return hasMeaning(upperName) && upperName.match.unknownCount === 0;
+    return Boolean(joinLabels(upperName, lowerName).match.rule);
   }
-  if (!isTestName(upper.name) || lower.name.kind === 'caption') return false;
-  if (lower.name.text.startsWith('(')) return true;
+  return true;
+}
+
+function continuesName(stack, lower, next, rowGap) {
+  const upper = stack.entry;
+  if (lower.name.kind === 'method' || upper.name.kind === 'method') return false;
+  if (completesName(upper.name, lower.name) && !belongsToNext(upper, lower, next)) return true;
+  if (isUnfinished(upper)) return true;
+  const isRangeCaption =
+    !hasValue(lower) &&
+    lower.line.cells[0].label === lower.name &&
+    lower.line.cells[0].tokens.some(isNumeric);
+  if (isRangeCaption || [upper, lower].some(({ name }) => /^(?:caption|metadata)$/.test(name.kind)))
+    return false;
+  if (lower.name.text.startsWith('(') && isTestName(upper.name)) return true;
+  if (getVerticalGap(upper.name, lower.name) < rowGap - MIN_CELL_PADDING)
+    return continuesCell(stack, lower);
+
+  if (isModifier(upper.name) && lower.name.kind === 'analyte')
+    return hasValue(lower) && !upper.line.isHeading;
+  if (hasValue(lower) || !isTestName(upper.name)) return false;
   if (lower.line.isHeading && !lower.name.text.includes(':')) return false;
-  if (lower.name.kind !== 'qualifier')
-    return upper.name.kind === 'unknown' && /^[a-z]{3}/.test(lower.name.printedText);
-  if (!isModifier(lower.name) || lower.line.cells[0].tokens.some(isNumeric)) return false;
-  // A qualifier between two rows belongs to the nearer one.
-  const belongsToNext =
-    areStacked(lower, next) &&
-    next.name.kind === 'analyte' &&
-    (getDistance(lower, next) < 0.9 * getDistance(upper, lower) ||
-      sharesTerm(lower.name, next.name));
-  return !belongsToNext;
+  if (isModifier(lower.name)) return !belongsToNext(upper, lower, next);
+  return upper.name.kind === 'unknown' && /^[a-z]{3}/.test(lower.name.printedText);
 }
 
 /** Moves the rest of each wrapped name to the entry on which it starts. */
 export function joinWrappedNames(entries) {
-  const namedEntries = entries.filter((entry) => entry.name);
-  let [first, hasFirstValue] = [null, false];
-  namedEntries.forEach((entry, index) => {
-    const canJoin = areStacked(first, entry) && !(hasFirstValue && hasValue(entry));
-    if (canJoin && continuesName(first, entry, namedEntries[index + 1])) {
-      first.name = joinLabels(first.name, entry.name);
-      first.isWrapped = true;
-      hasFirstValue ||= hasValue(entry);
+  const rowGap = measureRowGap(entries.filter(({ name }) => isTestName(name)));
+  let stack = null;
+  entries.forEach((entry, index) => {
+    const isBesideName =
+      stack?.entry.line.page === entry.line.page &&
+      entry.line.left > stack.entry.name.right &&
+      !entry.line.startsPanel;
+    if (
+      !entry.name ||
+      (isBesideName &&
+        entry.name.kind !== 'analyte' &&
+        getVerticalGap(stack.entry.name, entry.line) < 0)
+    ) {
+      // A value centred beside a name of two lines is on a line of its own.
+      if (stack && isRow(entry) && getVerticalGap(stack.entry.name, entry.line) < 0) {
+        Object.assign(entry, { name: null, continuesName: true });
+        stack.hasRow = true;
+      }
+      return;
+    }
+    const canJoin =
+      areStacked(stack?.entry, entry) &&
+      !(stack.hasRow && isRow(entry)) &&
+      stack.lineCount < MAX_NAME_LINES;
+    const next = entries.slice(index + 1, index + 3).find(({ name }) => name);
+    if (canJoin && continuesName(stack, entry, next, rowGap)) {
+      stack.entry.name = joinLabels(stack.entry.name, entry.name);
+      stack.hasRow ||= isRow(entry);
+      stack.lineCount += 1;
       Object.assign(entry, { name: null, continuesName: true });
-    } else if (!first || entry.name.left < first.name.right || isTestName(entry.name)) {
-      [first, hasFirstValue] = [entry, hasValue(entry)];
+    } else if (!isBesideName || hasValue(entry) || entry.name.kind === 'analyte') {
+      stack = { entry, hasRow: isRow(entry), lineCount: 1 };
     }
   });
 }

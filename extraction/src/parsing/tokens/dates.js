@@ -85,6 +85,9 @@ export function resolveDate(token, dateOrder) {
   return dateOrder ? token[dateOrder] : null;
 }
 
+/** Equal for two tokens of one report that give the same date. */
+export const getDateKey = (token) => resolveDate(token, 'dayFirst');
+
 const isSorted = (dates) =>
   dates.every((date, index) => index === 0 || date >= dates[index - 1]) ||
   dates.every((date, index) => index === 0 || date <= dates[index - 1]);

@@ -8,13 +8,13 @@ const SYMBOL = String.raw`=?[<>](?: ?(?:or|ou|o|/)? ?=)?|[≤≥]`;
 const BELOW = String.raw`(?:less than|inf(?:erieure?|erior|\.)?|menor(?:es)?)${OR_EQUAL}(?: ?(?:a|de|que))?|up ?to|below|under|bis(?: zu)?|unter|kleiner(?: als)?|jusqu'a|moins de|hasta|menos de|max\.?`;
 const ABOVE = String.raw`(?:(?:greater|more) than|sup(?:erieure?|erior|\.)?|mayor(?:es)?)${OR_EQUAL}(?: ?(?:a|de|que))?|at least|above|over|ab|uber|großer(?: als)?|mind(?:estens|\.)|plus de|mas de`;
 const COMPARATOR = `(?:(?<symbol>${SYMBOL})|(?<below>${BELOW})|(?<above>${ABOVE}))`;
-const SUFFIX = String.raw` ?(?:or|and|&|ou|et|o|y|oder|und) (?:(?<orAbove>more|greater|higher|above|over|plus|mas|mehr)|(?<orBelow>less|lower|below|under|moins|menos|weniger))\b`;
+const SUFFIX = String.raw`(?: ?%)? ?(?:or|and|&|ou|et|o|y|oder|und) (?:(?<orAbove>more|greater|higher|above|over|plus|mas|mehr)|(?<orBelow>less|lower|below|under|moins|menos|weniger))\b`;
 const RANGE_SEPARATOR = ' ?(?:-{1,2}|to|a|bis) ?';
 const YEARS = String.raw`(?:years?|yrs?|y|jahren?|j|ans|anos)(?![a-z])`;
 const AGE_SPAN = String.raw`${COMPARATOR}? ?(?<first>\d{1,3})(?:(?: ?${YEARS})?${RANGE_SEPARATOR}(?<last>\d{1,3}))?(?<orAbove>\+)?`;
 // Digits that are part of an analyte's name or of a cycle day.
 const NAME_WITH_DIGITS = [
-  String.raw`(?:(?:1|24)[.,] ?)?(?:25|17)[ -]{0,3}\(?(?:[o0]h|h[yi]droxy?i?|di ?-?(?:h[yi]drox[yi]|oh)|beta|alpha|alfa|[ßβα]|b(?![a-z]))`,
+  String.raw`(?:(?:1|24)[.,] ?)?(?:25|17)[ -]{0,3}\(?(?:[o0]h(?:\)2)?|h[yi]droxy?i?|di ?-?(?:h[yi]drox[yi]|oh)|beta|alpha|alfa|[ßβα]|b(?![a-z]))`,
   String.raw`b[ -]?12(?![.,]\d)|(?:hb ?)?a ?1 ?c|f?t-?[34]|t [34](?= )|(?<=vit[a-z.]{0,6} )d[ ,-]{1,2}25(?= ?$)`,
   String.raw`(?:days?|jours?|tag|dias?|cd) ?\d{1,2}(?: ?- ?\d{1,2})?(?![.,]?\d)`,
   String.raw`\d{1,2}(?:st|nd|rd|th|eme|ere?|e|[rd][ao]|\.? ?(?=gen|trim)|[a°] (?=gen))(?![a-z\d])|\d\. ?(?:gen|trim)[a-z]{0,9}`,
@@ -56,12 +56,18 @@ const TOKEN_RULES = [
   ],
   ['age', /[\w<>≤≥]/, `${AGE_SPAN} ?${YEARS}`, readAge],
   ['word', /[\da-dfhjt]/, NAME_WITH_DIGITS],
+  [
+    'code',
+    /[nps#]/,
+    String.raw`(?:(?:see )?not[ae]|page|seite|pagina|#:?) ?\d{1,12}(?: ?(?:of|/|de|von|sur) ?\d{1,2})?(?![.,]?\d)`,
+  ],
   ['unit', /[a-z1*/%]/, String.raw`(?!(?<!\d ?)1[ue])${UNIT}`],
   ['unit', /[a-z]/, String.raw`(?<=\d ?)${JOINED_UNIT}`],
+  ['code', /\d/, String.raw`(?<=[a-z])\d{1,12}(?![\d.,-]| ?${UNIT}|${JOINED_UNIT})`],
   [
     'range',
-    /[\d.]/,
-    `(?<low>${NUMBER})%?${RANGE_SEPARATOR}<? ?(?<high>${NUMBER})(?!-\\d)`,
+    /[\d.<]/,
+    `<?(?<low>${NUMBER})%?${RANGE_SEPARATOR}[<>]? ?(?<high>${NUMBER})(?!-\\d)`,
     readRange,
   ],
   [

@@ -1,4 +1,4 @@
-import { findUnit } from '@seedleaf/domain';
+import { findUnit, isKnownUnit } from '@seedleaf/domain';
 import { foldText } from '../foldText.js';
 
 // A grammar of units over folded text. [il1] and [o0] admit OCR look-alikes.
@@ -24,7 +24,7 @@ export const isDuration = (token) => DURATION_PATTERN.test(token?.text ?? '');
 // Each rewrite yields another spelling of the same unit, never a different unit.
 const SPELLING_REWRITES = [
   [/ (?:per|pro|par|por) /, '/'],
-  [/ (?:e?sperm[a-z]*|spz|cells)|(?<=%).+|[ .]/g, ''],
+  [/ (?:e?sperm[a-z]*|spz|cells)|(?<=^%).+|[ .]/g, ''],
   [/^percent$/, '%'],
   [/^(?:[x*]?10(?:\^|\*{1,2}|e)?[6⁶]|mill?(?:ions?|ionen|ones|on)?|mio)(?=\/)/, 'million'],
   [/micro/, 'u'],
@@ -55,6 +55,7 @@ export function resolveUnit(markerCode, printedUnit, isOcr) {
   const unit = findUnit(markerCode, spelling);
   if (unit) return { unit, isKnown: true };
   const repairedUnit = isOcr && findUnit(markerCode, applyRewrites(spelling, OCR_REWRITES));
-  if (repairedUnit) return { unit: repairedUnit, isKnown: true, isRepaired: true };
+  // pg/L and pIU/mL do not exist, but pmol/L does: that repair needs the member's check.
+  if (repairedUnit) return { unit: repairedUnit, isKnown: true, isRepaired: isKnownUnit(spelling) };
   return { unit: printedUnit, isKnown: false };
 }

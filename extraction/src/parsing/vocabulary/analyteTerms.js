@@ -3,7 +3,7 @@
  * punctuation), keyed by their tags. `markerRules.js` says which sets of tags name a marker.
  */
 export const ANALYTE_TERMS = {
-  estradiol: `estradiol, oestradiol, ostradiol, e2, estradiolemie, 17 beta estradiol,
+  estradiol: `estradiol, oestradiol, ostradiol, oest, e2, estradiolemie, 17 beta estradiol,
     17 beta oestradiol, 17 beta ostradiol, 17 b estradiol, 17 b oestradiol, 17 ss estradiol,
     17 ss ostradiol, 17 ss oestradiol, estradiol 17 beta, oestradiol 17 beta, ostradiol 17 beta,
     beta estradiol`,
@@ -11,6 +11,7 @@ export const ANALYTE_TERMS = {
   testosterone: 'testosterone, testosteron, testosterona, testosteronemie, testo',
   shbg: `shbg, tebg, sbp shbg, sex hormone binding globulin, sex hormone binding glob,
     sex horm binding glob, sex horm binding globulin, sex horm bind glob, sex hormone bind globulin,
+    sex hormone bind glob, sex steroid binding globulin, sexualhormon bind glob,
     sexualhormon bindendes globulin, sexualhormon bind globulin, sex binding protein,
     globuline liant les hormones sexuelles, globuline de liaison des hormones sexuelles,
     proteine de liaison des hormones sexuelles, globulina fijadora de hormonas sexuales,
@@ -70,7 +71,7 @@ export const ANALYTE_TERMS = {
     formes normales, formas normales, typical forms, normal sperm, normal sperms, ideal forms,
     normal spermatozoa, espermatozoides normales, spermatozoides typiques, normal geformte`,
 
-  // Analytes that resemble a marker, or whose name can contain a marker's name.
+  // Analytes that resemble a marker or contain its name, then others that letters often mention.
   otherAnalyte: `estrone, oestrone, ostron, estrona, e1, estriol, oestriol, ostriol, e3, estrogens,
     macroprolactin, macroprolactine, macroprolactina, makroprolaktin, procalcitonin,
     dihydrotestosterone, dihydrotestosteron, dihidrotestosterona, dht, dhea, dheas, fai, androgen,
@@ -79,13 +80,21 @@ export const ANALYTE_TERMS = {
     folinic acid, transferrin, transferrine, transferrina, eag, hba1, hba2, hbf, a2,
     fructosamine, proinsulin, proinsuline, proinsulina, igf, homa, quicki, peptide, homocystine,
     homocistina, cysteine, protein c, inhibin, fish, lhrh, ldh, pregnenolone, pregnanediol,
-    medroxyprogesterone, ohp, tmsc, tmc, vitality, viability, vitalitat, vitalite, vitalidad`,
+    medroxyprogesterone, ohp, tmsc, tmc, vitality, viability, vitalitat, vitalite, vitalidad,
+    cortisol, androstenedione, hcg, iron, eisen, hierro, cholesterol, cholesterin, colesterol,
+    triglycerides, triglyceride, trigliceridos, creatinine, kreatinin, creatinina, albumin, calcium,
+    magnesium, zinc, selenium, sodium, natrium, sodio, potassium, kalium, potasio, platelets`,
+  averageGlucose:
+    'average blood sugar, average blood glucose, long term blood sugar, langzeitzucker, langzeitblutzucker',
 };
 
 export const QUALIFIER_TERMS = {
   total: 'total, totale, totales, totaux, gesamt, ges, tot, overall, global, globale',
   free: 'free, frei, freies, freie, libre',
   fasting: 'fasting, fasted, fast, nuchtern, nuechtern, a jeun, en ayunas, ayunas, ayuno, f',
+  nonFasting: 'non fasting, not fasting, nicht nuchtern, non a jeun, random, casual, aleatoria',
+  firstHour: `30 min, 30 minutes, 60 min, 60 minutes, 1 h, 1 hr, 1 hour, 1st hour, 1ere heure, within,
+    after 1 hour, after 1 hr, after 30 min, after 30 minutes, after 60 min, after liquefaction`,
   basal: 'basal, basale, baseline, 0 min, 0 h, 0 hr, 0 hour, t0',
   highSensitivity: `hs, us, high sensitivity, high sensitive, highly sensitive, high sens, sensitive,
     sensitiv, ultrasensitive, ultrasensitiv, ultrasensitives, ultrasensible, ultra sens,
@@ -119,14 +128,14 @@ export const QUALIFIER_TERMS = {
     recepteur, antibody, antibodies, antikorper, anticorps, anticuerpos, ab, ak, anti, ratio,
     quotient, rapport, cociente, relacion, index, indice, score, resistance, uptake, like, growth,
     estimated, average, mean, mittlere, mittlerer, moyenne, moyen, media, medio, promedio, estimada,
-    random, rbs, casual, aleatoria, non, not, no, nicht, post, postprandial, postprandiale, prandial,
-    pp, ppbs, after, nach, apres, despues, tras, load, challenge, 1 h, 2 h, 3 h, 1 hr, 2 hr, 3 hr,
+    rbs, non, not, no, nicht, post, postprandial, postprandiale, prandial,
+    pp, ppbs, after, nach, apres, despues, tras, load, challenge, 2 h, 3 h, 2 hr, 3 hr,
     hrs, hour, hours, std, heure, heures, hora, horas, min, minutes, minutos, neonatal,
     dehydrogenase, washed, prepared, abnormal, anormales, atypiques, defects, immotile, immobiles,
     inmoviles, unbeweglich, in situ, lokal, round, cell, cells, leukocyte, leucocytes, wbc,
-    platelet, corpuscular, testicular, ovarian, follicle, head, heads, tail, midpiece, percentile,
+    platelet, corpuscular, testicular, head, heads, tail, midpiece, percentile,
     centile, median, previous, prior, last, target, goal, ordered, requested, comment, dose, tablet,
-    tablets, capsule, injection, supplement`,
+    tablets, glycemic, glycaemic, tolerance, capsule, injection, supplement`,
 
   // These leave the test unchanged: blood specimens, assay methods, flags and connecting words.
   neutral: `serum, ser, plasma, plas, blood, whole blood, bld, blood spot, venous, capillary, s, p, se,
@@ -137,7 +146,7 @@ export const QUALIFIER_TERMS = {
     cuantitativa, direct, dialysis, equilibrium, pooled, pool, plus, am, morning, female, male,
     females, males, women, men, adult, hormone, hormon, hormona, generation, generacion, gen,
     3rd, third, 2nd, 4th, 3e, 3eme, 3ra, 3a, 3 gen, 3 generation, ii, iii, ifcc, ngsp, dcct, si,
-    units, standardised, standardized, aligned, method, methode, metodo, technique, by, hplc, lc,
+    units, standardised, standardized, aligned, srm, pla, san, c sust, c masa, arb, levl, soit, entspricht, methodology, method, methode, metodo, technique, by, hplc, lc,
     ms, lcms, lcmsms, tandem, mass spectrometry, mass spec, clia, eclia, cmia, cleia, eia, elisa,
     elfa, ria, ia, icma, meia, fia, ecl, immunoassay, chemiluminescence, chemiluminescent,
     electrochemiluminescence, chimiluminescence, electrochimiluminescence, quimioluminiscencia,
@@ -148,6 +157,8 @@ export const QUALIFIER_TERMS = {
     diasorin, liaison, vidas, who, oms, criteria, criterios, criteres, kriterien, grade, grades,
     grado, grados, tipo, type, class, kategorie, percent, percentage, pourcentage, porcentaje,
     anteil, per ml, neat, raw, fresh, native, nativ, initial, pre wash, follicular, luteal, mid,
-    phase, cycle, normal range, reference range, ref range, range, ref, h, l, high, low, of, the,
+    phase, cycle, iron stores, iron store, iron storage, stored iron, eisenspeicher, ovarian reserve,
+    egg reserve, reserve ovarienne, reserva ovarica, inflammation, sodium fluoride, natrium fluorid,
+    normal range, reference range, ref range, range, ref, h, l, high, low, of, the, at,
     in, and, or, im, i, der, de, del, du, des, en, la, et, y, und`,
 };

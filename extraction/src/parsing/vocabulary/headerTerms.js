@@ -28,7 +28,7 @@ export const HEADER_TERMS = {
     normes, norme, normales, usuelles, intervalle, seuil, referencia, referenciales, rango, rangos,
     intervalo, intervalos, limites, limite, vr, vn, cut off, threshold, criteria`,
   optimal: 'optimal, optimum, functional, ideal, target, zielbereich, optimo',
-  low: 'low, lower, min, minimum, from, lrl, untere, unterer, untergrenze, von, inferieure, inferior, minimo, 5th',
+  low: 'low, lower, min, minimum, from, lrl, untere, unterer, untergrenze, von, inferieure, inferior, minimo, 5th centile, 5th percentile',
   high: 'high, upper, max, maximum, to, obere, oberer, obergrenze, bis, superieure, superior, maximo',
   unit: 'unit, units, uom, einheit, einheiten, dimension, unite, unites, unidad, unidades, uds',
   flag: `flag, flags, status, abnormal, abn, interpretation, indicator, bewertung, statut, estado`,

@@ -1,6 +1,7 @@
 // A lone letter or digit beside a blood test's name is a footnote mark.
 const BLOOD_TAGS = 'fasting basal normal concentration gradeA gradeB gradeC';
-const SIMPLE_TAGS = `${BLOOD_TAGS} total highSensitivity d2 d3`;
+const INSULIN_TAGS = `${BLOOD_TAGS} total highSensitivity`;
+const SIMPLE_TAGS = `${INSULIN_TAGS} nonFasting d2 d3`;
 
 /**
  * A name matches the first rule for which it has every `required` tag and no tag outside
@@ -35,7 +36,11 @@ export const MARKER_RULES = [
   { markerCode: 'VITAMIN_B12', required: 'vitaminB12', optional: SIMPLE_TAGS },
   { markerCode: 'FOLATE', required: 'folate', optional: SIMPLE_TAGS },
   { markerCode: 'FERRITIN', required: 'ferritin', optional: SIMPLE_TAGS },
-  { markerCode: 'HBA1C', required: 'hba1c', optional: `${SIMPLE_TAGS} hemoglobin glycated` },
+  {
+    markerCode: 'HBA1C',
+    required: 'hba1c',
+    optional: `${SIMPLE_TAGS} hemoglobin glycated averageGlucose`,
+  },
   { markerCode: 'HBA1C', required: 'hemoglobin glycated', optional: BLOOD_TAGS },
   { markerCode: 'GLUCOSE_FASTING', required: 'glucose fasting', optional: BLOOD_TAGS },
   { markerCode: 'GLUCOSE_FASTING', required: 'glucose basal', optional: BLOOD_TAGS },
@@ -45,12 +50,12 @@ export const MARKER_RULES = [
     optional: BLOOD_TAGS,
     condition: 'fasting',
   },
-  { markerCode: 'INSULIN_FASTING', required: 'insulin fasting', optional: SIMPLE_TAGS },
-  { markerCode: 'INSULIN_FASTING', required: 'insulin basal', optional: SIMPLE_TAGS },
+  { markerCode: 'INSULIN_FASTING', required: 'insulin fasting', optional: INSULIN_TAGS },
+  { markerCode: 'INSULIN_FASTING', required: 'insulin basal', optional: INSULIN_TAGS },
   {
     markerCode: 'INSULIN_FASTING',
     required: 'insulin',
-    optional: `${BLOOD_TAGS} total`,
+    optional: INSULIN_TAGS,
     condition: 'fasting',
   },
   { markerCode: 'HOMOCYSTEINE', required: 'homocysteine', optional: SIMPLE_TAGS },
@@ -71,7 +76,7 @@ export const MARKER_RULES = [
   {
     markerCode: 'SPERM_MOTILITY_TOTAL',
     required: 'motility',
-    optional: 'semen total',
+    optional: 'semen total firstHour',
     condition: 'semen',
   },
   ...[
@@ -83,7 +88,7 @@ export const MARKER_RULES = [
   ].map(([required, condition]) => ({
     markerCode: 'SPERM_MOTILITY_PROGRESSIVE',
     required,
-    optional: `semen motility progressive ${condition === 'semen' ? 'total' : 'gradeA gradeB'}`,
+    optional: `semen motility progressive firstHour ${condition === 'semen' ? 'total' : 'gradeA gradeB'}`,
     condition,
   })),
   {

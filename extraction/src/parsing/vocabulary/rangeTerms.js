@@ -1,7 +1,7 @@
 /** Words that label a printed range, in folded form. Phase tags are `cyclePhase` values. */
 export const RANGE_TERMS = {
   keyword: `reference, references, ref, range, ranges, interval, intervals, expected, standard,
-    limit, limits, rr, nr, who, oms, referenz, referenzbereich, referenzbereiche, referenzwert,
+    limit, limits, rr, nr, n, nv, who, oms, referenz, referenzbereich, referenzbereiche, referenzwert,
     referenzwerte, normbereich, normalbereich, normwert, normwerte, norm, bereich, normes, norme,
     usuelles, intervalle, referencia, rango, intervalo, vr, vn, normal range, normal values,
     normal value, healthy range, valeurs normales, valores normales`,

@@ -21,7 +21,7 @@ export const SECTION_TERMS = {
 };
 
 /** Labels of numbers that are not results. They match at the start of a label. */
-export const METADATA_TERMS = `age, alter, edad, sexe?o?, gender, dob, born, birth, geb[a-z]*, nee?,
+export const METADATA_TERMS = `age, alter, edad, sex[eo]?(?!.horm), gender, dob, born, birth, geb[a-z]*, nee?,
   date, datum, fecha, time, hora, heure, page, seite, pagina, pag, patient[a-z]*, paciente, name,
   nom, nombre, surname, mrs?, ms, mme, dr, doctor, physician, phone, tel[a-z]*, fax, mobile, npi,
   mrn, nhs, id, uhid, account, acct, accession, client, order[a-z]*, req[a-z]*, lab, laboratory,
