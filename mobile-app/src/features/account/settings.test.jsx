@@ -120,7 +120,7 @@ it('changes the password only with the current one', async () => {
 it('lists staff access', async () => {
   const { server, client } = await renderSettings();
   await pressButton('Staff access');
-  await screen.findByText('No one has seen your data');
+  await screen.findByText("Our team hasn't seen your data");
   await pressButton('Back');
 
   const reviewer = await server.createStaff('reviewer');

@@ -1,10 +1,19 @@
 import { blendColors, withOpacity } from './color';
 
-const TONES = ['primary', 'success', 'warning', 'error', 'info', 'rose', 'neutral'];
-
 const BLACK = '#000000';
 const WHITE = '#FFFFFF';
 const VIOLET = '#8B5CF6';
+
+// Tints come from vivid hues. The darker shades that text needs would make them look grey.
+const TINT_HUES = {
+  primary: VIOLET,
+  success: '#10B981',
+  warning: '#F59E0B',
+  error: '#EF4444',
+  info: '#3498DB',
+  rose: '#EC4899',
+  neutral: '#8592A8',
+};
 
 const brandColors = { primarySolid: '#7C3AED', primaryDeep: '#6D28D9', onPrimary: WHITE };
 
@@ -64,7 +73,10 @@ function createTheme({ isDark, colors, tintOpacity, glassOpacity, shadowColor })
   });
   // Opaque tints keep their contrast when one is drawn over another.
   const tints = Object.fromEntries(
-    TONES.map((tone) => [tone, blendColors(colors[tone], colors.surface, tintOpacity)]),
+    Object.entries(TINT_HUES).map(([tone, hue]) => [
+      tone,
+      blendColors(hue, colors.surface, tintOpacity),
+    ]),
   );
   return {
     isDark,
@@ -81,14 +93,14 @@ export const themes = {
   light: createTheme({
     isDark: false,
     colors: lightColors,
-    tintOpacity: 0.09,
+    tintOpacity: 0.11,
     glassOpacity: 0.85,
     shadowColor: VIOLET,
   }),
   dark: createTheme({
     isDark: true,
     colors: darkColors,
-    tintOpacity: 0.12,
+    tintOpacity: 0.13,
     glassOpacity: 0.88,
     shadowColor: BLACK,
   }),

@@ -11,6 +11,8 @@ export function SegmentedControl({ label, options, value, onChange }) {
   const { colors } = useTheme();
   const choices = useChoices({ options, value, onChange });
   const selectedStyle = { backgroundColor: colors.surface, borderColor: colors.primary };
+  // Segments are about equally wide, yet a long label can still take more room or wrap the row.
+  const minWidth = `${Math.floor(96 / options.length)}%`;
   return (
     <Row
       gap="none"
@@ -24,7 +26,11 @@ export function SegmentedControl({ label, options, value, onChange }) {
         <Pressable
           key={choice.key}
           {...choice.pressableProps}
-          style={[styles.segment, choice.isSelected ? selectedStyle : { borderColor: colors.fill }]}
+          style={[
+            styles.segment,
+            { minWidth },
+            choice.isSelected ? selectedStyle : { borderColor: colors.fill },
+          ]}
         >
           <Text
             variant="label"

@@ -7,15 +7,18 @@ import { ListRow } from '../layout/ListRow';
 
 const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 20;
-const TRACK_PADDING = 3;
+const TRACK_INSET = 3;
 
 /** The whole row is the switch, so its indicator is drawn rather than a second, nested control. */
 export function SwitchRow({ title, subtitle, value, onChange, ...rowProps }) {
   const { colors } = useTheme();
   const { haptics } = useServices();
+  const trackStyle = value
+    ? { backgroundColor: colors.primarySolid, borderColor: colors.primarySolid }
+    : { backgroundColor: colors.fill, borderColor: colors.inputBorder };
   const thumbStyle = {
-    backgroundColor: colors.onPrimary,
-    transform: [{ translateX: value ? THUMB_TRAVEL : 0 }],
+    backgroundColor: value ? colors.onPrimary : colors.inputBorder,
+    transform: [{ translateX: value ? THUMB_TRAVEL : 0 }, { scale: value ? 1 : 0.7 }],
     transitionProperty: 'transform',
     transitionDuration: useMotionDuration(160),
   };
@@ -37,12 +40,7 @@ export function SwitchRow({ title, subtitle, value, onChange, ...rowProps }) {
       onPress={handlePress}
       hasChevron={false}
       right={
-        <View
-          style={[
-            styles.track,
-            { backgroundColor: value ? colors.primarySolid : colors.inputBorder },
-          ]}
-        >
+        <View style={[styles.track, trackStyle]}>
           <Animated.View style={[styles.thumb, thumbStyle]} />
         </View>
       }
@@ -52,8 +50,9 @@ export function SwitchRow({ title, subtitle, value, onChange, ...rowProps }) {
 
 const styles = StyleSheet.create({
   track: {
-    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
-    padding: TRACK_PADDING,
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_INSET,
+    padding: TRACK_INSET - 1,
+    borderWidth: 1,
     borderRadius: radii.pill,
   },
   thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: radii.pill },

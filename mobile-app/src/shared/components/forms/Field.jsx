@@ -5,7 +5,7 @@ import { Row, Stack } from '../layout/Stack';
 /** The box that text inputs and pickers share. */
 export const INPUT_BOX = {
   minHeight: 52,
-  borderWidth: 1.5,
+  borderWidth: 1,
   borderRadius: radii.md,
   paddingHorizontal: spacing.md,
 };

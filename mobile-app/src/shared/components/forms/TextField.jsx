@@ -117,7 +117,7 @@ export function CodeField({ length, isNumeric, ...fieldProps }) {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: INPUT_BOX.paddingHorizontal },
-  outline: { borderRadius: INPUT_BOX.borderRadius, borderWidth: INPUT_BOX.borderWidth },
+  outline: { borderRadius: INPUT_BOX.borderRadius },
   input: {
     flex: 1,
     minWidth: 0,
