@@ -57,6 +57,7 @@ export function createBrowserServices({ apiUrl }) {
       window.alert("Change this permission in the browser's site settings."),
     reminders,
     secureStorage,
+    setScreenCaptureBlocked: doNothing,
     shareText,
     DatePicker,
     TimePicker,

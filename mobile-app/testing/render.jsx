@@ -20,15 +20,28 @@ async function prepareDevice({ server, services, client, preferences }) {
   services.localization.getTimeZone.mockReturnValue(runtime.session.store.getState().user.timeZone);
 }
 
+/** After `kill`, requests that are still in flight cannot write to the next launch's storage. */
+function createAppProcess(services) {
+  const keyValueStorage = { ...services.keyValueStorage };
+  return {
+    services: { ...services, keyValueStorage },
+    kill() {
+      keyValueStorage.setItem = () => new Promise(() => {});
+    },
+  };
+}
+
 async function renderRoot(createRootElement, options) {
   const server = options.server ?? createFakeServer();
   const client = options.client === undefined ? await server.createMember() : options.client;
   const services = options.services ?? createTestServices(server);
   await prepareDevice({ server, services, client, preferences: options.preferences });
 
+  let appProcess;
   async function launch() {
     services.hideSplashScreen.mockClear();
-    render(createRootElement(services));
+    appProcess = createAppProcess(services);
+    render(createRootElement(appProcess.services));
     await waitFor(() => expect(services.hideSplashScreen).toHaveBeenCalled(), {
       interval: 5,
       timeout: 45_000,
@@ -46,7 +59,10 @@ async function renderRoot(createRootElement, options) {
         services.network.setConnected(!isOffline);
       }),
     async restart() {
+      // Lets the storage writes that have already begun finish.
+      await act(async () => {});
       screen.unmount();
+      appProcess.kill();
       await launch();
     },
   };

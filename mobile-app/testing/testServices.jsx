@@ -110,6 +110,7 @@ export function createTestServices(server) {
       shareFile: mockResolving(),
     },
     clearTemporaryFiles: mockResolving(),
+    setScreenCaptureBlocked: mockResolving(),
     shareText: mockResolving('shared'),
     reminders: {
       hasPermission: mockResolving(true),

@@ -2,9 +2,10 @@ import * as Haptics from 'expo-haptics';
 import { openSettings } from 'expo-linking';
 import * as LocalAuthentication from 'expo-local-authentication';
 import { getCalendars, getLocales } from 'expo-localization';
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import * as SecureStore from 'expo-secure-store';
 import * as SplashScreen from 'expo-splash-screen';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 import { DatePicker, TimePicker } from './DateTimePickers';
 import { filePicker } from './filePicker';
 import { clearTemporaryFiles, fileSharing } from './files';
@@ -46,6 +47,12 @@ async function shareText(message) {
   return action === Share.sharedAction ? 'shared' : 'cancelled';
 }
 
+/** Android captures the app switcher's preview before the app can cover its screen. */
+async function setScreenCaptureBlocked(isBlocked) {
+  if (Platform.OS !== 'android') return;
+  await (isBlocked ? preventScreenCaptureAsync() : allowScreenCaptureAsync());
+}
+
 /** A phone's services. The launch screen stays up until the app calls `hideSplashScreen`. */
 export function createDeviceServices({ apiUrl }) {
   SplashScreen.preventAutoHideAsync();
@@ -61,6 +68,7 @@ export function createDeviceServices({ apiUrl }) {
     openSettings,
     reminders,
     secureStorage,
+    setScreenCaptureBlocked,
     shareText,
     DatePicker,
     TimePicker,

@@ -5,16 +5,17 @@ import { useAppStateChange, useRuntime } from '../shared/services';
 
 /** Fetches the user, and moves their `timeZone` to the device's. */
 async function syncUser({ account, services, session }, signal) {
-  const previousUser = session.store.getState().user;
+  const getUser = () => session.store.getState().user;
+  const previousUser = getUser();
   const user = await account.api.get('/me', { signal });
   // A profile change that finished during the request is newer than its response.
-  if (session.store.getState().user !== previousUser) return null;
-  await session.actions.setUser(user);
+  if (getUser() === previousUser) await session.actions.setUser(user);
 
   // Unsent writes are dated in the old zone, and further west that date is still in the future.
   const timeZone = services.localization.getTimeZone();
   if (timeZone !== user.timeZone && !account.writeQueue.hasUnsentWrites()) {
-    await session.actions.setUser(await account.api.put('/me', { timeZone }));
+    await account.api.put('/me', { timeZone });
+    await session.actions.setUser({ ...getUser(), id: user.id, timeZone });
     account.queryClient.invalidateQueries({ predicate: (query) => query.meta?.isPersisted });
   }
   return null;

@@ -1,5 +1,24 @@
 import { createMutex } from './mutex';
 
+// On Android, AsyncStorage writes a value of more than about 2 MB but cannot read it back.
+const CHUNK_LENGTH = 1_000_000;
+
+/** The last chunk is always shorter than CHUNK_LENGTH, which marks the end of `text`. */
+async function writeChunks(keyValueStorage, storageKey, text) {
+  for (let offset = 0; offset <= text.length; offset += CHUNK_LENGTH) {
+    const chunk = text.slice(offset, offset + CHUNK_LENGTH);
+    await keyValueStorage.setItem(`${storageKey}#${offset}`, chunk);
+  }
+}
+
+async function readChunks(keyValueStorage, storageKey) {
+  let text = '';
+  for (let offset = 0; offset === text.length; offset += CHUNK_LENGTH) {
+    text += (await keyValueStorage.getItem(`${storageKey}#${offset}`)) ?? '';
+  }
+  return text;
+}
+
 /**
  * Named JSON records of one account, encrypted with that account's key from secure storage.
  * Writes reach the device in call order.
@@ -21,15 +40,16 @@ export async function openEncryptedStorage({ cipher, keyValueStorage, secureStor
   async function flushRecord(name) {
     if (!unwrittenValues.has(name)) return;
     const value = unwrittenValues.get(name);
-    await keyValueStorage.setItem(prefix + name, await cipher.encrypt(key, JSON.stringify(value)));
+    const ciphertext = await cipher.encrypt(key, JSON.stringify(value));
+    await writeChunks(keyValueStorage, prefix + name, ciphertext);
     if (unwrittenValues.get(name) === value) unwrittenValues.delete(name);
   }
 
   return {
     /** Resolves to null for a record that is absent, corrupt or encrypted with a lost key. */
     async readRecord(name) {
-      const ciphertext = await keyValueStorage.getItem(prefix + name);
-      if (ciphertext === null) return null;
+      const ciphertext = await readChunks(keyValueStorage, prefix + name);
+      if (!ciphertext) return null;
       return cipher.decrypt(key, ciphertext).then(JSON.parse, () => null);
     },
 
@@ -46,7 +66,8 @@ export async function openEncryptedStorage({ cipher, keyValueStorage, secureStor
         if (keptNames.length === 0) await secureStorage.removeItem(keyName);
         const erasedKeys = (await keyValueStorage.getAllKeys()).filter(
           (storageKey) =>
-            storageKey.startsWith(prefix) && !keptNames.includes(storageKey.slice(prefix.length)),
+            storageKey.startsWith(prefix) &&
+            !keptNames.some((name) => storageKey.startsWith(`${prefix}${name}#`)),
         );
         await Promise.all(erasedKeys.map((storageKey) => keyValueStorage.removeItem(storageKey)));
       });

@@ -15,6 +15,7 @@ export async function persistQueries({ queryClient, storage, onPersisted }) {
   return queryClient.getQueryCache().subscribe(({ type, action, query }) => {
     if (type !== 'updated' || action.type !== 'success' || !query.meta?.isPersisted) return;
     const { data, dataUpdatedAt } = query.state;
+    if (entriesByHash[query.queryHash]?.data === data) return;
     const entry = { queryKey: query.queryKey, data, dataUpdatedAt };
     entriesByHash = { ...entriesByHash, [query.queryHash]: entry };
     storage.writeRecord(QUERY_CACHE_RECORD, entriesByHash).then(

@@ -21,18 +21,20 @@ export function createSession(environment) {
     return account;
   }
 
+  /** The credentials go last, so `restore` finds and completes an interrupted erasure. */
   function eraseAccount(account, { isExpired }) {
     return Promise.all([
-      secureStorage.removeItem(CREDENTIALS_KEY),
       account.close({ keepsUnsentWrites: isExpired }),
       services.clearTemporaryFiles(),
       !isExpired && preferences.resetPersonalValues(),
-    ]);
+    ]).finally(() => secureStorage.removeItem(CREDENTIALS_KEY));
   }
 
   function endSession(account, signOutReason) {
     return runExclusive(async () => {
-      if (account !== getAccount()) return;
+      // Another request can answer 401, and so close the account, before the deletion answers.
+      const isAlreadyClosed = signOutReason === 'deleted' && getAccount() === anonymousAccount;
+      if (account !== getAccount() && !isAlreadyClosed) return;
       store.setState({ user: null, account: anonymousAccount, signOutReason });
       await eraseAccount(account, { isExpired: signOutReason === 'expired' });
     });
