@@ -79,10 +79,13 @@ export default defineConfig([
   {
     files: ['**/*.{js,jsx,cjs,mjs}'],
     extends: [js.configs.recommended],
-    plugins: { import: importPlugin },
     linterOptions: { reportUnusedDisableDirectives: 'error' },
   },
-  { ignores: APP_FILES, languageOptions: { globals: globals.node } },
+  {
+    ignores: APP_FILES,
+    plugins: { import: importPlugin },
+    languageOptions: { globals: globals.node },
+  },
   { files: APP_FILES, extends: [expoConfig] },
   {
     files: TEST_FILES.map((pattern) => `mobile-app/${pattern}`),
