@@ -1,7 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { uploadAndExtract } from '../../../../backend/testing/reportUploads';
 import { saveResults } from '../../../../backend/testing/results';
+import { createExtractedRow } from '../../../../dev/fake-server/extractor';
+import { reviewResult } from '../../../../dev/fake-server/resultStore';
 import { createFakeServer, renderScreen } from '../../../testing';
-import { HealthRingsCard, markersScreens } from '.';
+import { HealthRingsCard, markersScreens, ReferralNotices } from '.';
 
 const { Markers, MarkerDetail } = markersScreens;
 const PRIVACY_MODE = { isPrivacyModeEnabled: true };
@@ -80,6 +83,19 @@ describe('MarkerDetail', () => {
     expect(await screen.findByText('Down 4 ng/mL since 1 Jun 2026')).toBeOnTheScreen();
   });
 
+  it('shows what a reviewer corrected', async () => {
+    const server = createFakeServer();
+    const client = await server.createMember();
+    const row = { markerCode: 'FERRITIN', value: 18, unit: 'ng/mL', confidence: 0.5 };
+    server.setExtraction({ collectedOn: null, rows: [createExtractedRow(row)] });
+    const { id, rows } = await uploadAndExtract(server, client);
+    await client.post(`/reports/${id}/confirm`, { rows });
+    const [result] = (await client.get('/results')).body.results;
+    await reviewResult(server.context, client.user.id, result.id, { value: 78 });
+    await renderScreen(MarkerDetail, { server, client, params: { markerCode: 'FERRITIN' } });
+    expect(await screen.findByText(/corrected this result from 18 ng\/mL to 78/)).toBeOnTheScreen();
+  });
+
   it('deletes a result after confirmation and still explains the marker', async () => {
     await renderScreen(MarkerDetail, {
       ...(await createRetestedMember()),
@@ -100,6 +116,21 @@ describe('HealthRingsCard', () => {
       await screen.findByLabelText('Hormones, 0% optimal or in range, 1 of 6 tested'),
     ).toBeOnTheScreen();
     expect(screen.getByLabelText('Metabolic, No data, 0 of 5 tested')).toBeOnTheScreen();
+  });
+});
+
+describe('ReferralNotices', () => {
+  it('hides a dismissed notice except where it is persistent', async () => {
+    const Notices = () => (
+      <>
+        <ReferralNotices />
+        <ReferralNotices isPersistent />
+      </>
+    );
+    await renderScreen(Notices, await createRetestedMember());
+    expect(await screen.findAllByText('TSH was high: 45 mIU/L')).toHaveLength(2);
+    await pressButton('Dismiss');
+    expect(screen.getAllByText('TSH was high: 45 mIU/L')).toHaveLength(1);
   });
 });
 

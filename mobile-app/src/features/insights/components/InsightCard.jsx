@@ -16,7 +16,7 @@ function FocusGroup({ results }) {
   const { isMasked } = usePrivacyMask();
   const getAdvice = ({ referral, status, direction }) =>
     referral
-      ? t(`markers.referrals.${referral.urgency}.title`)
+      ? t('insights.focusAdvice.referral')
       : t(`insights.focusAdvice.${status}.${direction}`);
   return (
     <RowGroup title={t('insights.focus')} {...FOCUS_STYLE}>

@@ -1,6 +1,6 @@
 import { convertForDisplay, getDisplayValue } from '@seedleaf/domain';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Polygon, Polyline, Rect } from 'react-native-svg';
+import Svg, { Circle, G, Polygon, Polyline, Rect } from 'react-native-svg';
 import { Text } from '../../../shared/components';
 import { useFormatters } from '../../../shared/i18n';
 import { useUser } from '../../../shared/session';
@@ -69,7 +69,11 @@ export function ChartPlot({ results, width }) {
           {Object.entries(getBandColors(colors))
             .filter(([name]) => latest[name])
             .map(([name, color]) => (
-              <Rect key={name} width={size.width} fill={color} {...layout.getBand(latest[name])} />
+              <G key={name}>
+                {/* The opaque layer keeps overlapping bands the same colour as their legend. */}
+                <Rect width={size.width} fill={colors.surface} {...layout.getBand(latest[name])} />
+                <Rect width={size.width} fill={color} {...layout.getBand(latest[name])} />
+              </G>
             ))}
           <Polyline
             points={layout.linePoints}

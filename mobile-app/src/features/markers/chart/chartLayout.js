@@ -1,6 +1,6 @@
 import { countDaysBetween } from '@seedleaf/domain';
 
-const DOMAIN_PADDING = 0.15;
+const DOMAIN_PADDING = 0.22;
 
 function createScale([domainStart, domainEnd], [rangeStart, rangeEnd]) {
   const domainSpan = domainEnd - domainStart;

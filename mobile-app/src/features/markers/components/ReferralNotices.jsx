@@ -3,16 +3,20 @@ import { listReferrals } from '@seedleaf/domain';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, Notice, Pressable, Text, usePrivacyMask } from '../../../shared/components';
 import { useFormatters } from '../../../shared/i18n';
+import { useAccountValue } from '../../../shared/session';
 import { MIN_TOUCH_SIZE, spacing } from '../../../shared/theme';
 import { useResults } from '../queries';
 import { useMarkerFormat } from '../useMarkerFormat';
 
 const URGENCY_TONES = { routine: 'info', prompt: 'warning', urgent: 'error' };
+const NO_KEYS = [];
 
-export function ReferralNotice({ urgency, children }) {
+const getDismissalKey = ({ id, referral }) => `${id}:${referral.urgency}`;
+
+export function ReferralNotice({ urgency, ...noticeProps }) {
   const { t } = useTranslation();
   return (
     <Notice
@@ -20,9 +24,8 @@ export function ReferralNotice({ urgency, children }) {
       icon={Stethoscope}
       title={t(`markers.referrals.${urgency}.title`)}
       message={t(`markers.referrals.${urgency}.message`)}
-    >
-      {children}
-    </Notice>
+      {...noticeProps}
+    />
   );
 }
 
@@ -36,37 +39,54 @@ function ReferralLink({ result }) {
   const label = t(`markers.referrals.results.${isMasked ? 'masked' : referral.direction}`, {
     name: getName(result),
     value: formatValue(result),
-    date: formatDate(measuredOn),
   });
+  const date = formatDate(measuredOn);
   return (
     <Pressable
-      label={label}
+      label={`${label}, ${date}`}
       onPress={() => navigation.navigate('MarkerDetail', { markerCode })}
       style={styles.link}
     >
-      <Text variant="label" isFlexible>
-        {label}
-      </Text>
+      <View style={styles.texts}>
+        <Text variant="label">{label}</Text>
+        <Text variant="caption" color="textSecondary">
+          {date}
+        </Text>
+      </View>
       <Icon icon={ChevronRight} size={18} />
     </Pressable>
   );
 }
 
-/** One see-a-doctor notice per urgency among the latest results, most urgent first. */
-export function ReferralNotices() {
-  const results = listReferrals(useResults().data?.results ?? []);
-  const urgencies = new Set(results.map(({ referral }) => referral.urgency));
-  return [...urgencies].map((urgency) => (
-    <ReferralNotice key={urgency} urgency={urgency}>
-      {results
-        .filter(({ referral }) => referral.urgency === urgency)
-        .map((result) => (
+/**
+ * One see-a-doctor notice per urgency among the latest results, most urgent first. The member can
+ * dismiss one until a new result raises it again, except where the notices are `isPersistent`.
+ */
+export function ReferralNotices({ isPersistent }) {
+  const [dismissedKeys, setDismissedKeys] = useAccountValue('dismissedReferrals', NO_KEYS);
+  const visibleResults = listReferrals(useResults().data?.results ?? []).filter(
+    (result) => isPersistent || !dismissedKeys.includes(getDismissalKey(result)),
+  );
+  const urgencies = new Set(visibleResults.map(({ referral }) => referral.urgency));
+  return [...urgencies].map((urgency) => {
+    const results = visibleResults.filter(({ referral }) => referral.urgency === urgency);
+    const handleDismiss = () =>
+      setDismissedKeys([...dismissedKeys, ...results.map(getDismissalKey)]);
+    return (
+      <ReferralNotice
+        key={urgency}
+        urgency={urgency}
+        onDismiss={isPersistent ? undefined : handleDismiss}
+      >
+        {results.map((result) => (
           <ReferralLink key={result.id} result={result} />
         ))}
-    </ReferralNotice>
-  ));
+      </ReferralNotice>
+    );
+  });
 }
 
 const styles = StyleSheet.create({
   link: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: MIN_TOUCH_SIZE },
+  texts: { flex: 1 },
 });

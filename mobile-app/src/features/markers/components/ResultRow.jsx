@@ -47,7 +47,7 @@ export function ResultRow({ result, notes = [], graphic, accessory, ...overrides
             </View>
             {!isCompact && graphic}
           </Row>
-          <Stack gap="xs" style={styles.reading}>
+          <Stack gap="xs" style={[styles.reading, !isCompact && styles.alignedReading]}>
             <Text variant="label" isTabular align="right">
               {value}
             </Text>
@@ -60,7 +60,7 @@ export function ResultRow({ result, notes = [], graphic, accessory, ...overrides
           </Text>
         ))}
       </Stack>
-      {accessory}
+      {!isCompact && accessory}
     </Pressable>
   );
 }
@@ -76,5 +76,7 @@ const styles = StyleSheet.create({
   content: { flex: 1 },
   summary: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
   titles: { flex: 1, gap: 2 },
-  reading: { alignItems: 'flex-end', minWidth: 104, maxWidth: '100%' },
+  reading: { alignItems: 'flex-end', maxWidth: '100%' },
+  // As wide as the widest status chip, so that the graphics of adjacent rows line up.
+  alignedReading: { minWidth: 128 },
 });

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  ButtonRow,
   ConfirmationSheet,
   FormError,
   Sheet,
@@ -50,23 +49,23 @@ function EditResultSheet({ result, form, isVisible, onClose }) {
       title={t('markers.edit.title', description)}
       hasUnsavedChanges={isDirty}
       footer={
-        <ButtonRow>
-          <Button
-            variant="secondary"
-            icon={Trash2}
-            title={t('common.delete')}
-            isDisabled={isSubmitting}
-            onPress={deletionSheet.open}
-          />
+        <>
+          <FormError control={form.control} />
           <Button title={t('common.save')} isBusy={isSubmitting} onPress={submitChanges} />
-        </ButtonRow>
+        </>
       }
     >
-      <FormError control={form.control} />
       <Text variant="small" color="textSecondary">
         {t('markers.edit.introduction', description)}
       </Text>
       <ResultFields control={form.control} markerCode={result.markerCode} />
+      <Button
+        variant="secondary"
+        icon={Trash2}
+        title={t('common.delete')}
+        isDisabled={isSubmitting}
+        onPress={deletionSheet.open}
+      />
       <ConfirmationSheet
         isVisible={deletionSheet.isVisible}
         onClose={deletionSheet.close}

@@ -60,7 +60,7 @@ export function MarkersScreen({ navigation, route }) {
       <QueryState query={query} isEmpty={({ results }) => results.length === 0} empty={emptyState}>
         {({ results }) => (
           <>
-            <ReferralNotices />
+            <ReferralNotices isPersistent />
             <CaveatNotice />
             <RetestCard
               results={results}
