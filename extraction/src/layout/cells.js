@@ -76,11 +76,17 @@ export function splitCells(lineWords) {
     if (continuesCell(words, index)) groups.at(-1).push(word);
     else groups.push([word]);
   });
-  return groups.map((group) => ({
-    text: group.map((word) => word.text).join(' '),
-    words: group,
-    ...mergeBoxes(group),
-  }));
+  return groups.map((group) => {
+    const { left, top, right, bottom } = mergeBoxes(group);
+    return {
+      left,
+      top,
+      right,
+      bottom,
+      text: group.map((word) => word.text).join(' '),
+      words: group,
+    };
+  });
 }
 
 /**

@@ -97,14 +97,18 @@ export function detectDateOrder(dates) {
  * null when it is ambiguous or unclear, or when the report gives several.
  */
 export function findCollectionDate(dates, readings, dateOrder) {
-  const resultDates = readings
-    .map(({ dateToken }) => dateToken)
-    .filter((date) => date && !date.isMonthOnly && date.labelKind !== 'other');
+  const isUsable = (date) => date && !date.isMonthOnly && date.labelKind !== 'other';
+  const listReadingDates = (getDate) => readings.map(getDate).filter(isUsable);
   const labelledDates = dates.filter(hasCollectionLabel);
-  const isCumulative = readings.some(
-    ({ dateToken, valueToken }) => dateToken && dateToken === valueToken.column?.date,
-  );
-  const candidates = isCumulative || labelledDates.length === 0 ? resultDates : labelledDates;
-  const values = new Set(candidates.map((date) => resolveDate(date, dateOrder)));
-  return values.size === 1 && candidates.some(isLegible) ? [...values][0] : null;
+  const hasSeveralSpecimens = new Set(labelledDates.map(getDateKey)).size > 1;
+  const candidates = [
+    listReadingDates(({ valueToken }) => valueToken.column?.date),
+    hasSeveralSpecimens
+      ? listReadingDates(({ dateToken, dateAbove }) => dateToken ?? dateAbove)
+      : labelledDates,
+    listReadingDates(({ dateToken }) => dateToken),
+  ].find(({ length }) => length > 0);
+  if (!candidates?.some(isLegible) || new Set(candidates.map(getDateKey)).size > 1) return null;
+  const date = resolveDate(candidates[0], dateOrder);
+  return labelledDates.some((other) => resolveDate(other, dateOrder) > date) ? null : date;
 }

@@ -20,6 +20,9 @@ const FEMALE_PATTERN = new RegExp(
   `${SEX_FIELD}(?:[fw]|female|weiblich|fem[ie]nino?|femme|mujer)\\b`,
 );
 
+const SEMEN_TEST_PATTERN =
+  /sperm|semen|motil|mo[bv]ili[td]|beweglich|kruger|normal forms|formes typiques/;
+
 const CYCLE_DAY_PATTERN =
   /(?:cycle ?day|day of cycle|zyklustag|jour du cycle|dia del ciclo)[ :]{0,4}(\d{1,2})\b|\b(?:day|dia) (\d{1,2}) (?:of (?:her |your |the )?cycle|del ciclo)|\b(\d{1,2})(?:e|eme|\.) (?:jour du cycle|zyklustag)/;
 const LAST_EARLY_FOLLICULAR_DAY = 5;
@@ -56,7 +59,7 @@ export function readReportContext(lines) {
     fastingState: readFastingState(statements),
     cyclePhase: readCyclePhase(statements),
     hasSemenAnalysis: lines.some(
-      ({ text }) => SECTION_PATTERNS.semen.test(text) || /sperm|semen|mo[tbv]ili[td]/.test(text),
+      ({ text }) => SECTION_PATTERNS.semen.test(text) || SEMEN_TEST_PATTERN.test(text),
     ),
   };
 }

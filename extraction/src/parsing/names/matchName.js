@@ -5,6 +5,8 @@ import { correctSpelling } from './spelling.js';
 
 export const segmentName = createLexicon({ ...ANALYTE_TERMS, ...QUALIFIER_TERMS });
 
+// One misspelt word leaves the other words of its phrase unknown too.
+const MAX_MISSPELT_WORDS = 3;
 const ANALYTE_TAGS = new Set(Object.keys(ANALYTE_TERMS).map((tags) => tags.split(' ')[0]));
 const RULES = MARKER_RULES.map((rule) => ({
   ...rule,
@@ -52,7 +54,7 @@ function describeName(text) {
 export function matchName(foldedText) {
   const text = foldedText.replace(REFLEX_PATTERN, '').replace(CYCLE_DAY_PATTERN, '');
   const match = describeName(text);
-  if (match.unknownCount === 0) return match;
+  if (match.unknownCount === 0 || match.unbracketedUnknownCount > MAX_MISSPELT_WORDS) return match;
   const correctedText = correctSpelling(text, listUnknownTerms(match.terms));
   if (correctedText === text) return match;
   const correctedMatch = describeName(correctedText);

@@ -59,12 +59,18 @@ function selectEntries({ entries }, dateOrder) {
 }
 
 /** Tests whether a number looks like a code, a footnote or a label of a range bar. */
-function isIncidental({ token, entry, unit }, block, bounds) {
+function isIncidental({ token, entry, unit }, block) {
   if (isFootnoteCode(token) && !unit) return true;
   if (isBracketed(token)) return true;
   if (entry === block.entries[0]) return token.role !== 'result' && token.right < block.name.left;
   const isBareLine = entry.tokens.every(({ type }) => type === 'number');
-  return isBareLine && (entry.tokens.length > 1 || bounds.has(token.value));
+  const isBound = (other) =>
+    other !== token &&
+    [other.low, other.high, other.comparator && other.value].includes(token.value);
+  return (
+    isBareLine &&
+    (entry.tokens.length > 1 || block.entries.some(({ tokens }) => tokens.some(isBound)))
+  );
 }
 
 /** "<39" above "39 - 44" is the first tier of a scale, not a result. */
@@ -82,13 +88,6 @@ function startsScale(token, entry, { entries }) {
   );
 }
 
-function listBounds({ entries }) {
-  const ranges = entries.flatMap((entry) =>
-    entry.tokens.filter((token) => !entry.values.includes(token)),
-  );
-  return new Set(ranges.flatMap((token) => [token.low, token.high, token.value]));
-}
-
 /**
  * Chooses the result among a block's numbers. Returns `{ token, entry, unit, secondValue,
  * isUncertain }` or null; `isUncertain` means that another number could not be ruled out.
@@ -102,11 +101,10 @@ export function selectValue(block, dateOrder) {
   );
   if (allCandidates.length === 0) return null;
 
-  const bounds = listBounds(block);
   const maxHeight = Math.max(...allCandidates.map(({ token }) => getHeight(token)));
   const [chosen, ...rivals] = [
     (candidate) =>
-      !isIncidental(candidate, block, bounds) ||
+      !isIncidental(candidate, block) ||
       getHeightRatio(candidate.token, block.name) > MIN_EMPHASIS_RATIO,
     ({ token }) => token.role === 'result',
     ({ token, entry }) =>
@@ -126,7 +124,7 @@ export function selectValue(block, dateOrder) {
     chosen.token.column?.isUncertain ||
     chosen.token.isMisaligned ||
     chosen.token.role === 'previous' ||
-    (isIncidental(chosen, block, bounds) && chosen.token.role !== 'result') ||
+    (isIncidental(chosen, block) && chosen.token.role !== 'result') ||
     !rivals.every(isRuledOut);
   return {
     ...chosen,

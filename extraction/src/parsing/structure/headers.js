@@ -75,7 +75,7 @@ const isBareDate = (title) => title.date && !title.date.cell.tokens.some(isWord)
 
 /** Returns the titles of `line` if it is a table's header, or else null. */
 export function readHeader(line) {
-  if (!mayHoldTitles(line)) return null;
+  if ((line.cells.length === 1 && !line.tokens.some(isDate)) || !mayHoldTitles(line)) return null;
   // "Collected: 3 May   Reported: 4 May" is a form, not a header.
   if (line.cells.filter((cell) => /(?:^|\D): ?\S/.test(cell.text)).length > 1) return null;
   const titles = line.cells.flatMap(readTitles);

@@ -20,6 +20,8 @@ export const segmentHeader = createLexicon(HEADER_TERMS);
 export const segmentRangeLabel = createLexicon(RANGE_TERMS);
 
 const MAX_LABEL_LENGTH = 120;
+const MAX_LABEL_WORDS = 12;
+const UNKNOWN_MATCH = matchName('unknown');
 const METADATA_PATTERN = createTermPattern(METADATA_TERMS);
 const METHOD_PATTERN = createTermPattern(METHOD_LABEL_TERMS);
 
@@ -40,11 +42,22 @@ function classifyLabel(text, match) {
  * A label is text that may introduce numbers. Its `kind` is analyte ("Free T4"), qualifier
  * ("Total", "CLIA"), method, caption ("Luteal phase", "Ergebnis"), metadata or unknown.
  */
-export function createLabel(printedText, foldedText, box) {
+export function createLabel(printedText, foldedText, { left, top, right, bottom }) {
   const text = foldedText.slice(0, MAX_LABEL_LENGTH);
-  const match = matchName(text);
-  const kind = classifyLabel(text, match);
-  return { ...box, printedText: printedText.slice(0, MAX_LABEL_LENGTH), text, match, kind };
+  // Most of a report's words are prose, which is not worth matching.
+  const isTooLong = text.split(' ').length > MAX_LABEL_WORDS;
+  const match = isTooLong ? UNKNOWN_MATCH : matchName(text);
+  const kind = isTooLong ? 'unknown' : classifyLabel(text, match);
+  return {
+    left,
+    top,
+    right,
+    bottom,
+    printedText: printedText.slice(0, MAX_LABEL_LENGTH),
+    text,
+    match,
+    kind,
+  };
 }
 
 export const isTestName = (label) => label?.kind === 'analyte' || label?.kind === 'unknown';
@@ -116,8 +129,8 @@ function findLabelTokens(tokens, lastNumber) {
 }
 
 /** Sets `label` and `labelTokens` on each of a line's cells that begins with words. */
-export function labelCells(cells) {
-  const lastNumber = cells.flatMap((cell) => cell.tokens).findLast(isPlainNumber);
+export function labelCells({ cells, tokens: lineTokens }) {
+  const lastNumber = lineTokens.findLast(isPlainNumber);
   const firstToken = cells[0].tokens[0];
   if (firstToken !== lastNumber && isEnumerator(firstToken)) firstToken.type = 'code';
   for (const cell of cells) {

@@ -6,13 +6,12 @@ import { detectDecimalSeparator } from '../tokens/numbers.js';
 import { tokenizeCell } from '../tokens/tokenize.js';
 import { labelCells } from './labels.js';
 
-export const createLine = (cells, page) => ({
-  page,
-  cells,
-  tokens: cells.flatMap((cell) => cell.tokens),
-  text: cells.map((cell) => cell.foldedText).join('  '),
-  ...mergeBoxes(cells),
-});
+export function createLine(cells, page) {
+  const { left, top, right, bottom } = mergeBoxes(cells);
+  const tokens = [].concat(...cells.map((cell) => cell.tokens));
+  const text = cells.map((cell) => cell.foldedText).join('  ');
+  return { left, top, right, bottom, page, cells, tokens, text };
+}
 
 /** Converts the words of `pages` to lines of cells of typed tokens. */
 export function readLines(pages) {
@@ -29,7 +28,8 @@ export function readLines(pages) {
   return rows.flatMap((row) => {
     const cells = row.cells.filter((cell) => cell.tokens.length > 0);
     if (cells.length === 0) return [];
-    labelCells(cells);
-    return createLine(cells, row.page);
+    const line = createLine(cells, row.page);
+    labelCells(line);
+    return line;
   });
 }

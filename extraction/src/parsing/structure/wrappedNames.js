@@ -76,7 +76,8 @@ function continuesCell(stack, lower) {
 
 function continuesName(stack, lower, next, rowGap) {
   const upper = stack.entry;
-  if (lower.name.kind === 'method' || upper.name.kind === 'method') return false;
+  const isUpperField = upper.name.kind !== 'analyte' && /: ?\S/.test(upper.name.text);
+  if (lower.name.kind === 'method' || upper.name.kind === 'method' || isUpperField) return false;
   if (completesName(upper.name, lower.name) && !belongsToNext(upper, lower, next)) return true;
   if (isUnfinished(upper)) return true;
   const isRangeCaption =

@@ -23,6 +23,8 @@ const YEAR_END = String.raw`(?=\d{1,2}[:h]\d\d|(?![\d:]|[.,]\d))`;
 const FULL_YEAR = String.raw`(?:19|20)\d\d`;
 const YEAR = String.raw`(${FULL_YEAR}(?=:)|(?:${FULL_YEAR}|\d\d)${YEAR_END})`;
 
+const DATE_START_PATTERN = new RegExp(String.raw`\d.{5}|${MONTH}`, 'y');
+
 const getMonthNumber = (name) => MONTH_PATTERNS.findIndex((pattern) => pattern.test(name)) + 1;
 
 function formatDate(year, month, day) {
@@ -69,6 +71,8 @@ const DATE_FORMATS = [
 
 /** Matches a date at `index`. `dayFirst` and `monthFirst` are its readings, null if impossible. */
 export function matchDate(foldedText, index) {
+  DATE_START_PATTERN.lastIndex = index;
+  if (!DATE_START_PATTERN.test(foldedText)) return null;
   for (const { pattern, readMatch } of DATE_FORMATS) {
     pattern.lastIndex = index;
     const match = pattern.exec(foldedText);

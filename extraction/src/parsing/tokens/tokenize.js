@@ -100,14 +100,27 @@ const RULES_BY_CHARACTER = new Map(
 );
 const LOCATED_TYPES = new Set(['number', 'range', 'unit', 'date']);
 
-function matchToken(text, index, decimalSeparator) {
-  const date = matchDate(text, index);
-  if (date) return { type: 'date', ...date };
-  for (const { type, pattern, readGroups } of RULES_BY_CHARACTER.get(text[index]) ?? TOKEN_RULES) {
-    pattern.lastIndex = index;
-    const match = pattern.exec(text);
+function createToken(cell, type, start, end, fields) {
+  const text = cell.foldedText.slice(start, end);
+  const token = { type, text, start, end, cell, previous: undefined, next: undefined };
+  return Object.assign(token, LOCATED_TYPES.has(type) && locateSpan(cell, start, end), fields);
+}
+
+function matchToken(cell, start, decimalSeparator) {
+  const text = cell.foldedText;
+  const date = matchDate(text, start);
+  if (date) return createToken(cell, 'date', start, start + date.length, date);
+  for (const { type, pattern, readGroups } of RULES_BY_CHARACTER.get(text[start]) ?? TOKEN_RULES) {
+    pattern.lastIndex = start;
+    const match = readGroups ? pattern.exec(text) : pattern.test(text);
     if (match)
-      return { type, length: match[0].length, ...readGroups?.(match.groups, decimalSeparator) };
+      return createToken(
+        cell,
+        type,
+        start,
+        pattern.lastIndex,
+        readGroups?.(match.groups, decimalSeparator),
+      );
   }
   return null;
 }
@@ -118,21 +131,14 @@ function matchToken(text, index, decimalSeparator) {
  * also have a box and a `confidence`.
  */
 export function tokenizeCell(cell, decimalSeparator) {
-  const { foldedText } = cell;
   const tokens = [];
-  for (let start = 0; start < foldedText.length;) {
-    const token =
-      foldedText[start] === ' ' ? null : matchToken(foldedText, start, decimalSeparator);
-    if (!token) {
-      start += 1;
-      continue;
-    }
-    const [end, previous] = [start + token.length, tokens.at(-1)];
-    Object.assign(token, { text: foldedText.slice(start, end), start, end, cell, previous });
-    if (LOCATED_TYPES.has(token.type)) Object.assign(token, locateSpan(cell, start, end));
-    if (previous) previous.next = token;
+  for (let start = 0; start < cell.foldedText.length; start++) {
+    const token = cell.foldedText[start] !== ' ' && matchToken(cell, start, decimalSeparator);
+    if (!token) continue;
+    token.previous = tokens.at(-1);
+    if (token.previous) token.previous.next = token;
     tokens.push(token);
-    start = end;
+    start = token.end - 1;
   }
   return tokens;
 }

@@ -1,5 +1,5 @@
 // A lone letter or digit beside a blood test's name is a footnote mark.
-const BLOOD_TAGS = 'fasting basal normal concentration gradeA gradeB gradeC';
+const BLOOD_TAGS = 'fasting basal normal abnormal concentration gradeA gradeB gradeC';
 const INSULIN_TAGS = `${BLOOD_TAGS} total highSensitivity`;
 const SIMPLE_TAGS = `${INSULIN_TAGS} nonFasting d2 d3`;
 
