@@ -1,7 +1,7 @@
 // API calls for the protocol lifecycle. They work on the clients of both servers.
 import { randomUUID } from 'node:crypto';
-import { getMarker } from '@seedleaf/domain';
 import { expectSuccess } from './apiClient.js';
+import { saveResults } from './results.js';
 
 export const getTodayProtocol = (member) => expectSuccess(member.get('/protocol/today'));
 
@@ -18,14 +18,10 @@ export async function findDraft(reviewer, report) {
   return { ...(await expectSuccess(reviewer.get(url))), url, report };
 }
 
-/** Saves a typed report. `values` maps a marker code to its canonical value. */
-export function saveValues(member, values, collectedOn = '2025-12-14') {
-  const rows = Object.entries(values).map(([markerCode, value]) => ({
-    markerCode,
-    value,
-    unit: getMarker(markerCode).canonicalUnit,
-  }));
-  return expectSuccess(member.post('/reports/manual', { collectedOn, rows }));
+/** `saveResults` on a default date. Returns the report's `{ id }`. */
+export async function saveValues(member, values, collectedOn = '2025-12-14') {
+  const [{ reportId }] = Object.values(await saveResults(member, collectedOn, values));
+  return { id: reportId };
 }
 
 export async function openDraft({ member, reviewer }, values, collectedOn) {

@@ -1,0 +1,53 @@
+import { draftRejectionSchema, MAX_REVIEW_NOTE_LENGTH } from '@seedleaf/domain';
+import { useTranslation } from 'react-i18next';
+import {
+  FormFooter,
+  FormTextField,
+  Sheet,
+  Text,
+  useFormSubmit,
+  useSchemaForm,
+  useToast,
+} from '../../../shared/components';
+import { useDraftAction } from '../queries';
+
+export function RejectionSheet({ draft, isVisible, onClose }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const draftAction = useDraftAction(draft);
+  // A new note replaces the last one, so it starts from that text.
+  const form = useSchemaForm(draftRejectionSchema, { note: draft.reviewNote ?? '' });
+
+  const submitRejection = useFormSubmit(form, async ({ note }) => {
+    await draftAction.mutateAsync({ actionName: 'reject', note });
+    toast.showSuccess(t('review.rejection.rejected'));
+    onClose();
+  });
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      onClose={onClose}
+      title={t('review.rejection.title')}
+      hasUnsavedChanges={form.formState.isDirty}
+      footer={
+        <FormFooter
+          control={form.control}
+          title={t('review.rejection.confirm')}
+          onSubmit={submitRejection}
+        />
+      }
+    >
+      <Text variant="small" color="textSecondary">
+        {t('review.rejection.message')}
+      </Text>
+      <FormTextField
+        control={form.control}
+        name="note"
+        label={t('review.rejection.note')}
+        isMultiline
+        counterLimit={MAX_REVIEW_NOTE_LENGTH}
+      />
+    </Sheet>
+  );
+}
