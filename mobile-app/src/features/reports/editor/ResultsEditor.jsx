@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { listUnits } from '@seedleaf/domain';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Plus from 'lucide-react-native/icons/plus';
-import { useReducer, useRef } from 'react';
+import { useEffect, useReducer, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -50,6 +50,10 @@ export function ResultsEditor({ title, report, initialDetails = report, onSave }
   const { isDirty, isSubmitting } = form.formState;
   const { discardSheet, allowLeaving } = useDiscardGuard(isDirty || hasDraftChanges(drafts));
   const rows = listKeptRows(drafts);
+
+  // A refusal describes the rows as they were submitted.
+  const { clearErrors } = form;
+  useEffect(() => clearErrors('root.server'), [clearErrors, drafts]);
 
   const submitForm = useFormSubmit(form, async (details) => {
     const { id } = await onSave({ ...details, rows });
