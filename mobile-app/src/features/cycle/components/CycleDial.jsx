@@ -75,10 +75,10 @@ function DialMarks({ entry, prediction, cycleDay }) {
         />
         <Circle
           {...getPoint(getIndexFraction(cycleDay - 1))}
-          r={ARC_WIDTH / 2 + 4}
-          stroke={colors.primary}
-          strokeWidth={4}
-          fill="none"
+          r={ARC_WIDTH / 2}
+          stroke={colors.surface}
+          strokeWidth={3}
+          fill={colors.primary}
         />
       </Svg>
       <ArcIcon kind="period" fraction={0} />

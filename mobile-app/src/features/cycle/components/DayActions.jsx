@@ -54,6 +54,7 @@ export function DayActions({ date, cycle, onEditPeriod, onDone }) {
     <Stack gap="sm">
       {entryToEnd && (
         <ActionRow
+          hasChevron={false}
           icon={DropletOff}
           tone="rose"
           title={t('cycle.day.endPeriod')}
@@ -62,6 +63,7 @@ export function DayActions({ date, cycle, onEditPeriod, onDone }) {
       )}
       {entryToStart && (
         <ActionRow
+          hasChevron={false}
           icon={ArrowLeftToLine}
           tone="rose"
           title={t('cycle.day.moveStart')}
@@ -72,6 +74,7 @@ export function DayActions({ date, cycle, onEditPeriod, onDone }) {
         <ActionRow icon={Pencil} title={t('cycle.day.editPeriod')} onPress={editPeriod} />
       ) : (
         <ActionRow
+          hasChevron={false}
           icon={MARK_KINDS.period.icon}
           tone="rose"
           title={t('cycle.day.startPeriod')}
@@ -79,6 +82,7 @@ export function DayActions({ date, cycle, onEditPeriod, onDone }) {
         />
       )}
       <ActionRow
+        hasChevron={false}
         icon={test ? Trash : MARK_KINDS.ovulationTest.icon}
         tone="info"
         title={test ? t('cycle.test.remove') : t('cycle.test.title')}

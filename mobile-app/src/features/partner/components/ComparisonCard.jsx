@@ -19,11 +19,11 @@ export function ComparisonRow({ renderCell, center }) {
 }
 
 /** Stands in for data that is missing or, with `isHidden`, not shared. */
-export function EmptyCell({ isHidden, message }) {
+export function EmptyCell({ isHidden, message, style }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <Stack gap="xs" style={[styles.emptyCell, { borderColor: colors.inputBorder }]}>
+    <Stack gap="xs" style={[styles.emptyCell, { borderColor: colors.inputBorder }, style]}>
       {isHidden && <Icon icon={Lock} size={16} />}
       <Text variant="caption" color="textSecondary" align="center">
         {isHidden ? t('partner.notShared') : message}

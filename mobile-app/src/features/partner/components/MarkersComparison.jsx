@@ -1,4 +1,5 @@
 import { getMarker } from '@seedleaf/domain';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Stack, Text, usePrivacyMask } from '../../../shared/components';
@@ -25,42 +26,61 @@ function MarkerCell({ marker, ownerName }) {
   );
 }
 
+function CategoryGroups({ groups, renderRow }) {
+  const { getCategoryLabel } = useMarkerFormat();
+  return (
+    <Stack>
+      {groups.map(({ category, rows }) => (
+        <Stack key={category} gap="sm">
+          <Text variant="overline" color="textSecondary" align="center">
+            {getCategoryLabel(category)}
+          </Text>
+          {rows.map((row, index) => (
+            <Fragment key={index}>{renderRow(row)}</Fragment>
+          ))}
+        </Stack>
+      ))}
+    </Stack>
+  );
+}
+
+const hasMarkers = ({ markers }) => markers?.length > 0;
+
 export function MarkersComparison({ couple }) {
   const { t } = useTranslation();
-  const { getCategoryLabel } = useMarkerFormat();
   const { self, partner } = couple;
-  const isEmpty = ({ markers }) => !markers?.length;
+  const groups = buildMarkerRows(self.markers, partner.markers ?? []);
   const hasPhaseFreeStatuses =
     partner.sexAtBirth === 'female' &&
     !partner.cycle &&
     partner.markers?.some(({ markerCode }) => getMarker(markerCode).isPhaseDependent);
 
+  function renderMarker(row, side) {
+    return row[side] && <MarkerCell marker={row[side]} ownerName={couple[side].name} />;
+  }
+
+  function renderColumn(side) {
+    return hasMarkers(couple[side]) ? (
+      <CategoryGroups groups={groups} renderRow={(row) => renderMarker(row, side)} />
+    ) : (
+      <EmptyCell
+        isHidden={!couple[side].markers}
+        message={t('partner.markers.empty')}
+        style={styles.emptyColumn}
+      />
+    );
+  }
+
   return (
     <ComparisonCard couple={couple} setting="shareMarkers" title={t('partner.markers.title')}>
-      {[self, partner].some(isEmpty) && (
-        <ComparisonRow
-          renderCell={(side) =>
-            isEmpty(couple[side]) && (
-              <EmptyCell isHidden={!couple[side].markers} message={t('partner.markers.empty')} />
-            )
-          }
+      {[self, partner].every(hasMarkers) ? (
+        <CategoryGroups
+          groups={groups}
+          renderRow={(row) => <ComparisonRow renderCell={(side) => renderMarker(row, side)} />}
         />
+      ) : (
+        <ComparisonRow renderCell={renderColumn} />
       )}
-      {buildMarkerRows(self.markers, partner.markers ?? []).map(({ category, rows }) => (
-        <Stack key={category} gap="sm">
-          <Text variant="overline" color="textSecondary" align="center" style={styles.category}>
-            {getCategoryLabel(category)}
-          </Text>
-          {rows.map((row, index) => (
-            <ComparisonRow
-              key={index}
-              renderCell={(side) =>
-                row[side] && <MarkerCell marker={row[side]} ownerName={couple[side].name} />
-              }
-            />
-          ))}
-        </Stack>
-      ))}
       {hasPhaseFreeStatuses && (
         <Text variant="caption" color="textSecondary">
           {t('partner.markers.phaseNote', { name: partner.name })}
@@ -71,7 +91,7 @@ export function MarkersComparison({ couple }) {
 }
 
 const styles = StyleSheet.create({
-  category: { paddingTop: spacing.xs },
+  emptyColumn: { justifyContent: 'flex-start', paddingVertical: spacing.lg },
   cell: {
     flexGrow: 1,
     justifyContent: 'space-between',
