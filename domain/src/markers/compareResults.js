@@ -47,7 +47,9 @@ function getMovementReason(previous, latest) {
   if (previous.comparator || latest.comparator) {
     const flags = [...previous.scoringFlags, ...latest.scoringFlags];
     const isCertain = !flags.includes('spans_statuses') && getMovement(previous, latest) !== null;
-    if (!isCertain || isSameStatus) return 'censored';
+    const isDistanceAmbiguous =
+      previousOffset === latestOffset || (hasCrossedRange && isSameStatus);
+    if (!isCertain || isDistanceAmbiguous) return 'censored';
   }
   if (hasCrossedRange && latest.status === 'attention') return 'overshoot';
   if (Math.abs(latestOffset) < Math.abs(previousOffset)) return 'toward_optimal';

@@ -25,6 +25,8 @@ describe('compareResults', () => {
     ['VITAMIN_D', 22, { value: 25, labRefLow: 30 }, 'improved', 'up', 'toward_optimal'],
     ['VITAMIN_D', 25, { value: 25, labRefLow: 30 }, 'changed', null, 'different_range'],
     ['FOLATE', 5, '>20', 'improved', 'up', 'toward_optimal'],
+    ['VITAMIN_D', '<4', 18, 'improved', 'up', 'toward_optimal'],
+    ['VITAMIN_D', '<4', 4, 'changed', 'up', 'censored'],
     ['FOLATE', 22, '>20', 'changed', null, 'censored'],
     ['HS_CRP', '<5', 0.5, 'changed', null, 'censored'],
     ['FSH', 14, 7, 'changed', 'down', 'unknown_phase'],

@@ -7,11 +7,4 @@ export * from './notes.js';
 export { parseTypedNumber, removeFloatError } from './numbers.js';
 export * from './resultRecords.js';
 export { scoreResult } from './scoreResult.js';
-export {
-  convertToCanonical,
-  findUnit,
-  isKnownUnit,
-  isPlausibleValue,
-  listUnits,
-  normalizeUnit,
-} from './units.js';
+export { convertToCanonical, findUnit, isKnownUnit, isPlausibleValue, listUnits } from './units.js';

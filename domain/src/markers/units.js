@@ -26,7 +26,7 @@ const UNIT_SPELLINGS = {
 };
 
 /** Returns a key that is equal for spellings that differ in case, spacing or notation. */
-export function normalizeUnit(unitText) {
+function normalizeUnit(unitText) {
   return unitText
     .normalize('NFKC')
     .toLowerCase()

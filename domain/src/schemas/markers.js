@@ -15,7 +15,7 @@ export const markerCodeSchema = z.enum(MARKER_CODES, 'Choose a marker from the l
 
 export const markerStatusSchema = z.enum(MARKER_STATUSES);
 
-export const valueRangeSchema = z.object({
+const valueRangeSchema = z.object({
   low: z.number().nullable(),
   high: z.number().nullable(),
 });
