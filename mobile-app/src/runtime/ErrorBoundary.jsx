@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,15 @@ import { useHideSplashScreen } from './useHideSplashScreen';
 function CrashScreen({ onRetry }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const queryClient = useQueryClient();
   useHideSplashScreen();
+
+  // If a cached response caused the error, rendering it again would fail again.
+  function retryWithoutCache() {
+    queryClient.removeQueries();
+    onRetry();
+  }
+
   return (
     <ScrollView
       style={{ backgroundColor: colors.background }}
@@ -20,7 +29,7 @@ function CrashScreen({ onRetry }) {
         tone="warning"
         title={t('system.crash.title')}
         message={t('system.crash.message')}
-        action={{ label: t('common.retry'), onPress: onRetry }}
+        action={{ label: t('common.retry'), onPress: retryWithoutCache }}
       />
     </ScrollView>
   );
