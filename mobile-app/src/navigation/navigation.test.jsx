@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { linkPartners, SHARE_EVERYTHING } from '../../../backend/testing/partners';
-import { createFakeServer, renderApp } from '../../testing';
-import { pressButton } from '../../testing/interactions';
+import { createFakeServer, pressButton, renderApp } from '../../testing';
 
 const listTabNames = () =>
   screen.queryAllByRole('tab').map(({ props }) => props.accessibilityLabel);

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { approvePlan } from '../../../../backend/testing/protocols';
-import { createFakeServer, renderApp } from '../../../testing';
-import { fillField, pressButton } from '../../../testing/interactions';
+import { createFakeServer, fillField, pressButton, renderApp } from '../../../testing';
 
 async function openSettings() {
   await pressButton('Menu');

@@ -1,7 +1,6 @@
 import { STAFF_ACTIONS } from '@seedleaf/domain';
 import { screen, waitFor } from '@testing-library/react-native';
-import { renderScreen, setAppState } from '../../../testing';
-import { fillField, pressButton, pressControl } from '../../../testing/interactions';
+import { fillField, pressButton, pressControl, renderScreen, setAppState } from '../../../testing';
 import { i18n } from '../../shared/i18n';
 import { themes } from '../../shared/theme/themes';
 import { accountScreens } from '.';

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { approvePlan, saveValues } from '../../../../backend/testing/protocols';
-import { createFakeServer, renderScreen } from '../../../testing';
-import { pressButton } from '../../../testing/interactions';
+import { createFakeServer, pressButton, renderScreen } from '../../../testing';
 import { getDayPeriod } from './getDayPeriod';
 import { HomeScreen } from './screens/HomeScreen';
 

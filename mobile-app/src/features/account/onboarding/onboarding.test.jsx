@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createFakeServer, renderApp } from '../../../../testing';
-import { fillField, pressButton } from '../../../../testing/interactions';
+import { createFakeServer, fillField, pressButton, renderApp } from '../../../../testing';
 
 const CREDENTIALS = { email: 'new@example.com', password: 'violet kettle meadow' };
 

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Coverable } from '../../../shared/components';
 import { usePreference } from '../../../shared/preferences';
-import { useAppStateChange } from '../../../shared/services';
+import { useAppStateChange, useServices } from '../../../shared/services';
 import { useUser } from '../../../shared/session';
 import { LockScreen } from '../screens/LockScreen';
 import { useBiometricPrompt } from '../useBiometricPrompt';
@@ -14,6 +14,7 @@ import { BrandLayout } from './BrandLayout';
  */
 export function AppLock({ children }) {
   const user = useUser();
+  const { setScreenCaptureBlocked } = useServices();
   const [isPreferenceEnabled] = usePreference('isBiometricLockEnabled');
   const isEnabled = isPreferenceEnabled && user !== null;
   const showPrompt = useBiometricPrompt();
@@ -40,6 +41,13 @@ export function AppLock({ children }) {
 
   const handleLaunch = useEffectEvent(showDuePrompt);
   useEffect(() => handleLaunch(), []);
+
+  // Android captures its app switcher image before a cover can be drawn.
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    setScreenCaptureBlocked(true);
+    return () => void setScreenCaptureBlocked(false);
+  }, [isEnabled, setScreenCaptureBlocked]);
 
   useAppStateChange((appState) => {
     setIsActive(appState === 'active');

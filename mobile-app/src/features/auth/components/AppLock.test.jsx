@@ -3,10 +3,11 @@ import { useState } from 'react';
 import {
   createFakeServer,
   createTestServices,
+  fillField,
+  pressButton,
   renderScreen,
   setAppState,
 } from '../../../../testing';
-import { fillField, pressButton } from '../../../../testing/interactions';
 import { Button, Sheet, Text, TextField, useDisclosure } from '../../../shared/components';
 import { AppLock } from './AppLock';
 
@@ -64,8 +65,9 @@ it('locks at launch, and does not repeat a cancelled prompt by itself', async ()
 });
 
 it('covers the content while inactive without locking', async () => {
-  const { authenticate } = await renderLock({ isAuthenticated: true });
+  const { authenticate, services } = await renderLock({ isAuthenticated: true });
   await screen.findByText('Ferritin 12');
+  expect(services.setScreenCaptureBlocked).toHaveBeenLastCalledWith(true);
   await setAppState('inactive');
   expect(screen.queryByText('Ferritin 12')).toBeNull();
   await setAppState('active');

@@ -1,7 +1,6 @@
 import { DomainError } from '@seedleaf/domain';
 import { screen } from '@testing-library/react-native';
-import { renderScreen } from '../../../../testing';
-import { pressButton } from '../../../../testing/interactions';
+import { pressButton, renderScreen } from '../../../../testing';
 import { QueryState, Text } from '..';
 
 function renderQueryState(query) {

@@ -1,8 +1,7 @@
 import { DomainError } from '@seedleaf/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { z } from 'zod';
-import { renderScreen } from '../../../../testing';
-import { fillField, pressButton } from '../../../../testing/interactions';
+import { fillField, pressButton, renderScreen } from '../../../../testing';
 import {
   FormChoiceChips,
   FormDateField,

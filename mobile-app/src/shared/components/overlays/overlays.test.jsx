@@ -1,8 +1,7 @@
 import { DomainError } from '@seedleaf/domain';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
-import { renderScreen } from '../../../../testing';
-import { pressButton } from '../../../../testing/interactions';
+import { pressButton, renderScreen } from '../../../../testing';
 import { Button, ConfirmationSheet, Sheet, showToast, Text, useDisclosure } from '..';
 
 function SheetsScreen({ route: { params } }) {
