@@ -1,0 +1,100 @@
+import { FAINT_INK_LEVEL } from './measureInk.js';
+import { getBearings } from './splitWords.js';
+
+const SUSPECT_CONFIDENCE = 0.5;
+const MAX_COMPARATOR_CENTROID = 0.39;
+const MIN_DASH_ASPECT_RATIO = 1.2;
+// Fractions of the cap height.
+const UPPER_ZONE_HEIGHT = 0.6;
+const LOWER_ZONE_TOP = 0.75;
+const MIN_SEPARATOR_GAP = 0.32;
+
+const MIN_SEPARATOR_CONTRAST = 45;
+
+function flagCharacter(character) {
+  character.confidence = Math.min(character.confidence, SUSPECT_CONFIDENCE);
+}
+
+function getDarkestLevel({ data, width }, column, top, bottom) {
+  let level = 255;
+  for (let row = Math.round(top); row < bottom; row++)
+    level = Math.min(level, data[row * width + column]);
+  return level;
+}
+
+/** Tests for a mark on the baseline, with blank space above it, between two digits. */
+function hasSeparatorInk(previous, next, { strip, ink: { top, bottom, capHeight } }) {
+  const getUpperLevel = (column) =>
+    getDarkestLevel(strip, column, top, top + UPPER_ZONE_HEIGHT * capHeight);
+  let widest = { length: 0, end: 0 };
+  for (let column = Math.ceil(previous.column), length = 0; column < next.column; column++) {
+    length = getUpperLevel(column) > FAINT_INK_LEVEL ? length + 1 : 0;
+    if (length > widest.length) widest = { length, end: column };
+  }
+  if (widest.length / capHeight < MIN_SEPARATOR_GAP + getBearings(previous, next)) return false;
+  const center = Math.round(widest.end - (widest.length - 1) / 2);
+  const lowerLevel = getDarkestLevel(strip, center, top + LOWER_ZONE_TOP * capHeight, bottom);
+  return getUpperLevel(center) - lowerLevel > MIN_SEPARATOR_CONTRAST;
+}
+
+/** Lowers the confidence of adjacent digits that appear to have lost a decimal separator. */
+function flagLostSeparators(characters, sample) {
+  characters.slice(1).forEach((next, index) => {
+    const previous = characters[index];
+    if (!/^\d\d$/.test(previous.text + next.text) || !hasSeparatorInk(previous, next, sample))
+      return;
+    [previous, next].forEach(flagCharacter);
+  });
+}
+
+/** The recogniser also knows rotated text, so it reads the dash of an empty cell as a digit. */
+function restoreDash({ characters, runs }) {
+  if (characters.length !== 1 || runs.length !== 1 || !/[\dIil|]/.test(characters[0].text)) return;
+  const [{ left, right, thickness }] = runs;
+  if (right - left > MIN_DASH_ASPECT_RATIO * thickness) characters[0].text = '-';
+}
+
+/** A border that touches a word can hide a character, or pass for one. */
+function flagBorderContact({ characters, runs }) {
+  for (const index of [0, -1]) {
+    if (runs.at(index)?.touchesBorder) flagCharacter(characters.at(index));
+  }
+}
+
+/** Returns the mean x of the ink in the top quarter of a run, as a fraction of the run's width. */
+function measureTopCentroid({ left, right }, { strip: { data, width }, ink }) {
+  const rows = Array.from({ length: ink.bottom - ink.top }, (_, index) =>
+    data.subarray((ink.top + index) * width + left, (ink.top + index) * width + right),
+  ).filter((levels) => levels.some((level) => level < FAINT_INK_LEVEL));
+  let moment = 0;
+  let mass = 0;
+  for (const levels of rows.slice(0, Math.ceil(rows.length / 4))) {
+    levels.forEach((level, column) => {
+      const darkness = Math.max(0, FAINT_INK_LEVEL - level);
+      moment += darkness * (column + 0.5);
+      mass += darkness;
+    });
+  }
+  return moment / mass / (right - left);
+}
+
+/** A blurred "≥" reads as "2", but its top leans to the left where the digit's is centred. */
+function restoreComparator({ characters, runs: [run] }, sample) {
+  const [first, second] = characters;
+  if (first.text !== '2' || !run || second?.column < run.right) return;
+  if (measureTopCentroid(run, sample) > MAX_COMPARATOR_CENTROID) return;
+  first.text = '≥';
+  // Within a number, the correction changes the value, so the member must check it.
+  if (second) flagCharacter(first);
+}
+
+/** Compares `words` with their ink, and amends in place the errors that the recogniser is sure of. */
+export function checkInk(words, sample) {
+  for (const word of words) {
+    restoreDash(word);
+    flagBorderContact(word);
+    restoreComparator(word, sample);
+  }
+  const characters = words.flatMap((word) => word.characters);
+  flagLostSeparators(characters, sample);
+}

@@ -1,0 +1,82 @@
+import { containsCenter } from '../boxes.js';
+import { sampleColumns } from '../image/sampleColumns.js';
+import { getMean } from '../statistics.js';
+import { detectLines } from './detectLines.js';
+import { findMissedMarks } from './findMissedMarks.js';
+import { createPageGeometry } from './pageGeometry.js';
+import { readLine } from './readLine.js';
+
+const MARK_PATTERN = /^(?:[%HL]|[<>≤≥]?\d?(?:[.,]?\d)?)$/;
+const MIN_MARK_CONFIDENCE = 0.8;
+
+function positionWord(word, line, segmentIndex, { mapFrameToPage }) {
+  const centerY = getMean(line.knots.map((knot) => mapFrameToPage(knot).y));
+  const mapX = (x) => mapFrameToPage({ x, y: line.knots[0].y }).x;
+  return {
+    ...word,
+    left: mapX(word.left),
+    top: centerY + word.top,
+    right: mapX(word.right),
+    bottom: centerY + word.bottom,
+    confidence: Math.min(...word.characterConfidences),
+    segmentIndex,
+  };
+}
+
+/** Where two overlapping lines both read a word, keeps the wider reading. */
+function removeFragments(words) {
+  const getWidth = ({ left, right }) => right - left;
+  return words.filter(
+    (word) =>
+      !words.some(
+        (other) =>
+          containsCenter(other, word) &&
+          other.segmentIndex !== word.segmentIndex &&
+          getWidth(other) > getWidth(word) &&
+          other.bottom - other.top < 2 * (word.bottom - word.top),
+      ),
+  );
+}
+
+function renderPageBox(image, { mapBoxColumns }, box, scale) {
+  return sampleColumns(image, {
+    width: Math.ceil((box.right - box.left) * scale),
+    height: Math.ceil((box.bottom - box.top) * scale),
+    getColumn: mapBoxColumns(box),
+  });
+}
+
+/** A mark that the detector passed over may be an icon, so only a clear reading is kept. */
+async function readMark(line, context) {
+  const words = await readLine(line, context);
+  return words.filter(
+    ({ text, characterConfidences }) =>
+      MARK_PATTERN.test(text) && Math.min(...characterConfidences) >= MIN_MARK_CONFIDENCE,
+  );
+}
+
+/** Reads a greyscale image into a page (see `readPages`), or null when it shows no text. */
+export async function recognizePage(sourceImage, engine) {
+  const { image, angle, lines: detectedLines } = await detectLines(sourceImage, engine);
+  if (detectedLines.length === 0) return null;
+  const geometry = createPageGeometry(detectedLines, angle);
+  const context = { image, geometry, engine };
+  // The search for marks runs while the inference threads read the lines.
+  const lineReadings = detectedLines.map((line) => readLine(line, context));
+  const marks = findMissedMarks(image, detectedLines, geometry);
+  const wordsByLine = await Promise.all([
+    ...lineReadings,
+    ...marks.map((mark) => readMark(mark, context)),
+  ]);
+  const lines = [...detectedLines, ...marks];
+  const words = wordsByLine.flatMap((lineWords, index) =>
+    lineWords.map((word) => positionWord(word, lines[index], index, geometry)),
+  );
+  return {
+    width: geometry.width,
+    height: geometry.height,
+    source: 'ocr',
+    words: removeFragments(words),
+    renderBox: (box, scale) => renderPageBox(image, geometry, box, scale),
+  };
+}

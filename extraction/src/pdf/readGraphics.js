@@ -1,0 +1,51 @@
+import { clipBox, getPointBounds } from '../boxes.js';
+
+const OBJECT_TYPE = { text: 1, path: 2, image: 3, form: 5 };
+
+/**
+ * Lists what a page paints besides text: `pathCount`, and `images` as boxes in the viewport.
+ * An image's `isAboveText` is true when most of the page's text is painted before it.
+ */
+export function readGraphics(pdfium, pageHandle, viewport) {
+  const images = [];
+  let pathCount = 0;
+  let textCount = 0;
+
+  function visitImage(object, mapPoint) {
+    pdfium.FPDFPageObj_GetBounds(object, ...pdfium.outputPointers);
+    const [left, bottom, right, top] = [0, 1, 2, 3].map(pdfium.readFloat);
+    const box = getPointBounds([mapPoint(left, bottom), mapPoint(right, top)]);
+    images.push({ box: clipBox(box, viewport), precedingTextCount: textCount });
+  }
+
+  function visitForm(object, mapPoint) {
+    pdfium.FPDFPageObj_GetMatrix(object, pdfium.outputPointer);
+    const [a, b, c, d, e, f] = [0, 1, 2, 3, 4, 5].map(pdfium.readFloat);
+    const mapFormPoint = (x, y) => mapPoint(a * x + c * y + e, b * x + d * y + f);
+    const childCount = pdfium.FPDFFormObj_CountObjects(object);
+    for (let index = 0; index < childCount; index++) {
+      visitObject(pdfium.FPDFFormObj_GetObject(object, index), mapFormPoint);
+    }
+  }
+
+  function visitObject(object, mapPoint) {
+    const type = pdfium.FPDFPageObj_GetType(object);
+    if (type === OBJECT_TYPE.text) textCount++;
+    else if (type === OBJECT_TYPE.path) pathCount++;
+    else if (type === OBJECT_TYPE.image) visitImage(object, mapPoint);
+    else if (type === OBJECT_TYPE.form) visitForm(object, mapPoint);
+  }
+
+  const objectCount = pdfium.FPDFPage_CountObjects(pageHandle);
+  for (let index = 0; index < objectCount; index++) {
+    visitObject(pdfium.FPDFPage_GetObject(pageHandle, index), viewport.mapPoint);
+  }
+  return {
+    pathCount,
+    textCount,
+    images: images.map(({ box, precedingTextCount }) => ({
+      ...box,
+      isAboveText: precedingTextCount > textCount / 2,
+    })),
+  };
+}
