@@ -1,7 +1,8 @@
 const WORD_PATTERN = /[a-zœßβα]+|\d+/g;
 const LIGATURE_PATTERN = /[œßβα]/g;
 const LIGATURES = { œ: 'oe', ß: 'ss', β: 'beta', α: 'alpha' };
-const OCR_LOOKALIKES = ['il1', 'o0'];
+// OCR reads ó as 6.
+const OCR_LOOKALIKES = ['il1', 'o06'];
 const UNKNOWN_WORD_COST = 10;
 // A shorter term must be a whole word: "el" is not found inside "cell".
 const MIN_EMBEDDED_TERM_LENGTH = 3;

@@ -72,7 +72,7 @@ const hasCollectionLabel = ({ labelKind }) => Boolean(labelKind) && labelKind !=
 export function listDates(lines) {
   const dates = lines.flatMap((line, index) =>
     line.tokens
-      .filter((token) => isDate(token) && !token.isMonthOnly)
+      .filter((token) => isDate(token) && !token.isApproximate)
       .map((date) =>
         Object.assign(date, { labelKind: readLabelKind(date, line, lines[index - 1]) }),
       ),
@@ -97,7 +97,7 @@ export function detectDateOrder(dates) {
  * null when it is ambiguous or unclear, or when the report gives several.
  */
 export function findCollectionDate(dates, readings, dateOrder) {
-  const isUsable = (date) => date && !date.isMonthOnly && date.labelKind !== 'other';
+  const isUsable = (date) => date && !date.isApproximate && date.labelKind !== 'other';
   const listReadingDates = (getDate) => readings.map(getDate).filter(isUsable);
   const labelledDates = dates.filter(hasCollectionLabel);
   const hasSeveralSpecimens = new Set(labelledDates.map(getDateKey)).size > 1;

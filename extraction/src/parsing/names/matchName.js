@@ -28,7 +28,7 @@ function findRule(tags) {
   );
 }
 
-const isInBrackets = (text, index) =>
+export const isInBrackets = (text, index) =>
   Math.max(text.lastIndexOf('(', index), text.lastIndexOf('[', index)) >
   Math.max(text.lastIndexOf(')', index), text.lastIndexOf(']', index));
 

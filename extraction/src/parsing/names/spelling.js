@@ -8,7 +8,7 @@ const MAX_WORD_LENGTH = 40;
 const isCorrectable = (word) => word.length >= MIN_WORD_LENGTH && word.length <= MAX_WORD_LENGTH;
 
 /** Two words share a key when a letter is added, dropped, replaced or moved. */
-const listDeletionKeys = (word) => [
+export const listDeletionKeys = (word) => [
   word,
   ...Array.from(word, (_, index) => word.slice(0, index) + word.slice(index + 1)),
 ];

@@ -26,16 +26,11 @@ function readStatedPhase(markerCode, { name, nearbyText, isSentence }, context) 
   return namedPhase ?? (/\b(?:day|jour|tag|dia|cd) ?\d/.test(text) ? null : context.cyclePhase);
 }
 
-function isMarkerResult({
-  name,
-  valueToken,
-  unitToken,
-  hasOwnRange,
-  isCommentary,
-  isInTable,
-  isOnNameLine,
-}) {
-  if (isCommentary) return Boolean(unitToken) && (hasOwnRange || !valueToken.comparator);
+function isMarkerResult(
+  { name, valueToken, unitToken, hasOwnRange, isCommentary, isInTable, isOnNameLine },
+  hasKnownUnit,
+) {
+  if (isCommentary) return hasKnownUnit && (hasOwnRange || !valueToken.comparator);
   if (unitToken || hasOwnRange || (isInTable && valueToken.role === 'result')) return true;
   return isOnNameLine && name.match.unknownCount === 0 && !IDENTIFIER_PATTERN.test(valueToken.text);
 }
@@ -78,10 +73,10 @@ export function buildResult(reading, context) {
   const { valueToken, ranges, page, box } = reading;
   if (valueToken.value >= MAX_VALUE || (isFootnoteCode(valueToken) && !reading.unitToken))
     return null;
-  if (!(markerCode ? isMarkerResult(reading) : isOtherResult(reading))) return null;
   const resolve = (text) =>
     resolveUnit(markerCode, text?.slice(0, MAX_UNIT_LENGTH) ?? null, page.isOcr);
-  const { unit, isRepaired } = resolve(reading.printedUnit ?? findOnlyUnit(markerCode));
+  const { unit, isKnown, isRepaired } = resolve(reading.printedUnit ?? findOnlyUnit(markerCode));
+  if (!(markerCode ? isMarkerResult(reading, isKnown) : isOtherResult(reading))) return null;
   const rangeUnit = resolve(reading.printedRangeUnit);
   const row = {
     markerCode,
@@ -97,9 +92,12 @@ export function buildResult(reading, context) {
     statedCyclePhase: readStatedPhase(markerCode, reading, context),
     sourceBox: { pageIndex: page.index, ...box },
   };
-  return {
-    row,
-    reading,
-    reasons: listFlagReasons(row, { ...reading, isUnitRepaired: isRepaired }, context),
-  };
+  const repairedUnit = page.isOcr && !isKnown ? repairUnit(row) : undefined;
+  if (repairedUnit) {
+    if (row.labRefUnit === row.unit) row.labRefUnit = repairedUnit;
+    row.unit = repairedUnit;
+    row.valueCanonical = convertToCanonical(markerCode, row.value, repairedUnit);
+  }
+  const isUnitRepaired = isRepaired || Boolean(repairedUnit);
+  return { row, reading, reasons: listFlagReasons(row, { ...reading, isUnitRepaired }, context) };
 }

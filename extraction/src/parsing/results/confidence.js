@@ -72,7 +72,7 @@ function isImplausible(row, { page, flag }) {
 }
 
 /** A range far from every default one suggests a misread bound, a wrong unit or another analyte. */
-function isUnusualRange({ markerCode, labRefLow, labRefHigh, labRefUnit }) {
+export function isUnusualRange({ markerCode, labRefLow, labRefHigh, labRefUnit }) {
   const [low, high] = [labRefLow, labRefHigh].map((bound) =>
     convertToCanonical(markerCode, bound, labRefUnit),
   );
@@ -107,13 +107,16 @@ function hasFlagMismatch(row, { flag }) {
 export function listFlagReasons(row, reading, context) {
   const { match } = reading.name;
   const isMarker = row.markerCode !== null;
+  // A misspelt name is confirmed by a range that suits the marker, which is checked below.
+  const hasLabRange = Boolean(reading.ranges.labRange);
   const checks = {
     unclear_text: hasUnclearText(reading),
     implausible_value: isImplausible(row, reading),
     unknown_unit: isMarker && row.unit !== null && row.valueCanonical === null,
     missing_unit: isMarker && !reading.printedUnit,
     ambiguous_number: reading.valueToken.isAmbiguous || reading.ranges.labRange?.token.isAmbiguous,
-    uncertain_name: isMarker && (match.unbracketedUnknownCount > 0 || match.isCorrected),
+    uncertain_name:
+      isMarker && (match.unbracketedUnknownCount > 0 || (match.isCorrected && !hasLabRange)),
     uncertain_layout: reading.isLayoutUncertain,
     flag_mismatch: hasFlagMismatch(row, reading),
     uncertain_range: hasUncertainRange(row, reading),

@@ -38,6 +38,13 @@ for (const [title, text, expectedRow, source] of [
     'TSH 186 mIU/L 0.4..4 !implausible_value',
     'ocr',
   ],
+  ['a truncated unit', 'SHBG    48.6 nmol/', 'SHBG 48.6 nmol/L !unclear_text', 'ocr'],
+  [
+    'a damaged unit with two readings',
+    'Vitamin B12    400 pml/L',
+    'VITAMIN_B12 400 pml/L !unknown_unit',
+    'ocr',
+  ],
   ['µ read as p', 'Homocysteine    8.8 pmol/L', 'HOMOCYSTEINE 8.8 µmol/L !unclear_text', 'ocr'],
 ]) {
   testLayout(`${title} is flagged`, text, [expectedRow], source);

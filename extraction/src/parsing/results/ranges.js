@@ -1,7 +1,7 @@
 import { collectTags } from '../lexicon.js';
 import { joinWords } from '../structure/entries.js';
 import { isRangeRole } from '../structure/headers.js';
-import { segmentRangeLabel } from '../structure/labels.js';
+import { isTestName, segmentRangeLabel } from '../structure/labels.js';
 import {
   isBracketed,
   isFootnoteCode,
@@ -48,11 +48,8 @@ function isRangeToken(token, value) {
     return false;
   if (token.type === 'number' && /^(?:previous|change)$/.test(token.role)) return false;
   if (!isPlainNumber(token)) return true;
-  return (
-    isRangeRole(token.role) &&
-    (token.cell.label?.kind ?? 'caption') === 'caption' &&
-    !isFootnoteCode(token)
-  );
+  if (/^(?:199|20[0-3])\d$/.test(token.text) && token.previous) return false;
+  return isRangeRole(token.role) && !isTestName(token.cell.label) && !isFootnoteCode(token);
 }
 
 /** Lists the tokens after `token` up to the next number: the caption of "3.5-12.5 follicular". */

@@ -54,7 +54,7 @@ function findUnparsedUnit({ token, entry }) {
   const unitColumn = entry.line.columns?.find(({ role }) => role === 'unit');
   const isUnitCell = (cell) =>
     cell !== token.cell &&
-    !cell.tokens.some(isNumeric) &&
+    !cell.tokens.some((other) => isNumeric(other) && (other.role || !unitColumn)) &&
     (unitColumn
       ? getHorizontalGap(cell, unitColumn) < 0
       : cell.left > token.right && cell.text.includes('/'));
@@ -122,7 +122,8 @@ export function readBlock(block, dateOrder) {
     dateAbove: line.dateAbove,
     page: line.page,
     section: line.section,
-    isCommentary: line.isCommentary,
+    isCommentary:
+      line.isCommentary && !(line.isInTable && value.token.role === 'result' && value.unit),
     isInTable: line.isInTable,
     hasOwnRange: ranges.usedRanges.some((range) => range.entry === value.entry || range.hasKeyword),
     isOnNameLine: value.entry === block.entries[0],

@@ -125,7 +125,9 @@ function filterSentences(results) {
     ({ row, reading }) =>
       row.markerCode && !reading.isSentence && reading.ranges.usedRanges.length > 0,
   );
-  return results.filter(({ reading }) => !hasTable || !reading.isSentence || reading.isAboutMember);
+  const isLetter = results.filter(({ reading }) => reading.isAboutMember).length > 1;
+  if (!hasTable || isLetter) return results;
+  return results.filter(({ reading }) => !reading.isSentence || reading.isAboutMember);
 }
 
 /** Applies the rules that compare a report's results with each other. Keeps their order. */

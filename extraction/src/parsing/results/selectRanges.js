@@ -4,6 +4,9 @@ import { preferMatches } from './preferMatches.js';
 
 const MAX_PRINTED_RANGES = 20;
 const MAX_LINES_TO_BARE_RANGE = 2;
+// Laboratories start their adult range at up to this age.
+const MIN_ADULT_AGE = 20;
+const NON_CYCLING_PHASES = ['pregnancy', 'postmenopausal'];
 
 const isMemberSpecific = ({ sex, cyclePhase, ageMin, ageMax }) =>
   [sex, cyclePhase, ageMin, ageMax].some((qualifier) => qualifier !== null);
@@ -29,6 +32,26 @@ function toPrintedRange({ low, high, sex, cyclePhase, ageMin, ageMax, tier }, ha
     ageMax,
     tier: tier === 'optimal' ? optimalTier : tier,
   };
+}
+
+const isForMembers = ({ cyclePhase, ageMax, tier }) =>
+  tier !== 'abnormal' &&
+  !NON_CYCLING_PHASES.includes(cyclePhase) &&
+  (ageMax ?? Infinity) >= MIN_ADULT_AGE;
+
+/** Finds the one qualified range that needs no selection: the lab's own choice, or the normal tier. */
+function findCommonRange(ranges, printedRanges, value) {
+  const [first] = ranges;
+  const isLabsChoice = ranges.length === 1 && (first.entry === value.entry || first.hasKeyword);
+  if (isLabsChoice) return isForMembers(first) ? first : undefined;
+  const isNormal = (range) => printedRanges[ranges.indexOf(range)].tier === 'normal';
+  const candidates = ranges.filter(isForMembers);
+  const isForAllAdults = (range) =>
+    !isMemberSpecific({ ...range, ageMin: null }) && range.ageMin <= MIN_ADULT_AGE;
+  const normalRanges = preferMatches(candidates, isNormal);
+  return normalRanges.length === 1 && candidates.every(isForAllAdults)
+    ? normalRanges[0]
+    : undefined;
 }
 
 /**
@@ -65,13 +88,9 @@ export function selectRanges(allRanges, value, entries) {
 
   const hasNormalTier = ranges.some(({ tier }) => tier === 'normal');
   const printedRanges = ranges.map((range) => toPrintedRange(range, hasNormalTier));
-  const normalRanges = ranges.filter((_, index) => printedRanges[index].tier === 'normal');
-  const isSelectedByLab =
-    ranges.length === 1 &&
-    first.tier !== 'abnormal' &&
-    (first.entry === value.entry || first.hasKeyword) &&
-    !/^p/.test(first.cyclePhase);
-  const hasCommonRange = normalRanges.length === 1 && !ranges.some(isMemberSpecific);
-  const labRange = isSelectedByLab ? first : hasCommonRange ? normalRanges[0] : undefined;
-  return { labRange, printedRanges, usedRanges: ranges };
+  return {
+    labRange: findCommonRange(ranges, printedRanges, value),
+    printedRanges,
+    usedRanges: ranges,
+  };
 }

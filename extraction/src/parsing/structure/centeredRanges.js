@@ -60,6 +60,16 @@ export function assignLeadingRanges(blocks) {
       block.looseEntries.length > 0 || !previousBlock ? block.looseEntries : previousBlock.entries;
     const run = listTrailingRanges(source === block.looseEntries ? source : source.slice(1), block);
     if (run.length === 0) return;
+    const isPageTop = previousBlock && previousBlock.entries[0].line.page !== run[0].line.page;
+    if (
+      isPageTop &&
+      hasCaption(previousBlock.entries[0]) &&
+      previousBlock.leadingEntries.length === 0
+    ) {
+      // The list of ranges of a top-aligned row continues from the page before.
+      previousBlock.entries.push(...source.splice(-run.length));
+      return;
+    }
     const entryAbove = source.at(-run.length - 1);
     const isAfterRow = followsResult && !entryAbove.line.isHeader && !entryAbove.line.isHeading;
     const count = countLeadingLines(run, isAfterRow ? entryAbove : null, previousBlock, block);

@@ -6,6 +6,7 @@ import { isRangeRole } from './headers.js';
 const TEXT_COLUMN_COST = 4;
 const WRONG_TYPE_COST = 8;
 const SHARED_COLUMN_COST = 6;
+const DISPLACEMENT_COST = 3;
 const MAX_UNTITLED_GAP = 1;
 
 const TEXT_ROLES = new Set(['name', 'unit', 'flag', 'date']);
@@ -30,11 +31,16 @@ function alignTokens(tokens, columns) {
   let paths = [];
   tokens.forEach((token, tokenIndex) => {
     const sharingCost = tokens[tokenIndex - 1]?.cell === token.cell ? 1 : SHARED_COLUMN_COST;
+    const titlesAbove = columns.filter((column) => getHorizontalGap(token, column) < 0);
+    const ownColumn = titlesAbove.length === 1 && titlesAbove[0];
     let leftPath = { cost: tokenIndex === 0 ? 0 : Infinity };
     paths = columns.map((column, index) => {
       if (paths[index - 1]?.cost < leftPath.cost) leftPath = paths[index - 1];
       const sharedCost = (paths[index]?.cost ?? Infinity) + sharingCost;
-      const cost = getDistance(token, column) + getTypeCost(token, column);
+      const cost =
+        getDistance(token, column) +
+        getTypeCost(token, column) +
+        (ownColumn && ownColumn !== column ? DISPLACEMENT_COST : 0);
       const previous = sharedCost < leftPath.cost ? paths[index] : leftPath;
       return { column, previous, cost: cost + Math.min(sharedCost, leftPath.cost) };
     });

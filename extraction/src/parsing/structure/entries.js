@@ -70,7 +70,10 @@ export const joinWords = (tokens) =>
 function applyCaptionRole(token) {
   const caption = joinWords(token.captionTokens.slice(-6)).replace(STATUS_PATTERN, '');
   const role = caption && getRole(collectTags(segmentHeader(caption)));
-  if (role === 'previous' || (!token.role && /^(?:result|range|change)$/.test(role)))
+  // "Low: 20" is a limit, but "Low 20" may be a flag and its value.
+  const isLimit =
+    /^(?:low|high)$/.test(role) && (token.previous?.text === ':' || /limit|min|max/.test(caption));
+  if (role === 'previous' || (!token.role && (isLimit || /^(?:result|range|change)$/.test(role))))
     token.role = role;
 }
 

@@ -1,7 +1,7 @@
 import { mergeBoxes } from '../../boxes.js';
 import { locateSpan } from '../../layout/cells.js';
 import { createLexicon, createTermPattern, listUnknownTerms } from '../lexicon.js';
-import { matchName } from '../names/matchName.js';
+import { isInBrackets, matchName } from '../names/matchName.js';
 import {
   getPrintedText,
   isDate,
@@ -20,7 +20,7 @@ export const segmentHeader = createLexicon(HEADER_TERMS);
 export const segmentRangeLabel = createLexicon(RANGE_TERMS);
 
 const MAX_LABEL_LENGTH = 120;
-const MAX_LABEL_WORDS = 12;
+const MAX_LABEL_WORDS = 13;
 const UNKNOWN_MATCH = matchName('unknown');
 const METADATA_PATTERN = createTermPattern(METADATA_TERMS);
 const METHOD_PATTERN = createTermPattern(METHOD_LABEL_TERMS);
@@ -104,7 +104,12 @@ function belongsToName(token, lastNumber) {
       return token.value <= 3 && token !== lastNumber && getPrintedText(next) === 'h';
     return token !== lastNumber || matchName(cell.foldedText.slice(0, token.start)).isAnalyte;
   }
-  return !isUnit(next) && previous?.text !== ':' && lastNumber?.left > cell.right;
+  if (isUnit(next) || previous.text === ':') return false;
+  const isInBracketedPhrase =
+    isInBrackets(cell.foldedText, token.start) &&
+    isWord(cell.tokens[0]) &&
+    [previous, next].some((other) => other && isWord(other));
+  return isInBracketedPhrase || lastNumber?.left > cell.right;
 }
 
 /** A row number or order code, as in "3. Ferritin". */

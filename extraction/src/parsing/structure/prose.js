@@ -1,11 +1,11 @@
 import { getHeightRatio, getVerticalGap, isLeftAligned } from '../../layout/geometry.js';
-import { splitTerms } from '../lexicon.js';
+import { createTermPattern, splitTerms } from '../lexicon.js';
 import { isExactMarker } from '../names/matchName.js';
 import { isNumeric, isPlainNumber, isUnit, isWord } from '../tokens/tokenize.js';
 import * as terms from '../vocabulary/sentenceTerms.js';
 
 const createWordSet = (...termLists) => new Set(termLists.flatMap(splitTerms));
-const REPORTING_WORDS = createWordSet(terms.REPORTING_TERMS);
+const REPORTING_PATTERN = createTermPattern(terms.REPORTING_TERMS);
 const CONNECTING_WORDS = createWordSet(terms.CONNECTING_TERMS);
 const SENTENCE_WORDS = createWordSet(
   terms.REPORTING_TERMS,
@@ -52,7 +52,7 @@ function isSentence(cell, isAfterOpenSentence) {
   const hasNumber = cell.tokens.some(isNumeric);
   if (isExactMarker(cell.label?.match) && !hasNumber) return false;
   return (
-    (hasNumber && countIn(REPORTING_WORDS) > 0) ||
+    (hasNumber && REPORTING_PATTERN.test(cell.foldedText)) ||
     (words.length >= 3 && countIn(SENTENCE_WORDS) >= 2) ||
     (words.length >= (hasNumber ? 4 : 6) && countIn(SENTENCE_WORDS) >= 1) ||
     (words.length >= 8 && countIn(CONNECTING_WORDS) >= 3)
@@ -72,6 +72,7 @@ const endsSentence = (text) =>
 
 function continuesSentence(upper, lower) {
   if (isFunctionWord(upper.tokens.at(-1)) || upper.text.endsWith(',')) return true;
+  if (isUnit(lower.tokens[0]) && isNumeric(upper.tokens.at(-1))) return true;
   if (startsWithResult(lower)) return /^[a-z]{3}/.test(lower.text);
   const wordCount = lower.tokens.filter(isWord).length;
   return /^[a-zµ]|\.$/.test(lower.text) || (wordCount >= 3 && !lower.label);

@@ -202,3 +202,20 @@ Mean glucose        126    154    183
 Page 1 of 2`,
   ['HBA1C 5.4 % 4..5.6'],
 );
+
+testLayout(
+  'columns dated by their age',
+  `
+Component      2 yr ago    3 d ago    6 mo ago    Units
+TSH            4.7         1.62       2.90        mIU/L`,
+  ['TSH 1.62 mIU/L'],
+);
+
+testLayout(
+  'a list of ranges continues on the next page',
+  `
+FSH         6.1      IU/L    Follicular 3.5-12.5\f
+                             Luteal 1.7-7.7
+LH          4.0      IU/L    2.4-12.6`,
+  ['FSH 6.1 IU/L (2 ranges)', 'LH 4 IU/L 2.4..12.6'],
+);

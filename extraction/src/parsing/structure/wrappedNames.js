@@ -44,9 +44,9 @@ function completesName(upper, lower) {
   );
 }
 
-function isUnfinished({ name, nameTokens }) {
+function isUnfinished({ name, line }) {
   const hasOpenBracket = name.text.lastIndexOf('(') > name.text.lastIndexOf(')');
-  return (hasOpenBracket || /[,/-]$/.test(name.text)) && !nameTokens.at(-1)?.next;
+  return (hasOpenBracket || /[,/-]$/.test(name.text)) && !line.cells[0].labelTokens?.at(-1).next;
 }
 
 /** A qualifier between two rows, such as "Free", belongs to the nearer one. */

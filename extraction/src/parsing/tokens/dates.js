@@ -1,4 +1,4 @@
-import { calendarDateSchema } from '@seedleaf/domain';
+import { addDays, calendarDateSchema } from '@seedleaf/domain';
 
 // English, German, French and Spanish, in folded form.
 const MONTH_NAMES = [
@@ -16,13 +16,14 @@ const MONTH_NAMES = [
   'de[cz](?:ember|embre)?|dic(?:iembre)?',
 ];
 const MONTH_PATTERNS = MONTH_NAMES.map((names) => new RegExp(`^(?:${names})$`));
-const MONTH = `(${MONTH_NAMES.join('|')})`;
+export const MONTH = `(${MONTH_NAMES.join('|')})`;
 const DAY = String.raw`(\d{1,2})(?:st|nd|rd|th|er)?`;
 // OCR may drop the space between a year and the time after it.
 const YEAR_END = String.raw`(?=\d{1,2}[:h]\d\d|(?![\d:]|[.,]\d))`;
 const FULL_YEAR = String.raw`(?:19|20)\d\d`;
 const YEAR = String.raw`(${FULL_YEAR}(?=:)|(?:${FULL_YEAR}|\d\d)${YEAR_END})`;
 
+const DAYS_BY_PERIOD = { d: 1, w: 7, mo: 30, y: 365 };
 const DATE_START_PATTERN = new RegExp(String.raw`\d.{5}|${MONTH}`, 'y');
 
 const getMonthNumber = (name) => MONTH_PATTERNS.findIndex((pattern) => pattern.test(name)) + 1;
@@ -64,7 +65,15 @@ const DATE_FORMATS = [
     String.raw`${MONTH}(?:[-/. ]{0,2}(${FULL_YEAR})|(?:-| ?')(\d\d))(?!\d)`,
     ([, month, year, shortYear]) => ({
       ...createReadings(formatDate(year ?? shortYear, getMonthNumber(month), 1)),
-      isMonthOnly: true,
+      isApproximate: true,
+    }),
+  ],
+  [
+    // A portal's "6 mo ago" can be ordered among its neighbours, so any origin will do.
+    String.raw`(\d{1,2}) ?(d|w|mo|y)[a-z]{0,4} ago`,
+    ([, count, period]) => ({
+      ...createReadings(addDays('2100-01-01', -count * DAYS_BY_PERIOD[period])),
+      isApproximate: true,
     }),
   ],
 ].map(([source, readMatch]) => ({ pattern: new RegExp(source, 'y'), readMatch }));

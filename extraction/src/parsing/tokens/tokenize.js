@@ -1,7 +1,7 @@
 import { locateSpan } from '../../layout/cells.js';
 import { matchDate } from './dates.js';
 import { NUMBER, parseNumber } from './numbers.js';
-import { JOINED_UNIT, UNIT } from './units.js';
+import { DAMAGED_UNIT, JOINED_UNIT, UNIT } from './units.js';
 
 const OR_EQUAL = '(?: ?(?:or equal to|ou egale?|o igual))?';
 const SYMBOL = String.raw`=?[<>](?: ?(?:or|ou|o|/)? ?=)?|[≤≥]`;
@@ -47,7 +47,7 @@ function readNumber(groups, decimalSeparator) {
 
 // In order of precedence. The second item is what the token's first character can be.
 const TOKEN_RULES = [
-  ['time', /\d/, String.raw`\d{1,2}[:h]\d\d(?::\d\d)?(?![.,]?\d)(?: ?[ap]m\b)?`],
+  ['time', /\d/, String.raw`\d{1,2}[:h]\d\d(?::\d\d)?(?![.,]?\d)(?: ?[ap]m\b)?|\d{1,2} ?a\.?m\b`],
   [
     'age',
     /[ae]/,
@@ -62,7 +62,7 @@ const TOKEN_RULES = [
     String.raw`(?:(?:see )?not[ae]|page|seite|pagina|#:?) ?\d{1,12}(?: ?(?:of|/|de|von|sur) ?\d{1,2})?(?![.,]?\d)`,
   ],
   ['unit', /[a-z1*/%]/, String.raw`(?!(?<!\d ?)1[ue])${UNIT}`],
-  ['unit', /[a-z]/, String.raw`(?<=\d ?)${JOINED_UNIT}`],
+  ['unit', /[a-z1]/, String.raw`(?<=\d ?)(?:${JOINED_UNIT}|${DAMAGED_UNIT})`],
   ['code', /\d/, String.raw`(?<=[a-z])\d{1,12}(?![\d.,-]| ?${UNIT}|${JOINED_UNIT})`],
   [
     'range',

@@ -4,7 +4,7 @@ import { foldText } from '../foldText.js';
 // A grammar of units over folded text. [il1] and [o0] admit OCR look-alikes.
 const PREFIX = '(?:micro|milli|nano|pico|mc|[munpfk])?';
 const AMOUNT = String.raw`m[o0][il1](?:es?)?|gr?m?s?|grams?|[il1]\.?[ue]\.?|u\.?[il1]\.?|(?:int'?l?\.? ?|i)?units?|u|eq|kat|val|osm`;
-const POWER = String.raw`(?:[x*] ?)?10(?:(?:\^|\*{1,2}|e)\d{1,2}|[⁶^]{1,2})|[x*] ?10(?: ?\d{1,2}|[°%'"])?(?![\d.,])|10(?:[369°]|12)(?=/[a-z])`;
+const POWER = String.raw`(?:[x*] ?)?10(?:(?:\^|\*{1,2}|e)\d{1,2}|[-a"']6(?=/)|[⁶^]{1,2})|[x*] ?10(?: ?\d{1,2}|[°%'"])?(?![\d.,])|10(?:[369°]|12)(?=/[a-z])`;
 const MILLION = String.raw`mill?(?:ions?|ionen|ones|on)?\.?|mio\.?`;
 const NUMERATOR = `${POWER}|${MILLION}|${PREFIX} ?(?:${AMOUNT})|thous(?:and)?|lakhs?|cells|sperm|spz|m[ml]|[mkt]`;
 const DENOMINATOR = String.raw`(?:milli|deci)?lit(?:re|er)|m?m[o0][il1](?: hb)?|(?:100 ?|mc|[mdunpf])?m?[il1]|[mk]?g|cc|cu\.? ?mm|c?mm[3^]?|[hl]pf|min(?:/1[.,]73 ?m\^?2?)?|(?:24 ?|1st )?h(?:ou)?r?|e[jy]a[ck](?:ulate?|ulado|\.)?|sample`;
@@ -17,6 +17,9 @@ const STANDALONE = `${POWER}|${MILLION}|millilit(?:re|er)s?|m[l1]|cc|fl|pg|mm(?:
 export const UNIT = `(?:(?:${RATIO}|${STANDALONE})(?![a-z])|${PERCENT})`;
 /** Also matches when OCR has dropped the space after the unit. */
 export const JOINED_UNIT = `${PREFIX}(?:${AMOUNT})/(?:m[o0][l1]|[md]?l)`;
+
+/** Has the shape of a unit, such as "nmol/" or "pol/L". */
+export const DAMAGED_UNIT = '(?:1u|[a-z]{1,6})/[a-z1]{0,3}(?![a-z\\d])';
 
 const DURATION_PATTERN = new RegExp(`^(?:${DURATION}|h)$`);
 export const isDuration = (token) => DURATION_PATTERN.test(token?.text ?? '');
@@ -38,7 +41,7 @@ const SPELLING_REWRITES = [
 // OCR reads µ as p and loses a raised 6. These apply only to a unit that the marker cannot have.
 const OCR_REWRITES = [
   [/^p(?=g\/l|iu|u|mol)/, 'u'],
-  [/^[x*]?10[°%'"]?\/ml$/, 'million/ml'],
+  [/^[x*]?10[-a°%'"]?[568]?\/ml$/, 'million/ml'],
 ];
 
 const applyRewrites = (text, rewrites) =>

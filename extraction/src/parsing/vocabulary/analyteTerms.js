@@ -135,7 +135,7 @@ export const QUALIFIER_TERMS = {
     dehydrogenase, washed, prepared, anormales, atypiques, defects, immotile, immobiles,
     inmoviles, unbeweglich, in situ, lokal, round, cell, cells, leukocyte, leucocytes, wbc,
     platelet, corpuscular, testicular, head, heads, tail, midpiece, percentile,
-    centile, median, previous, prior, last, target, goal, ordered, requested, comment, dose, tablet,
+    centile, median, previous, prior, last, target, goal, ideal, ordered, requested, comment, dose, tablet,
     tablets, glycemic, glycaemic, tolerance, capsule, injection, supplement`,
 
   // These leave the test unchanged: blood specimens, assay methods, flags and connecting words.
@@ -147,7 +147,8 @@ export const QUALIFIER_TERMS = {
     cuantitativa, direct, dialysis, equilibrium, pooled, pool, plus, am, morning, female, male,
     females, males, women, men, adult, hormone, hormon, hormona, generation, generacion, gen,
     3rd, third, 2nd, 4th, 3e, 3eme, 3ra, 3a, 3 gen, 3 generation, ii, iii, ifcc, ngsp, dcct, si,
-    units, standardised, standardized, aligned, srm, pla, san, c sust, c masa, arb, levl, soit, entspricht, no action, no further action, satisfactory, methodology, method, methode, metodo, technique, by, hplc, lc,
+    units, standardised, standardized, aligned, srm, pla, san, c sust, c masa, arb, levl, international federation of clinical chemistry and laboratory medicine,
+    soit, entspricht, no action, no further action, satisfactory, methodology, method, methode, metodo, technique, by, hplc, lc,
     ms, lcms, lcmsms, tandem, mass spectrometry, mass spec, clia, eclia, cmia, cleia, eia, elisa,
     elfa, ria, ia, icma, meia, fia, ecl, immunoassay, chemiluminescence, chemiluminescent,
     electrochemiluminescence, chimiluminescence, electrochimiluminescence, quimioluminiscencia,

@@ -9,7 +9,7 @@ export const HEADER_TERMS = {
   result: `result, results, observed, observation, finding, findings, in range, out of range,
     within range, outside range, your, patient, measured, reading, ergebnis, ergebnisse, resultat,
     resultats, messwert, befund, istwert, resultado, resultados, obtenido, hallado, paciente`,
-  'result current': `current, latest, most recent, today, this test, this visit, new, now, aktuell,
+  'result current': `current, latest, most recent, today, this test, this visit, new, now, follow up, retest, repeat, aktuell,
     aktueller, actuel, actuels, du jour, actual, pre wash, pre, before, neat, raw, fresh, native,
     nativ, unwashed, vor, avant, antes, fresco`,
   value: 'value, values, level, levels, wert, werte, valeur, valeurs, valor, valores',
@@ -36,7 +36,7 @@ export const HEADER_TERMS = {
   other: `method, methodology, technology, methode, metodo, technique, lab, site, loc, code, loinc,
     no, nr, sr, specimen, sample, material, muestra, comment, comments, note, notes, remarks,
     cycle day, day, cd, codigo`,
-  connector: `and, of, the, for, or, biological, bio, biologico, edition, ed, th, si, conventional,
+  connector: `baseline, initial, and, of, the, for, or, biological, bio, biologico, edition, ed, th, si, conventional,
     preparation, prep, processing, wash, aufbereitung, grenze, grenzwert, de, du, des, la, del,
     en, und, s`,
 };

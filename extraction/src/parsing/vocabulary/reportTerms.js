@@ -13,7 +13,8 @@ export const SECTION_TERMS = {
   semen: `semen, seminal, seminogram+[ae]?, e?sperm[a-z]*, e[jy]a[ck]ula[a-z]*, androlog[a-z]*,
     pre wash`,
   commentary: `interpret[a-z]*, comments?, notes?, remarks?, guidelines?, guidance, beurteilung,
-    hinweise?, kommentar, commentaires?, comentarios?, observaciones, medications?, supplements`,
+    hinweise?, kommentar, commentaires?, comentarios?, observaciones, (?:current )?medications?, supplements,
+    (?:who )?(?:lower )?(?:reference|normal) (?:values|limits|ranges)`,
   blood: `blood, serum, plasma, [a-z]*chemi(?:stry|e), biochimie, [a-z]*quimica, ha?ematolog[a-z]*,
     hamatologie, ha?emogram+[ae]?, hormon[a-z]*, endo[ck]rin[a-z]*, i[mn]munolog[a-z]*,
     immunoassays?, thyroid, metabolic, vitamin[a-z]*, lipids?, diabetes, blut[a-z]*, sang,
@@ -28,7 +29,7 @@ export const METADATA_TERMS = `age, alter, edad, sex[eo]?(?!.horm), gender, dob,
   hosp[a-z]*, unit no, ref no, ref by, your ref, our ref, reg[a-z]*, bill[a-z]*, invoice, barcode,
   specimen (?:id|no|number), sample (?:id|no|number), report[a-z]*, collect[a-z]*, received, printed,
   room, suite, po box, address, zip, version, dossier, auftrag[a-z]*, folio, dni, cycle day,
-  day of cycle, zyklustag, lmp, copyright, conversion, kit, visit`;
+  day of cycle, zyklustag, lmp, copyright, conversion, optimal, target, kit, visit`;
 
 export const METHOD_LABEL_TERMS = 'method, methodology, methode, metodo, technique, tecnica';
 

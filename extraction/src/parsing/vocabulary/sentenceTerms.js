@@ -27,6 +27,11 @@ export const HISTORY_TERMS = `previous, previously, prior, earlier, last year, l
 export const COMPARISON_TERMS = `from, by, than, versus, vs, compared with, compared to, against, von,
   gegenuber, contre, frente a, desde`;
 
+/** Directly precede a newer value of the test just named: "and is now 450". */
+export const UPDATE_TERMS = `(?:and|but|it|this) (?:is|was|has|had) (?:now|currently), (?:and|but) now, ^now,
+  on repeat, (?:and|but|it|this) (?:has )?(?:since |now )?(?:risen|fallen|improved|dropped), jetzt,
+  aktuell, maintenant, actuellement, ahora, actualmente`;
+
 /** Occur in sentences but not in the names of tests. */
 export const CLAUSE_TERMS = `is, are, be, been, has, have, had, this, these, that, which, it, we, you,
   they, please, but, does, ist, sind, wird, werden, wurde, wir, sie, eine, einer, est, sont, nous,

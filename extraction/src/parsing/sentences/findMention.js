@@ -2,7 +2,7 @@ import { splitTerms } from '../lexicon.js';
 import { createLabel } from '../structure/labels.js';
 import { getPrintedText } from '../tokens/tokenize.js';
 import { CONNECTING_TERMS } from '../vocabulary/sentenceTerms.js';
-import { hasAnalyte, segmentName } from './matchName.js';
+import { hasAnalyte, matchName, segmentName } from '../names/matchName.js';
 
 const LINK_WORDS = new Set(splitTerms(`${CONNECTING_TERMS}, high, low, your, range, normalrange`));
 
@@ -23,6 +23,11 @@ const isNameTerm = (term) =>
 const isSuffixTerm = (term) =>
   isNameTerm(term) || (/^(?:neutral|d2|d3)$/.test(term?.tags[0]) && !LINK_WORDS.has(term.text));
 
+function isMisspeltMarker({ text, tags }) {
+  const rule = tags.length === 0 && text.length > 6 && matchName(text).rule;
+  return Boolean(rule) && !rule.condition;
+}
+
 const isSpecimenTerm = (term) => /^(?:serum|plasma|blood)$/.test(term.text);
 
 /**
@@ -32,7 +37,7 @@ const isSpecimenTerm = (term) => /^(?:serum|plasma|blood)$/.test(term.text);
 export function findMention(tokens) {
   const text = joinTokens(tokens, (token) => token.text);
   const terms = segmentName(text);
-  const analyteIndex = terms.findLastIndex(hasAnalyte);
+  const analyteIndex = terms.findLastIndex((term) => hasAnalyte(term) || isMisspeltMarker(term));
   if (analyteIndex === -1) return null;
 
   // A term whose `start` is null begins inside a word.

@@ -74,3 +74,18 @@ testLayout(
 testLayout('a value without a unit is flagged', 'Her AMH was 14.2 when we measured it.', [
   'AMH 14.2 !missing_unit',
 ]);
+
+testLayout(
+  'a newer value replaces an older one, and a dated one is flagged',
+  `
+Her B12 was 300 ng/L in January and is now 450 ng/L. In 2024 her prolactin was 800 mU/L.`,
+  ['VITAMIN_B12 450 ng/L', 'PROLACTIN 800 mU/L !uncertain_layout'],
+);
+
+testLayout(
+  'asides and "respectively"',
+  `
+Your HbA1c, a measure of blood sugar, was 34 mmol/mol. FSH and LH were 6.8 and
+4.1 IU/L respectively.`,
+  ['HBA1C 34 mmol/mol', 'FSH 6.8 IU/L', 'LH 4.1 IU/L'],
+);
