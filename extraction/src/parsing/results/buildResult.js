@@ -3,6 +3,7 @@ import { resolveMarker } from '../names/resolveMarker.js';
 import { isFootnoteCode } from '../tokens/tokenize.js';
 import { resolveUnit } from '../tokens/units.js';
 import { listFlagReasons } from './confidence.js';
+import { repairUnit } from './repairUnit.js';
 
 const MAX_UNIT_LENGTH = 30;
 const MAX_OTHER_NAME_WORDS = 8;

@@ -1,10 +1,4 @@
-import {
-  convertToCanonical,
-  isKnownUnit,
-  isPlausibleValue,
-  listUnits,
-  normalizeUnit,
-} from '@seedleaf/domain';
+import { convertToCanonical, isKnownUnit, isPlausibleValue, listUnits } from '@seedleaf/domain';
 import { foldText } from '../foldText.js';
 import { listDeletionKeys } from '../names/spelling.js';
 import { isUnusualRange } from './confidence.js';
@@ -13,7 +7,7 @@ const PERCENT_LOOKALIKE_PATTERN = /^(?:[8$&]|9[06]|[0o]\/[0o])$/;
 
 // The slash and the strokes beside it are what OCR most often loses or merges into an "A".
 const toSkeleton = (unit) =>
-  normalizeUnit(foldText(unit))
+  foldText(unit)
     .replace(/[i1]|a$/g, 'l')
     .replace('/', '');
 
