@@ -16,4 +16,4 @@ const foldCharacter = (character) =>
   REPLACEMENTS.get(character) ?? character.normalize('NFKD')[0].toLowerCase()[0];
 
 /** Lowercases `text` and removes diacritics without changing its length, so offsets carry over. */
-export const foldText = (text) => text.replace(/[^ -~]/g, foldCharacter).toLowerCase();
+export const foldText = (text) => text.replace(/[^ -}]/g, foldCharacter).toLowerCase();

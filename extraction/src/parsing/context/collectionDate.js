@@ -1,18 +1,18 @@
 import { getHorizontalGap, getVerticalGap } from '../../layout/geometry.js';
 import { createTermPattern } from '../lexicon.js';
-import { getDateKey, resolveDate } from '../tokens/dates.js';
-import { isDate, isWord } from '../tokens/tokenize.js';
+import { getDateKey, isLegibleDate, resolveDate } from '../tokens/dates.js';
+import { isDate, isWord, joinWords } from '../tokens/token.js';
 import { DATE_LABEL_TERMS } from '../vocabulary/reportTerms.js';
 
 const MAX_LABEL_TOKENS = 8;
-const MIN_DATE_CONFIDENCE = 0.8;
+const MAX_LABEL_GAP = 2;
 
 const LABEL_PATTERNS = Object.entries(DATE_LABEL_TERMS).map(([kind, terms]) => [
   kind,
   new RegExp(createTermPattern(terms), 'g'),
 ]);
 
-/** The word nearest to the date decides: "Collected and received" differs from "Sample received". */
+/** The word nearest to the date decides: "Sample collection received" labels another date. */
 function classifyLabel(text) {
   let [nearestKind, nearestEnd] = [undefined, -1];
   for (const [kind, pattern] of LABEL_PATTERNS) {
@@ -24,45 +24,32 @@ function classifyLabel(text) {
   return /previous|prior|last|recep/.test(text) ? 'other' : nearestKind;
 }
 
-function readLabelKind(date, line, lineAbove) {
+function readLabelBefore(date, line, lineAbove) {
   const index = line.tokens.indexOf(date);
-  // "Collected  22/05/25  19/11/25" heads a cumulative table: its first date is not the label's.
+  // "Collected  22/05/25  19/11/25" heads a cumulative table: the label is not its first date's.
   const next = line.tokens
     .slice(index + 1, index + 4)
     .find(({ type }) => type !== 'time' && type !== 'symbol');
-  if (
-    next &&
-    (isDate(next) || /^\d+[-/]\d+[-/]/.test(next.text)) &&
-    !lineAbove?.cells.some(
-      (cell) =>
-        getHorizontalGap(cell, date) < 0 &&
-        classifyLabel(cell.foldedText) &&
-        !cell.tokens.some(isDate),
-    )
-  )
-    return undefined;
+  if (next && (isDate(next) || /^\d{1,8}[-/.]\d{1,8}[-/.]/.test(next.text))) return undefined;
+
   const wrappedTokens = date.cell.isProse && lineAbove?.cells[0].isProse ? lineAbove.tokens : [];
   const before = [...wrappedTokens, ...line.tokens.slice(0, index)].slice(-MAX_LABEL_TOKENS);
   const words = before.slice(before.findLastIndex(isDate) + 1).filter(isWord);
-  const labelWords = date.cell.isProse
-    ? words
-    : words.filter(({ cell }) => cell === words.at(-1).cell);
-  const kind = classifyLabel(labelWords.map(({ text }) => text).join(' '));
-  if (
-    kind ||
-    date.cell.isProse ||
-    date.previous?.text === ':' ||
-    !lineAbove ||
-    getVerticalGap(lineAbove, line) > 2
-  )
-    return kind;
-  const cellAbove = lineAbove.cells.find((cell) => getHorizontalGap(cell, date) < 0);
-  return cellAbove && !cellAbove.tokens.some(isDate)
-    ? classifyLabel(cellAbove.foldedText)
-    : undefined;
+  return classifyLabel(
+    joinWords(words.filter(({ cell }) => date.cell.isProse || cell === words.at(-1).cell)),
+  );
 }
 
-const isLegible = ({ digitConfidence }) => digitConfidence >= MIN_DATE_CONFIDENCE;
+function readLabelAbove(date, line, lineAbove) {
+  const hasOwnLabel = date.cell.isProse || date.previous?.text === ':';
+  if (hasOwnLabel || !lineAbove || getVerticalGap(lineAbove, line) > MAX_LABEL_GAP)
+    return undefined;
+  const cell = lineAbove.cells.find((candidate) => getHorizontalGap(candidate, date) < 0);
+  return cell && !cell.tokens.some(isDate) ? classifyLabel(cell.foldedText) : undefined;
+}
+
+const readLabelKind = (...position) => readLabelBefore(...position) ?? readLabelAbove(...position);
+
 const hasCollectionLabel = ({ labelKind }) => Boolean(labelKind) && labelKind !== 'other';
 
 /**
@@ -84,7 +71,7 @@ export function listDates(lines) {
 
 /** Returns 'dayFirst' or 'monthFirst' when the report's other dates or its language settle it. */
 export function detectDateOrder(dates) {
-  const legibleDates = dates.filter(isLegible);
+  const legibleDates = dates.filter(isLegibleDate);
   const isMonthFirst = legibleDates.some((date) => !date.dayFirst);
   const isDayFirst = legibleDates.some((date) => !date.monthFirst);
   if (isDayFirst !== isMonthFirst) return isDayFirst ? 'dayFirst' : 'monthFirst';
@@ -108,7 +95,7 @@ export function findCollectionDate(dates, readings, dateOrder) {
       : labelledDates,
     listReadingDates(({ dateToken }) => dateToken),
   ].find(({ length }) => length > 0);
-  if (!candidates?.some(isLegible) || new Set(candidates.map(getDateKey)).size > 1) return null;
+  if (!candidates?.some(isLegibleDate) || new Set(candidates.map(getDateKey)).size > 1) return null;
   const date = resolveDate(candidates[0], dateOrder);
   return labelledDates.some((other) => resolveDate(other, dateOrder) > date) ? null : date;
 }

@@ -1,6 +1,6 @@
 import { convertToCanonical, getMarker, listUnits } from '@seedleaf/domain';
 import { resolveMarker } from '../names/resolveMarker.js';
-import { isFootnoteCode } from '../tokens/tokenize.js';
+import { isFootnoteCode } from '../tokens/token.js';
 import { resolveUnit } from '../tokens/units.js';
 import { listFlagReasons } from './confidence.js';
 import { repairUnit } from './repairUnit.js';

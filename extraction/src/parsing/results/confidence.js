@@ -98,6 +98,14 @@ function hasUncertainRange(row, { ranges }) {
   return isInverted || ranges.isUncertain || isOneSidedError || isUnusualRange(row);
 }
 
+/** With no column or range to confirm it, "Progesterone >30 nmol/L" may be guidance. */
+const mayBeThreshold = ({ valueToken, ranges, isOnNameLine, isAboutMember }) =>
+  Boolean(valueToken.comparator) &&
+  valueToken.role !== 'result' &&
+  ranges.usedRanges.length === 0 &&
+  isOnNameLine &&
+  !isAboutMember;
+
 function hasFlagMismatch(row, { flag }) {
   const position = row.labRefUnit === row.unit ? getPosition(row) : undefined;
   return Boolean(flag && position && flag !== position);
@@ -117,7 +125,7 @@ export function listFlagReasons(row, reading, context) {
     ambiguous_number: reading.valueToken.isAmbiguous || reading.ranges.labRange?.token.isAmbiguous,
     uncertain_name:
       isMarker && (match.unbracketedUnknownCount > 0 || (match.isCorrected && !hasLabRange)),
-    uncertain_layout: reading.isLayoutUncertain,
+    uncertain_layout: reading.isLayoutUncertain || mayBeThreshold(reading),
     flag_mismatch: hasFlagMismatch(row, reading),
     uncertain_range: hasUncertainRange(row, reading),
     fasting_unknown:

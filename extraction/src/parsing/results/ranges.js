@@ -1,5 +1,4 @@
 import { collectTags } from '../lexicon.js';
-import { joinWords } from '../structure/entries.js';
 import { isRangeRole } from '../structure/headers.js';
 import { isTestName, segmentRangeLabel } from '../structure/labels.js';
 import {
@@ -8,7 +7,8 @@ import {
   isNumeric,
   isPlainNumber,
   isUnit,
-} from '../tokens/tokenize.js';
+  joinWords,
+} from '../tokens/token.js';
 
 const PHASES = ['pregnancy', 'postmenopausal', 'ovulatory', 'follicular', 'luteal'];
 const SEX_SYMBOLS = { '♀': 'female', '♂': 'male' };
@@ -96,7 +96,10 @@ function readEntryRanges(entry, value) {
   const tokens = entry.tokens.filter((token) => isRangeToken(token, value));
   const isValueLine = entry === value.entry;
   const readToken = (token, isTrailing) =>
-    readQualifiers(readCaption(token, entry, { isValueLine, isTrailing }));
+    readQualifiers([
+      ...(token.column?.captionTokens ?? []),
+      ...readCaption(token, entry, { isValueLine, isTrailing }),
+    ]);
   const isTrailing =
     tokens.length > 0 &&
     !hasQualifier(readToken(tokens[0], false)) &&

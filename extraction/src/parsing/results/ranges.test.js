@@ -114,3 +114,21 @@ test('a range in another unit keeps that unit', () => {
   const [row] = parseText('Vitamin D     30 ng/mL     50 - 125 nmol/L').rows;
   assert.deepEqual([row.unit, row.labRefLow, row.labRefUnit], ['ng/mL', 50, 'nmol/L']);
 });
+
+test('the title of a column qualifies the ranges in it', () => {
+  const text = `
+Test        Result    Units    Male        Female
+Ferritin    45        ng/mL    30-400      13-150`;
+  assert.deepEqual(listRanges(text), [['30..400 male', '13..150 female']]);
+});
+
+testLayout(
+  "the lab's range is preferred to an optimal band and to the outer zones of a bar",
+  `
+Vitamin D     44 ng/mL     Optimal: 50-80
+Lab range: 30-100
+
+Ferritin      45 ng/mL
+<15      15-150      >150`,
+  ['VITAMIN_D 44 ng/mL 30..100', 'FERRITIN 45 ng/mL 15..150'],
+);

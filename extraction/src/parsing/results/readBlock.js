@@ -1,7 +1,7 @@
 import { mergeBoxes } from '../../boxes.js';
 import { getHorizontalGap } from '../../layout/geometry.js';
 import { createTermPattern, splitTerms } from '../lexicon.js';
-import { getPrintedText, isDate, isNumeric, isUnit, isWord } from '../tokens/tokenize.js';
+import { getPrintedText, isDate, isNumeric, isUnit, isWord } from '../tokens/token.js';
 import { isDuration } from '../tokens/units.js';
 import { FLAG_TERMS } from '../vocabulary/rangeTerms.js';
 import { NO_SPERM_TERMS } from '../vocabulary/reportTerms.js';
@@ -34,8 +34,9 @@ function readFlag({ token, entry }, ranges) {
 /** The unit may also stand before the value, in the name, in a range or in the column's title. */
 function findUnitToken(value, entries) {
   if (value.unit) return value.unit;
-  const isMeasure = (token) =>
-    isUnit(token) && !isDuration(token) && token.previous?.role !== 'change';
+  const isOtherValue = (token) =>
+    token?.role === 'change' || entries.some(({ values }) => values.includes(token));
+  const isMeasure = (token) => isUnit(token) && !isDuration(token) && !isOtherValue(token.previous);
   const lines = [value.entry, ...entries.slice(0, MAX_LINES_TO_UNIT)].map((entry) => entry.line);
   const tokens = lines.flatMap((line) => line.tokens).filter((token) => !token.cell.isProse);
   return tokens.find(isMeasure) ?? value.token.column?.unit;

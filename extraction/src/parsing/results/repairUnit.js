@@ -2,6 +2,7 @@ import { convertToCanonical, isKnownUnit, isPlausibleValue, listUnits } from '@s
 import { foldText } from '../foldText.js';
 import { listDeletionKeys } from '../names/spelling.js';
 import { isUnusualRange } from './confidence.js';
+import { preferMatches } from './preferMatches.js';
 
 const PERCENT_LOOKALIKE_PATTERN = /^(?:[8$&]|9[06]|[0o]\/[0o])$/;
 
@@ -29,6 +30,9 @@ export function repairUnit(row) {
       isPlausibleValue(markerCode, convertToCanonical(markerCode, value, unit)) &&
       !isUnusualRange({ ...row, labRefUnit: unit }),
   );
-  const conversions = new Set(units.map((unit) => convertToCanonical(markerCode, 1, unit)));
-  return conversions.size === 1 ? units[0] : undefined;
+  const nearestUnits = preferMatches(units, (unit) =>
+    toSkeleton(unit).startsWith(toSkeleton(row.unit)),
+  );
+  const conversions = new Set(nearestUnits.map((unit) => convertToCanonical(markerCode, 1, unit)));
+  return conversions.size === 1 ? nearestUnits[0] : undefined;
 }

@@ -1,5 +1,5 @@
 import { isRangeRole } from '../structure/headers.js';
-import { isWord } from '../tokens/tokenize.js';
+import { isWord } from '../tokens/token.js';
 import { preferMatches } from './preferMatches.js';
 
 const MAX_PRINTED_RANGES = 20;
@@ -19,6 +19,23 @@ function belongsToResult(range, value, entries) {
   const isBare = !range.token.captionTokens.some(isWord) || isRangeRole(range.token.role);
   return range.hasKeyword || (isBare && lineDistance <= MAX_LINES_TO_BARE_RANGE);
 }
+
+/** "Luteal  22-341  82-1251" gives one range in two units. */
+const isRestatement = (range, previous) =>
+  previous?.entry === range.entry &&
+  previous.isQualified &&
+  !range.isQualified &&
+  !range.token.captionTokens.some(isWord);
+
+/** A range bar is labelled "<30  30-100  >100". */
+const isOuterZone = ({ token, entry, isQualified }, ranges) =>
+  !isQualified &&
+  Boolean(token.comparator) &&
+  ranges.some(
+    (other) =>
+      other.entry === entry &&
+      token.value === other.token[token.comparator === '<' ? 'low' : 'high'],
+  );
 
 function toPrintedRange({ low, high, sex, cyclePhase, ageMin, ageMax, tier }, hasNormalTier) {
   // "Optimal" is the normal tier unless the lab prints a wider normal tier as well.
@@ -60,8 +77,8 @@ function findCommonRange(ranges, printedRanges, value) {
  */
 export function selectRanges(allRanges, value, entries) {
   const ranges = [
-    (range, index, list) =>
-      range.isQualified || !list[index - 1]?.isQualified || list[index - 1].entry !== range.entry,
+    (range, index, list) => !isRestatement(range, list[index - 1]),
+    (range, index, list) => !isOuterZone(range, list),
     ({ token }) => token.role !== 'optimal',
     ({ unit }) => !unit || !value.unit || unit.text === value.unit.text,
     ({ entry }) => entry === value.entry || entry !== value.secondValue?.entry,
@@ -74,7 +91,12 @@ export function selectRanges(allRanges, value, entries) {
   if (ranges.length === 0) return { printedRanges: [], usedRanges: [] };
 
   // An unqualified range beside the value outranks a table of interpretation below it.
-  const [first] = preferMatches(ranges, ({ entry }) => entry === value.entry);
+  const [first] = [
+    ({ tier }) =>
+      tier !== 'optimal' || !ranges.some((other) => other.hasKeyword && !other.isQualified),
+    ({ entry }) => entry === value.entry,
+    ({ hasKeyword, isQualified }) => hasKeyword || isQualified,
+  ].reduce(preferMatches, ranges);
   const isOnlyRange =
     ranges.length === 1 && first.entry === value.entry && !isMemberSpecific(first);
   if (!first.isQualified || isOnlyRange) {

@@ -1,8 +1,8 @@
 import { convertToCanonical } from '@seedleaf/domain';
 import { getHeight, getHeightRatio, isLeftAligned } from '../../layout/geometry.js';
-import { hasValue } from '../structure/entries.js';
+import { hasOutcome, hasValue } from '../structure/entries.js';
 import { findNewestDate } from '../tokens/dates.js';
-import { getPrintedText, isBracketed, isDate, isFootnoteCode, isUnit } from '../tokens/tokenize.js';
+import { getPrintedText, isBracketed, isDate, isFootnoteCode, isUnit } from '../tokens/token.js';
 import { resolveUnit } from '../tokens/units.js';
 import { preferMatches } from './preferMatches.js';
 
@@ -43,9 +43,7 @@ function selectEntries({ entries }, dateOrder) {
   const datedEntries = entries.filter(
     (entry) => entry.tokens.some(isDate) && (hasValue(entry) || isDate(entry.line.tokens[0])),
   );
-  const firstEntry = entries
-    .slice(0, MAX_LINES_TO_VALUE)
-    .find((entry) => hasValue(entry) || entry.hasNoResult);
+  const firstEntry = entries.slice(0, MAX_LINES_TO_VALUE).find(hasOutcome);
   if (!firstEntry) return { entries: [] };
   if (datedEntries.length > 1 && datedEntries.includes(firstEntry)) {
     const dates = datedEntries.map((entry) => entry.tokens.find(isDate));

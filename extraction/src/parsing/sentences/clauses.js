@@ -1,6 +1,5 @@
 import { createTermPattern } from '../lexicon.js';
-import { joinWords } from '../structure/entries.js';
-import { getPrintedText, isNumeric, isUnit, isWord } from '../tokens/tokenize.js';
+import { getPrintedText, isNumeric, isUnit, isWord, joinWords } from '../tokens/token.js';
 import { isDuration, resolveUnit } from '../tokens/units.js';
 import { COMPARISON_TERMS, UPDATE_TERMS } from '../vocabulary/sentenceTerms.js';
 import { findMention } from './findMention.js';
@@ -22,9 +21,10 @@ export function splitSentences(tokens) {
   const sentences = [[]];
   for (const token of tokens) {
     sentences.at(-1).push(token);
-    const { previous, text } = token;
+    const { previous, next, text } = token;
     const isAbbreviation = previous && isWord(previous) && ABBREVIATION_PATTERN.test(previous.text);
-    if (/^[.!?•]$/.test(text) && !isAbbreviation) sentences.push([]);
+    const precedesInitial = next?.start === token.end && next.text.length === 1;
+    if (/^[.!?•]$/.test(text) && !isAbbreviation && !precedesInitial) sentences.push([]);
   }
   return sentences;
 }

@@ -1,6 +1,6 @@
 import { splitTerms } from '../lexicon.js';
 import { createLabel } from '../structure/labels.js';
-import { getPrintedText } from '../tokens/tokenize.js';
+import { getPrintedText } from '../tokens/token.js';
 import { CONNECTING_TERMS } from '../vocabulary/sentenceTerms.js';
 import { hasAnalyte, matchName, segmentName } from '../names/matchName.js';
 
@@ -50,6 +50,8 @@ export function findMention(tokens) {
   const extendsRight = (index) =>
     terms[index + 1]?.start === null ||
     isSuffixTerm(terms[index + 1]) ||
+    (/^(?:after|nach|\d{1,3})$/.test(terms[index + 1]?.text) &&
+      terms.slice(index + 2, index + 4).some(isNameTerm)) ||
     (/^(?:in|im|en|de|a)$/.test(terms[index + 1]?.text) && isNameTerm(terms[index + 2]));
   while (extendsRight(last)) last += 1;
 

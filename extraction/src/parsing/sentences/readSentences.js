@@ -1,7 +1,6 @@
 import { mergeBoxes } from '../../boxes.js';
 import { createTermPattern } from '../lexicon.js';
 import { getBounds } from '../results/ranges.js';
-import { joinWords } from '../structure/entries.js';
 import { segmentRangeLabel } from '../structure/labels.js';
 import { MONTH } from '../tokens/dates.js';
 import {
@@ -10,7 +9,8 @@ import {
   isDate,
   isNumeric,
   isPlainNumber,
-} from '../tokens/tokenize.js';
+  joinWords,
+} from '../tokens/token.js';
 import {
   COMMENTARY_TERMS,
   HISTORY_TERMS,
@@ -30,16 +30,24 @@ const PERIOD_PATTERN = new RegExp(String.raw`\b(?:in|im|en|last) (?:20\d\d|${MON
 const NEW_SUBJECT_PATTERN =
   /;|(?:,|\b(?:and|but|while|with|und|et|y)) (?!(?:which|at|is|was|has|came|measur|now|taken|it|a (?:marker|measure|level|value))|[a-z]+ at\b)[a-z]/;
 
+/** A line break may have split the range into several tokens. */
+function readBounds([previous, token, separator, next]) {
+  if (!isPlainNumber(token)) return getBounds(token);
+  if (/^(?:-|to|a|bis)$/.test(separator?.text) && next && isPlainNumber(next)) {
+    return { low: token.value, high: next.value };
+  }
+  return /^[<>]$/.test(previous?.text) ? getBounds({ ...token, comparator: previous.text }) : null;
+}
+
 function findRange(tokens) {
   const index = tokens.findIndex(isNumeric);
   const token = tokens[index];
-  if (!token || isPlainNumber(token)) return undefined;
+  const bounds = index > 0 && readBounds(tokens.slice(index - 1));
+  if (!bounds) return undefined;
   const hasKeyword = segmentRangeLabel(joinWords(tokens.slice(0, index))).some(({ tags }) =>
     /^(?:keyword|normalTier)$/.test(tags[0]),
   );
-  return hasKeyword || (index === 1 && isBracketed(token))
-    ? { ...getBounds(token), token }
-    : undefined;
+  return hasKeyword || (index === 1 && isBracketed(token)) ? { ...bounds, token } : undefined;
 }
 
 const isCommentary = (text) => COMMENTARY_PATTERN.test(text.replace(PERIOD_PATTERN, ''));

@@ -1,79 +1,83 @@
 import { getHeightRatio, getHorizontalGap, getVerticalGap } from '../../layout/geometry.js';
-import { getPrintedText, isUnit } from '../tokens/tokenize.js';
+import { getPrintedText, isUnit } from '../tokens/token.js';
 import { resolveUnit } from '../tokens/units.js';
-import { hasValue } from './entries.js';
+import { hasOutcome, hasValue } from './entries.js';
 import { isModifier, isTestName, joinLabels } from './labels.js';
 
 const MAX_ENTRIES_PER_BLOCK = 24;
-const MAX_LINE_GAP = 4;
+const MAX_LINES_TO_VALUE = 3;
 const MAX_ROWS_UNDER_PARENT = 6;
 const MAX_SUBTITLE_HEIGHT_RATIO = 0.92;
+// In text heights.
+const MAX_LINE_GAP = 4;
+const MAX_CARD_LINE_GAP = 7;
+const MAX_TILE_LINE_GAP = 1.5;
 
-const needsValue = (block) => !block.entries.some((entry) => hasValue(entry) || entry.hasNoResult);
+const needsValue = (block) => Boolean(block) && !block.entries.some(hasOutcome);
+const hasUnit = (entry) => entry.tokens.some(isUnit);
 
 const hasUnitOf = (entry, markerCode) =>
   entry.tokens.some(
     (token) => isUnit(token) && resolveUnit(markerCode, getPrintedText(token), true).isKnown,
   );
 
-/** Decides whether a name outside the vocabulary is another test, or text within `block`. */
-function startsUnknownTest(entry, followingEntries, block) {
-  const valueEntry = hasValue(entry)
-    ? entry
-    : followingEntries.find((next) => hasValue(next) || isTestName(next.name));
-  const hasOwnValue = valueEntry === entry;
-  if (
-    !valueEntry ||
-    (!hasOwnValue && (isTestName(valueEntry.name) || isModifier(valueEntry.name)))
-  ) {
-    return entry.hasNoResult && entry.line.cells.length > 1;
-  }
-  if (!block || !needsValue(block)) {
-    return (
-      hasOwnValue ||
-      valueEntry.continuesName ||
-      [entry, ...followingEntries].some(({ tokens }) => tokens.some(isUnit))
-    );
-  }
-  // Between a marker's name and a value in its unit, it is probably a subtitle or a method.
-  const markerCode = block.name.match.rule?.markerCode;
-  if (!markerCode)
-    return (
-      hasOwnValue || getHeightRatio(entry.name, block.entries[0].line) > MAX_SUBTITLE_HEIGHT_RATIO
-    );
-  if (![...block.entries, valueEntry].some((other) => hasUnitOf(other, markerCode))) return true;
-  if (
-    getHeightRatio(entry.name, block.entries[0].line) <= MAX_SUBTITLE_HEIGHT_RATIO &&
-    !hasOwnValue
-  )
-    return false;
-  if (
-    hasOwnValue &&
-    (block.name.match.rule.condition === 'semen' || getVerticalGap(block.name, entry.name) > 1)
-  )
-    return true;
-  block.isInterrupted = !entry.name.text.startsWith('(');
-  return false;
+/** Finds the line that holds the value of the name on `entry`. */
+function findValueEntry(entry, followingEntries) {
+  if (hasValue(entry)) return entry;
+  const next = followingEntries.find((other) => hasValue(other) || isTestName(other.name));
+  return next && !isTestName(next.name) && !isModifier(next.name) ? next : undefined;
 }
 
-function startsBlock(entry, followingEntries, block) {
-  if (entry.name?.kind === 'analyte') return true;
-  if (entry.name?.kind === 'unknown') return startsUnknownTest(entry, followingEntries, block);
-  const isGrade =
-    entry.name?.kind === 'qualifier' && /^(?:grad|typ|tipo|who)/.test(entry.name.text);
-  if (!hasValue(entry) || !(isModifier(entry.name) || isGrade)) return false;
+/**
+ * Classifies a name outside the vocabulary as a new 'test', as 'text' within `block`, or as an
+ * 'interruption': probably a subtitle or method between the block's name and its value.
+ */
+function classifyUnknownName(entry, followingEntries, block) {
+  const valueEntry = findValueEntry(entry, followingEntries);
+  if (!valueEntry) return entry.hasNoResult && entry.line.cells.length > 1 ? 'test' : 'text';
+  const hasOwnValue = valueEntry === entry;
+  if (!needsValue(block)) {
+    const isMeasured =
+      hasOwnValue || valueEntry.continuesName || [entry, ...followingEntries].some(hasUnit);
+    return isMeasured ? 'test' : 'text';
+  }
+
+  const { rule } = block.name.match;
+  const isSubtitle =
+    !hasOwnValue && getHeightRatio(entry.name, block.entries[0].line) <= MAX_SUBTITLE_HEIGHT_RATIO;
+  if (!rule) return isSubtitle ? 'text' : 'test';
+  if (![...block.entries, valueEntry].some((other) => hasUnitOf(other, rule.markerCode)))
+    return 'test';
+  if (isSubtitle || entry.name.text.startsWith('(')) return 'text';
+  const isUnderHeading = rule.condition === 'semen' || getVerticalGap(block.name, entry.name) > 1;
+  return hasOwnValue && isUnderHeading ? 'test' : 'interruption';
+}
+
+function classifyEntry(entry, followingEntries, block) {
+  const { name } = entry;
+  if (name?.kind === 'analyte') return 'test';
+  if (name?.kind === 'unknown') return classifyUnknownName(entry, followingEntries, block);
+  const isGrade = name?.kind === 'qualifier' && /^(?:grad|typ|tipo|who)/.test(name.text);
   // On a card, "Normal" beside the value is its status.
-  return entry.name.text !== 'normal' || !block || block.name.match.tags.has('morphology');
+  const isStatus = name?.text === 'normal' && block && !block.name.match.tags.has('morphology');
+  return hasValue(entry) && (isModifier(name) || isGrade) && !isStatus ? 'test' : 'text';
 }
 
 function continuesBlock(block, { line }) {
   const lastLine = block.entries.at(-1).line;
   if (line.startsPanel || block.entries.length >= MAX_ENTRIES_PER_BLOCK) return false;
+  // A chart may separate the name on a card from its value.
+  const maxGap = needsValue(block) ? MAX_CARD_LINE_GAP : MAX_LINE_GAP;
   return (
     line.page === lastLine.page &&
     line.bottom > lastLine.top &&
-    getVerticalGap(lastLine, line) < MAX_LINE_GAP
+    getVerticalGap(lastLine, line) < maxGap
   );
+}
+
+function endsWithHeading({ entries }) {
+  const { name, line } = entries.at(-1);
+  return name?.kind === 'unknown' && line.tokens.length === line.cells[0].labelTokens?.length;
 }
 
 /** Completes "Total" or "Normal" with the heading above it, such as "Testosterone". */
@@ -87,37 +91,27 @@ function inheritNames(blocks) {
       const { left, top, right, bottom } = block.name;
       block.name = { ...joinLabels(parent.name, block.name), left, top, right, bottom };
     }
-    const { name, line } = block.entries.at(-1);
-    const endsWithHeading =
-      name?.kind === 'unknown' && line.tokens.length === line.cells[0].labelTokens?.length;
-    if (endsWithHeading && block !== parent) parent = null;
+    if (block !== parent && endsWithHeading(block)) parent = null;
   }
+}
+
+function isValueOfTile(entry, { name, entries }) {
+  if (!entry || entry.name || !hasValue(entry) || !hasUnit(entry)) return false;
+  const [gapAbove, gapBelow] = [entry, entries.find(hasValue)].map((other) =>
+    other ? getVerticalGap(other.line, entries[0].line) : Infinity,
+  );
+  return gapAbove < Math.min(MAX_TILE_LINE_GAP, gapBelow) && getHorizontalGap(entry.line, name) < 0;
 }
 
 /** On a dashboard's tiles the value stands above the name: this moves it to that name's block. */
 function claimValuesAbove(blocks) {
   blocks.forEach((block, index) => {
-    const previous = blocks[index - 1];
-    const source =
-      block.looseEntries.length === 0 && previous?.hasValueAbove
-        ? previous.entries
-        : block.looseEntries;
-    const above = source.at(-1);
-    const [nameEntry] = block.entries;
-    if (
-      !above ||
-      above.name ||
-      !hasValue(above) ||
-      !above.tokens.some(isUnit) ||
-      hasValue(nameEntry)
-    )
-      return;
-    const gap = getVerticalGap(above.line, nameEntry.line);
-    const below = block.entries.find(hasValue);
-    const isNearer = !below || gap < getVerticalGap(below.line, nameEntry.line);
-    if (gap > 1.5 || !isNearer || getHorizontalGap(above.line, block.name) > 0) return;
-    block.entries.splice(1, 0, Object.assign(source.pop(), { continuesName: true }));
-    block.hasValueAbove = true;
+    const followsTile = block.looseEntries.length === 0 && blocks[index - 1]?.hasValueAbove;
+    const entriesAbove = followsTile ? blocks[index - 1].entries : block.looseEntries;
+    block.hasValueAbove = isValueOfTile(entriesAbove.at(-1), block);
+    if (block.hasValueAbove) {
+      block.entries.splice(1, 0, Object.assign(entriesAbove.pop(), { continuesName: true }));
+    }
   });
 }
 
@@ -131,13 +125,18 @@ export function groupBlocks(entries) {
   let [block, looseEntries] = [null, []];
   entries.forEach((entry, index) => {
     if (block && !continuesBlock(block, entry)) block = null;
-    if (startsBlock(entry, entries.slice(index + 1, index + 4), block)) {
-      block = { name: entry.name, entries: [entry], looseEntries, leadingEntries: [] };
+    const kind = classifyEntry(
+      entry,
+      entries.slice(index + 1, index + 1 + MAX_LINES_TO_VALUE),
+      block,
+    );
+    if (kind === 'test') {
+      block = { name: entry.name, entries: [], looseEntries, leadingEntries: [] };
       blocks.push(block);
       looseEntries = [];
-    } else {
-      (block?.entries ?? looseEntries).push(entry);
     }
+    if (kind === 'interruption') block.isInterrupted = true;
+    (block?.entries ?? looseEntries).push(entry);
   });
   claimValuesAbove(blocks);
   inheritNames(blocks);

@@ -1,6 +1,6 @@
 import { getCenterY, getHeight } from '../../layout/geometry.js';
-import { isNumeric, isPlainNumber } from '../tokens/tokenize.js';
-import { hasValue } from './entries.js';
+import { isNumeric, isPlainNumber } from '../tokens/token.js';
+import { hasOutcome, hasValue } from './entries.js';
 
 const MAX_LEADING_LINES = 8;
 // Cell padding makes the step between two table rows longer than the line pitch within a cell.
@@ -54,8 +54,7 @@ export function assignLeadingRanges(blocks) {
   blocks.forEach((block, index) => {
     const previousBlock = blocks[index - 1];
     const followsResult =
-      block.looseEntries.length === 0 &&
-      previousBlock?.entries.some((entry) => hasValue(entry) || entry.hasNoResult);
+      block.looseEntries.length === 0 && previousBlock?.entries.some(hasOutcome);
     const source =
       block.looseEntries.length > 0 || !previousBlock ? block.looseEntries : previousBlock.entries;
     const run = listTrailingRanges(source === block.looseEntries ? source : source.slice(1), block);

@@ -1,5 +1,5 @@
 import { getHorizontalGap } from '../../layout/geometry.js';
-import { isBracketed, isPlainNumber, isUnit } from '../tokens/tokenize.js';
+import { isBracketed, isPlainNumber, isUnit } from '../tokens/token.js';
 import { isRangeRole } from './headers.js';
 
 // Costs are in text heights, like the distance between a number and a column's title.

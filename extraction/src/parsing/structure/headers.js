@@ -2,9 +2,9 @@ import { mergeBoxes } from '../../boxes.js';
 import { locateSpan } from '../../layout/cells.js';
 import { getHorizontalGap } from '../../layout/geometry.js';
 import { collectTags, listUnknownTerms } from '../lexicon.js';
-import { findNewestDate } from '../tokens/dates.js';
-import { isDate, isNumeric, isUnit, isWord } from '../tokens/tokenize.js';
-import { segmentHeader } from './labels.js';
+import { findNewestDate, isLegibleDate } from '../tokens/dates.js';
+import { isDate, isNumeric, isUnit, isWord } from '../tokens/token.js';
+import { segmentHeader, segmentRangeLabel } from './labels.js';
 
 // "Previous result" is a previous column and "Reference value" a range column.
 const ROLE_PRECEDENCE =
@@ -29,6 +29,9 @@ const isTitleNumber = (token) =>
   Boolean(token.previous) && !isUnit(token.next) && /^(?:[1-6]|19\d\d|20\d\d)$/.test(token.text);
 
 const isRequestNumber = (token) => /^\d{6,}$/.test(token.text);
+
+const isMemberTerm = ({ text, tags }) =>
+  text.length > 2 && /male|follicular|ovulatory|luteal|menopausal/.test(tags[0]);
 
 /** A narrow gap can leave "Result" in one cell with the title after it. */
 function splitTitles(cell, terms) {
@@ -58,11 +61,18 @@ export function readTitles(cell) {
   const unknownCount = listUnknownTerms(terms).filter(({ text }) => /[a-z]{3}/.test(text)).length;
   const isKnown = unknownCount <= terms.length - listUnknownTerms(terms).length;
   const titles = splitTitles(cell, isKnown ? terms : []);
+  // "Female" or "Luteal phase" heads a column of ranges.
+  const isQualifier =
+    isCandidate &&
+    /caption|qualifier/.test(cell.label?.kind) &&
+    segmentRangeLabel(cell.label.text).some(isMemberTerm);
+  if (isQualifier) return [{ ...titles[0], tags: new Set(['range']), captionTokens: cell.tokens }];
   const isDated = isKnown || !cell.tokens.some(isWord);
   return titles.map((title) => ({
     ...title,
     date: isDated ? dates[0] : undefined,
     unit: cell.tokens.find(isUnit),
+    hasDigits: /\d\d/.test(cell.text),
   }));
 }
 
@@ -146,7 +156,11 @@ function resolveDatedColumns(columns, dateOrder) {
   );
   const newest = datedColumns[index];
   if (undatedResults.some(({ role }) => role === 'result') && !newest.date.isCollectionDate) return;
-  Object.assign(newest, { role: 'result', isUncertain: !isCertain });
+  // A date that OCR has misread could be the newest.
+  const hasUnclearDate = columns.some(({ date, hasDigits, role }) =>
+    date ? !isLegibleDate(date) : hasDigits && role === 'unknown',
+  );
+  Object.assign(newest, { role: 'result', isUncertain: !isCertain || hasUnclearDate });
 }
 
 /** Converts a header's titles to columns: boxes with a `role`. */

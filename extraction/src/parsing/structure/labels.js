@@ -10,7 +10,7 @@ import {
   isPlainNumber,
   isUnit,
   isWord,
-} from '../tokens/tokenize.js';
+} from '../tokens/token.js';
 import { isDuration } from '../tokens/units.js';
 import { HEADER_TERMS } from '../vocabulary/headerTerms.js';
 import { RANGE_TERMS } from '../vocabulary/rangeTerms.js';

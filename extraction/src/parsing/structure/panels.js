@@ -1,5 +1,5 @@
 import { getCenterX, getHeight, getHorizontalGap, isLeftAligned } from '../../layout/geometry.js';
-import { isDate, isNumeric, isPlainNumber, isUnit } from '../tokens/tokenize.js';
+import { isDate, isNumber, isNumeric, isPlainNumber, isUnit } from '../tokens/token.js';
 import { getRole, readHeader, readTitles } from './headers.js';
 import { isTestName } from './labels.js';
 import { createLine } from './readLines.js';
@@ -8,7 +8,6 @@ const MAX_PRECEDING_LINES = 3;
 const MAX_LINES_TO_VALUE = 3;
 
 const isNameCell = (cell) => !cell.isProse && isTestName(cell.label);
-const isNumber = (token) => token.type === 'number';
 const hasNumber = (cell) => !cell.isProse && cell.tokens.some(isNumber);
 
 /** "Test | Result | Test | Result" */

@@ -1,7 +1,7 @@
 import { getHeightRatio, getVerticalGap, isLeftAligned } from '../../layout/geometry.js';
 import { createTermPattern, splitTerms } from '../lexicon.js';
 import { isExactMarker } from '../names/matchName.js';
-import { isNumeric, isPlainNumber, isUnit, isWord } from '../tokens/tokenize.js';
+import { isNumeric, isPlainNumber, isUnit, isWord } from '../tokens/token.js';
 import * as terms from '../vocabulary/sentenceTerms.js';
 
 const createWordSet = (...termLists) => new Set(termLists.flatMap(splitTerms));

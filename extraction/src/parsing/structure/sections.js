@@ -1,5 +1,5 @@
 import { createTermPattern } from '../lexicon.js';
-import { isDate, isNumeric, isPlainNumber, isUnit, isWord } from '../tokens/tokenize.js';
+import { isDate, isNumeric, isPlainNumber, isUnit, isWord } from '../tokens/token.js';
 import { SECTION_TERMS } from '../vocabulary/reportTerms.js';
 
 const MAX_HEADING_WORDS = 8;

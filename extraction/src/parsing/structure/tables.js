@@ -1,5 +1,5 @@
 import { getHorizontalGap, getVerticalGap } from '../../layout/geometry.js';
-import { isPlainNumber, isUnit } from '../tokens/tokenize.js';
+import { isPlainNumber, isUnit } from '../tokens/token.js';
 import { getRole, readHeader, readHeaderPart, resolveColumns, stackTitles } from './headers.js';
 
 // Rows of times or request numbers may separate a row of dates from the other titles.

@@ -1,8 +1,8 @@
 import { getHorizontalGap, getVerticalGap } from '../../layout/geometry.js';
 import { getQuantile } from '../../statistics.js';
 import { isExactMarker } from '../names/matchName.js';
-import { isNumeric } from '../tokens/tokenize.js';
-import { hasValue } from './entries.js';
+import { isNumeric } from '../tokens/token.js';
+import { hasOutcome, hasValue } from './entries.js';
 import { hasMeaning, isModifier, isTestName, joinLabels } from './labels.js';
 
 // In text heights.
@@ -12,8 +12,7 @@ const DEFAULT_ROW_GAP = 0.48;
 const MIN_CELL_PADDING = 0.2;
 const MAX_NAME_LINES = 5;
 
-const isRow = (entry) =>
-  hasValue(entry) || entry.hasNoResult || entry.tokens.some(({ role }) => role === 'previous');
+const isRow = (entry) => hasOutcome(entry) || entry.tokens.some(({ role }) => role === 'previous');
 
 function areStacked(upper, lower) {
   return (

@@ -98,6 +98,10 @@ export function resolveDate(token, dateOrder) {
   return dateOrder ? token[dateOrder] : null;
 }
 
+const MIN_DIGIT_PROBABILITY = 0.8;
+
+export const isLegibleDate = (token) => token.digitConfidence >= MIN_DIGIT_PROBABILITY;
+
 /** Equal for two tokens of one report that give the same date. */
 export const getDateKey = (token) => resolveDate(token, 'dayFirst');
 

@@ -142,13 +142,3 @@ export function tokenizeCell(cell, decimalSeparator) {
   }
   return tokens;
 }
-
-export const getPrintedText = ({ cell, start, end }) => cell.text.slice(start, end);
-export const isNumeric = (token) => token.type === 'number' || token.type === 'range';
-export const isPlainNumber = (token) => token.type === 'number' && token.comparator === null;
-export const isWord = (token) => token.type === 'word';
-export const isUnit = (token) => token?.type === 'unit';
-export const isDate = (token) => token.type === 'date';
-/** A code such as "01", which names the laboratory that ran a test. */
-export const isFootnoteCode = (token) => /^0\d$/.test(token.text);
-export const isBracketed = (token) => /^[([]$/.test(token.previous?.text ?? '');

@@ -148,7 +148,7 @@ export const QUALIFIER_TERMS = {
     females, males, women, men, adult, hormone, hormon, hormona, generation, generacion, gen,
     3rd, third, 2nd, 4th, 3e, 3eme, 3ra, 3a, 3 gen, 3 generation, ii, iii, ifcc, ngsp, dcct, si,
     units, standardised, standardized, aligned, srm, pla, san, c sust, c masa, arb, levl, international federation of clinical chemistry and laboratory medicine,
-    soit, entspricht, no action, no further action, satisfactory, methodology, method, methode, metodo, technique, by, hplc, lc,
+    soit, entspricht, w reflex to ft4, with reflex to free t4, no action, no further action, satisfactory, methodology, method, methode, metodo, technique, by, hplc, lc,
     ms, lcms, lcmsms, tandem, mass spectrometry, mass spec, clia, eclia, cmia, cleia, eia, elisa,
     elfa, ria, ia, icma, meia, fia, ecl, immunoassay, chemiluminescence, chemiluminescent,
     electrochemiluminescence, chimiluminescence, electrochimiluminescence, quimioluminiscencia,

@@ -1,0 +1,66 @@
+import { getHorizontalGap } from '../../layout/geometry.js';
+import {
+  isBracketed,
+  isFootnoteCode,
+  isNumber,
+  isPlainNumber,
+  isUnit,
+  joinWords,
+} from '../tokens/token.js';
+import { isDuration } from '../tokens/units.js';
+import { segmentRangeLabel } from './labels.js';
+
+function hasRangeCaption({ captionTokens }) {
+  const isRangeTerm = ({ tags, text }) =>
+    tags.length > 0 && tags[0] !== 'connector' && !/^(?:low|high)$/.test(text);
+  return (
+    captionTokens.some(({ type }) => type === 'age') ||
+    segmentRangeLabel(joinWords(captionTokens)).some(isRangeTerm)
+  );
+}
+
+/** Decides whether "<0.2" is a result or a one-sided range. */
+function isCensoredValue(token, numerics, name) {
+  if (hasRangeCaption(token)) return false;
+  if (token.role === 'result') return true;
+  const isWrittenAsRange = token.isVerbal || isBracketed(token) || /[=≤≥]/.test(token.text);
+  const isTextResult = ({ cell }) => cell.label?.kind === 'unknown' && cell.label !== name;
+  if (isWrittenAsRange || token.captionTokens.some(isTextResult)) return false;
+
+  const others = numerics.filter((other) => other !== token && other.role !== 'previous');
+  if (others.length === 0) return name?.kind !== 'unknown';
+  if (others.some((other) => isNumber(other) && other.left < token.left)) return false;
+  const hasOnlyUnit =
+    isUnit(token.next) && others[0].cell === token.cell && !isUnit(others[0].next);
+  return hasOnlyUnit || !isPlainNumber(others[0]);
+}
+
+function isValue(token, numerics, name) {
+  if (!isNumber(token) || (token.role ?? 'result') !== 'result') return false;
+  const endsLabel = Boolean(token.cell.label) && !token.next && token.previous?.text !== ':';
+  if (isFootnoteCode(token) && endsLabel) return false;
+  if (name?.match.rule && isUnit(token.next) && isDuration(token.next)) return false;
+  return !token.comparator || isCensoredValue(token, numerics, name);
+}
+
+/** Below the end of a table its columns mean little, and a lone number may still be a result. */
+function findStrayValues(numerics, line) {
+  const numbers = numerics.filter(
+    (token) => isPlainNumber(token) && !isDuration(token.next) && !isFootnoteCode(token),
+  );
+  const [number] = numbers;
+  if (numbers.length !== 1 || !number.column || number.role !== number.column.role) return [];
+  const isExplained =
+    number.role === 'previous'
+      ? getHorizontalGap(number, number.column) < 0
+      : number.captionTokens.some(({ cell }) => cell !== line.cells[0]);
+  return isExplained ? [] : numbers;
+}
+
+/** Lists those of a line's `numerics` that could be the result of the test `name`. */
+export function listValues(numerics, name, line) {
+  if (name?.kind === 'metadata') return [];
+  const values = numerics.filter((token) => isValue(token, numerics, name));
+  const mayBeStray = values.length === 0 && !line.isInTable && line.tokens.some(isUnit);
+  return mayBeStray ? findStrayValues(numerics, line) : values;
+}
