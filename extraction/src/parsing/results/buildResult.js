@@ -59,7 +59,7 @@ function isOtherResult(reading) {
   );
 }
 
-/** Motility has no unit but %, so a missing one needs no guess. The row is still flagged. */
+/** Motility has no unit but %, so a missing one needs no guess. */
 function findOnlyUnit(markerCode) {
   const units = listUnits(markerCode);
   return units.length === 1 ? units[0] : undefined;

@@ -115,13 +115,13 @@ function hasFlagMismatch(row, { flag }) {
 export function listFlagReasons(row, reading, context) {
   const { match } = reading.name;
   const isMarker = row.markerCode !== null;
-  // A misspelt name is confirmed by a range that suits the marker, which is checked below.
+  // A printed range confirms a misspelt name or an implied unit, since an unusual one is flagged.
   const hasLabRange = Boolean(reading.ranges.labRange);
   const checks = {
     unclear_text: hasUnclearText(reading),
     implausible_value: isImplausible(row, reading),
     unknown_unit: isMarker && row.unit !== null && row.valueCanonical === null,
-    missing_unit: isMarker && !reading.printedUnit,
+    missing_unit: isMarker && !reading.printedUnit && !(row.unit && hasLabRange),
     ambiguous_number: reading.valueToken.isAmbiguous || reading.ranges.labRange?.token.isAmbiguous,
     uncertain_name:
       isMarker && (match.unbracketedUnknownCount > 0 || (match.isCorrected && !hasLabRange)),

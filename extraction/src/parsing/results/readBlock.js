@@ -62,11 +62,17 @@ function findUnparsedUnit({ token, entry }) {
   return entry.line.cells.find(isUnitCell)?.text;
 }
 
-/** A unit glued to other characters, as in "xmg/dL", is not the unit that the grammar found. */
-function getUnitText(unit) {
-  const isGlued =
+function getUnitText(unit, nameLine) {
+  // "Count/ml: 48 million"
+  const denominator = nameLine.cells[0].labelTokens?.find(
+    (token) => isUnit(token) && /^(?:\/|p[eao]r )/.test(token.text),
+  );
+  if (denominator && /^mi[a-z.]*$/.test(unit.text))
+    return `${getPrintedText(unit)} ${getPrintedText(denominator)}`;
+  // In "xyz/mL", the grammar has matched only the denominator.
+  const isJoined =
     unit.previous?.end === unit.start && isWord(unit.previous) && unit.text.startsWith('/');
-  return unit.cell.text.slice(isGlued ? unit.previous.start : unit.start, unit.end);
+  return unit.cell.text.slice(isJoined ? unit.previous.start : unit.start, unit.end);
 }
 
 /** With a result in two units and one range without a unit, the range has the nearer value's. */
@@ -114,7 +120,7 @@ export function readBlock(block, dateOrder) {
     unitToken,
     hasOwnUnit: isOwnUnit(unitToken, value),
     printedUnit: unitToken
-      ? getUnitText(unitToken)
+      ? getUnitText(unitToken, block.entries[0].line)
       : (value.impliedUnit ?? findUnparsedUnit(value)),
     printedRangeUnit: rangeUnit && getPrintedText(rangeUnit),
     flag: readFlag(value, allRanges),

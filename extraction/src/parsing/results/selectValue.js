@@ -2,7 +2,14 @@ import { convertToCanonical } from '@seedleaf/domain';
 import { getHeight, getHeightRatio, isLeftAligned } from '../../layout/geometry.js';
 import { hasOutcome, hasValue } from '../structure/entries.js';
 import { findNewestDate } from '../tokens/dates.js';
-import { getPrintedText, isBracketed, isDate, isFootnoteCode, isUnit } from '../tokens/token.js';
+import {
+  getPrintedText,
+  isBracketed,
+  isDate,
+  isFootnoteCode,
+  isUnit,
+  isWord,
+} from '../tokens/token.js';
 import { resolveUnit } from '../tokens/units.js';
 import { preferMatches } from './preferMatches.js';
 
@@ -24,6 +31,8 @@ export function findFollowingUnit(token, entry) {
     .find(({ type }) => !/^(?:word|symbol)$/.test(type));
   return isUnit(next) ? next : undefined;
 }
+
+const countWords = ({ token }) => token.cell.tokens.filter(isWord).length;
 
 function convertCandidate({ token, unit }, markerCode) {
   const resolved = unit && resolveUnit(markerCode, getPrintedText(unit), true);
@@ -115,6 +124,7 @@ export function selectValue(block, dateOrder) {
   const isRuledOut = (rival) =>
     rival.token.value === chosen.token.value ||
     isEquivalent(rival) ||
+    (rival.entry !== chosen.entry && countWords(rival) > 1 + countWords(chosen)) ||
     (!markerCode && rival.unit?.text !== chosen.unit?.text) ||
     (rival.token.comparator && !chosen.token.comparator);
   const isUncertain =

@@ -102,3 +102,11 @@ Urinalysis
 Volume               10 mL`,
   ['SEMEN_VOLUME 2 mL', '"Platelet count" 250 10^9/L', '"Volume" 10 mL'],
 );
+
+testLayout(
+  'a unit may be split between the name and the value',
+  `
+Nº de espermatozoides/ml:       48 millones
+Nº total de espermatozoides:    168 millones`,
+  ['SPERM_CONCENTRATION 48 millones /ml', '"Nº total de espermatozoides" 168 millones'],
+);

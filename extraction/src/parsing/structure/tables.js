@@ -30,8 +30,10 @@ function readTitleRow(line, previousLine, header) {
   const titles = readHeader(line);
   if (!titles) {
     const part = previousLine?.isHeader && isAdjacent(previousLine, line) && readHeaderPart(line);
-    const isTestName = part?.length === 1 && /^(?:name|other)$/.test(getRole(part[0].tags));
-    return part && !isTestName ? stackTitles(header.titles, part) : null;
+    // Text under the title of the names alone is the first line of a test's name.
+    const nameTitle = header?.titles.find(({ tags }) => getRole(tags) === 'name');
+    const isName = part?.length === 1 && nameTitle && getHorizontalGap(nameTitle, line) < 0;
+    return part && !isName ? stackTitles(header.titles, part) : null;
   }
   const isSameHeader =
     header?.lineCount <= MAX_LINES_WITHIN_HEADER &&

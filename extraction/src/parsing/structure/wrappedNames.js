@@ -97,39 +97,39 @@ function continuesName(stack, lower, next, rowGap) {
   return upper.name.kind === 'unknown' && /^[a-z]{3}/.test(lower.name.printedText);
 }
 
+const isBesideName = ({ line }, name) =>
+  line.cells.every((cell) => getHorizontalGap(cell, name) > 0);
+
+function isClosedBy({ entry, lineCount }, { line }) {
+  const isElsewhere = line.page !== entry.line.page || line.startsPanel || line.isHeader;
+  return (
+    isElsewhere || lineCount >= MAX_NAME_LINES || getVerticalGap(entry.name, line) >= MAX_LINE_GAP
+  );
+}
+
 /** Moves the rest of each wrapped name to the entry on which it starts. */
 export function joinWrappedNames(entries) {
   const rowGap = measureRowGap(entries.filter(({ name }) => isTestName(name)));
   let stack = null;
+  const absorbEntry = (entry) => {
+    stack.hasRow ||= isRow(entry);
+    Object.assign(entry, { name: null, continuesName: true });
+  };
   entries.forEach((entry, index) => {
-    const isBesideName =
-      stack?.entry.line.page === entry.line.page &&
-      entry.line.left > stack.entry.name.right &&
-      !entry.line.startsPanel;
-    if (
-      !entry.name ||
-      (isBesideName &&
-        entry.name.kind !== 'analyte' &&
-        getVerticalGap(stack.entry.name, entry.line) < 0)
-    ) {
+    if (stack && isClosedBy(stack, entry)) stack = null;
+    if (stack && entry.name?.kind !== 'analyte' && isBesideName(entry, stack.entry.name)) {
       // A value centred beside a name of two lines is on a line of its own.
-      if (stack && isRow(entry) && getVerticalGap(stack.entry.name, entry.line) < 0) {
-        Object.assign(entry, { name: null, continuesName: true });
-        stack.hasRow = true;
-      }
-      return;
+      if (isRow(entry) && getVerticalGap(stack.entry.name, entry.line) < 0) absorbEntry(entry);
+      if (!hasValue(entry)) return;
     }
-    const canJoin =
-      areStacked(stack?.entry, entry) &&
-      !(stack.hasRow && isRow(entry)) &&
-      stack.lineCount < MAX_NAME_LINES;
+    if (!entry.name) return;
     const next = entries.slice(index + 1, index + 3).find(({ name }) => name);
+    const canJoin = areStacked(stack?.entry, entry) && !(stack.hasRow && isRow(entry));
     if (canJoin && continuesName(stack, entry, next, rowGap)) {
       stack.entry.name = joinLabels(stack.entry.name, entry.name);
-      stack.hasRow ||= isRow(entry);
       stack.lineCount += 1;
-      Object.assign(entry, { name: null, continuesName: true });
-    } else if (!isBesideName || hasValue(entry) || entry.name.kind === 'analyte') {
+      absorbEntry(entry);
+    } else {
       stack = { entry, hasRow: isRow(entry), lineCount: 1 };
     }
   });

@@ -25,7 +25,7 @@ export const RANGE_TERMS = {
     desirable, healthy, non diabetic, no diabetes, low risk, lower risk, lower relative,
     ausreichend, ausreichende, suffisant, souhaitable, souhaitables, recommande, non diabetique,
     risque faible, suficiente, suficiencia, deseable, no diabetico, no diabeticos, riesgo bajo,
-    bajo riesgo, niedriges risiko, deficiency unlikely`,
+    bajo riesgo, niedriges risiko, deficiency unlikely, satisfactory`,
   optimalTier: 'optimal, optimum, optimale, ideal, optimo',
   abnormalTier: `deficient, deficiency, insufficient, insufficiency, inadequate, toxic, toxicity,
     intoxication, excess, borderline, indeterminate, equivocal, intermediate, elevated, raised,
