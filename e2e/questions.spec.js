@@ -9,15 +9,10 @@ import {
   signIn,
   test,
 } from './support/index.js';
+import { switchAccount } from './support/switchAccount.js';
 
 const QUESTION = 'Is my ferritin high enough to start trying?';
 const ANSWER = 'It is below the range, so please ask your doctor for a blood count.';
-
-async function switchAccount(page, client) {
-  await page.evaluate('localStorage.clear(); sessionStorage.clear();');
-  await page.goto('/');
-  await signIn(page, client);
-}
 
 test("acceptance check 10: a specialist's answer appears in the member's thread", async ({
   page,

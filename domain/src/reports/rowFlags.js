@@ -6,11 +6,11 @@ function listReadingFlags({ confidence, flagReasons }) {
   return flagReasons.filter((reason) => reason !== 'duplicate_marker');
 }
 
-function findValueFlag({ markerCode, unit, valueCanonical }, sexAtBirth) {
-  if (markerCode === null) return null;
-  if (!isMarkerForSex(markerCode, sexAtBirth)) return 'not_applicable';
-  if (valueCanonical === null) return unit ? 'unknown_unit' : 'missing_unit';
-  return isPlausibleValue(markerCode, valueCanonical) ? null : 'implausible_value';
+function listValueFlags({ markerCode, unit, valueCanonical }, sexAtBirth) {
+  if (markerCode === null) return [];
+  if (!isMarkerForSex(markerCode, sexAtBirth)) return ['not_applicable'];
+  if (valueCanonical === null) return [unit ? 'unknown_unit' : 'missing_unit', 'not_scored'];
+  return isPlausibleValue(markerCode, valueCanonical) ? [] : ['implausible_value'];
 }
 
 /**
@@ -21,7 +21,7 @@ export function listRowFlags(row, { sexAtBirth, isEdited = false, isDuplicate = 
   const flags = [
     isDuplicate && 'duplicate_marker',
     ...(isEdited ? [] : listReadingFlags(row)),
-    findValueFlag(row, sexAtBirth),
+    ...listValueFlags(row, sexAtBirth),
   ];
   return [...new Set(flags.filter(Boolean))];
 }

@@ -33,6 +33,12 @@ export function listReportFiles({ database }, userId) {
   return repository.listReportFiles(database, userId);
 }
 
+/** The rows of a report as extraction read them, before the member's changes. */
+export async function listExtractedRows({ database }, userId, reportId) {
+  const rows = await repository.listExtractedRows(database, userId, reportId);
+  return rows.map(({ rowIndex, fields }) => ({ reportId, rowIndex, ...fields }));
+}
+
 export async function openReportFile({ database, fileStore }, user, reportId, fileIndex) {
   const file = (await repository.listReportFiles(database, user.id, reportId))[fileIndex];
   if (!file) throw createNotFoundError('file');

@@ -1,4 +1,4 @@
-export { listReportFiles, listReports } from './readService.js';
+export { listExtractedRows, listReportFiles, listReports } from './readService.js';
 export {
   getUncertainRow,
   readUncertainRowCrop,

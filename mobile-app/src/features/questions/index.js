@@ -5,6 +5,7 @@ import { SpecialistInboxScreen } from './screens/SpecialistInboxScreen';
 import { SpecialistQuestionScreen } from './screens/SpecialistQuestionScreen';
 
 export { NewAnswerNotice } from './components/NewAnswerNotice';
+export { describeMember } from './describeMember';
 
 export const questionsScreens = {
   Questions: QuestionsScreen,

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { saveResults } from '../../../../backend/testing/results';
 import { createFakeServer, renderScreen } from '../../../testing';
 import { fillField, pressButton } from '../../../testing/interactions';

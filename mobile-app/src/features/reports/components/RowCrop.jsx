@@ -15,7 +15,7 @@ import {
 import { MIN_TOUCH_SIZE, radii, spacing, useTheme } from '../../../shared/theme';
 import { useCropUri } from '../queries';
 
-const ENLARGED_WIDTH = 820;
+const ENLARGED_WIDTH = 640;
 const TYPICAL_ASPECT_RATIO = 18;
 
 function CropImage({ uri }) {
@@ -70,7 +70,7 @@ export function RowCrop({ url, name }) {
         <Row gap="xs" style={styles.caption}>
           <Icon icon={isEnlarged ? ZoomOut : ZoomIn} size={14} />
           <Text variant="caption" color="textSecondary">
-            {t('reports.crop.caption')}
+            {isEnlarged ? t('reports.crop.enlargedCaption') : t('reports.crop.caption')}
           </Text>
         </Row>
       </Pressable>
@@ -80,7 +80,7 @@ export function RowCrop({ url, name }) {
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 0, borderRadius: radii.sm, borderWidth: 1 },
-  content: { flex: 1, minHeight: MIN_TOUCH_SIZE },
+  content: { flex: 1, minHeight: MIN_TOUCH_SIZE, paddingTop: spacing.sm },
   image: { width: '100%' },
   caption: { flexGrow: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
 });
