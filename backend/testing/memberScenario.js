@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { resultRowSchema } from '@seedleaf/domain';
+import { DEFAULT_SHARE_SETTINGS, resultRowSchema } from '@seedleaf/domain';
 import { expectSuccess } from './apiClient.js';
+import { runExport } from './exports.js';
 import { linkPartners, SHARE_EVERYTHING } from './partners.js';
 import { approvePlan, createCheck, findDraft } from './protocols.js';
 import { uploadAndExtract } from './reportUploads.js';
@@ -34,6 +35,7 @@ async function createRecords(server, { owner, reviewer, specialist }) {
   await expectSuccess(
     specialist.post(`/specialist/questions/${question.id}/answers`, { body: 'Owner answer text' }),
   );
+  await expectSuccess(owner.post('/test-plan/dismiss', { markerCodes: ['AMH'] }));
   return {
     period,
     ovulationTest,
@@ -42,6 +44,7 @@ async function createRecords(server, { owner, reviewer, specialist }) {
     question,
     draft: await findDraft(reviewer, report),
     result: results.find(({ reportId }) => reportId === report.id),
+    exportJob: await runExport(server, owner),
   };
 }
 
@@ -62,7 +65,10 @@ export async function createMemberScenario(server) {
   const clients = { otherMember, partner, exPartner, reviewer, specialist, owner };
   await linkPartners(owner, exPartner, { inviterSettings: SHARE_EVERYTHING });
   await expectSuccess(owner.delete('/partner'));
-  await linkPartners(owner, partner, { joinerSettings: SHARE_EVERYTHING });
+  await linkPartners(owner, partner, {
+    inviterSettings: DEFAULT_SHARE_SETTINGS,
+    joinerSettings: SHARE_EVERYTHING,
+  });
   return {
     ...(await createRecords(server, clients)),
     clients,

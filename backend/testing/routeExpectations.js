@@ -157,6 +157,16 @@ export const ROUTE_EXPECTATIONS = {
   },
   'POST /specialist/questions/:id/close': { access: 'specialist', record: 'question' },
 
+  'GET /test-plan': { access: 'member' },
+  'POST /test-plan/dismiss': { access: 'member', body: { markerCodes: ['TSH'] } },
+  'POST /test-plan/restore': { access: 'member', body: { markerCodes: ['AMH'] } },
+  'GET /visit-summary': { access: 'member' },
+
+  'GET /export': { access: 'member' },
+  'GET /export/:id': { access: 'owner', record: 'exportJob' },
+  'GET /export/:id/file': { access: 'owner', record: 'exportJob' },
+  'POST /export': { access: 'member' },
+
   'GET /partner/summary': { access: 'member' },
   'GET /me/share-settings': { access: 'member' },
   'PUT /me/share-settings': {

@@ -9,3 +9,4 @@ export * from './insights/index.js';
 export * from './questions/index.js';
 export * from './partner/index.js';
 export * from './planner/index.js';
+export * from './export/index.js';

@@ -21,6 +21,14 @@ async function updateProfile(context, user, { disclaimerAccepted, lastPeriodStar
   return user;
 }
 
+export function listStaffAccesses(context, user) {
+  return context
+    .getTable('staffAccessLog')
+    .filter({ userId: user.id })
+    .map(({ id, staffRole, action, createdAt }) => ({ id, staffRole, action, createdAt }))
+    .reverse();
+}
+
 function registerRoutes(app, context) {
   const roles = ['member'];
 
@@ -35,11 +43,7 @@ function registerRoutes(app, context) {
   );
 
   app.get('/me/access-log', { roles }, ({ user }) => ({
-    entries: context
-      .getTable('staffAccessLog')
-      .filter({ userId: user.id })
-      .map(({ id, staffRole, action, createdAt }) => ({ id, staffRole, action, createdAt }))
-      .reverse(),
+    entries: listStaffAccesses(context, user),
   }));
 
   app.delete('/me', { roles, body: accountDeletionSchema }, async ({ user }) => {

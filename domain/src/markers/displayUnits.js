@@ -1,6 +1,6 @@
 import { getMarker } from './catalogue/index.js';
 import { roundToDecimals } from './numbers.js';
-import { findConversion } from './units.js';
+import { convertFromCanonical, findConversion } from './units.js';
 
 export function getDisplayUnit(markerCode, unitSystem) {
   const { siUnit, canonicalUnit } = getMarker(markerCode);
@@ -11,8 +11,8 @@ export function getDisplayUnit(markerCode, unitSystem) {
 export function convertForDisplay(markerCode, valueCanonical, unitSystem) {
   if (valueCanonical === null) return null;
   const { siDecimals, scoringDecimals } = getMarker(markerCode);
-  const { factor, offset } = findConversion(markerCode, getDisplayUnit(markerCode, unitSystem));
-  const value = Math.max((valueCanonical - offset) / factor, 0);
+  const displayUnit = getDisplayUnit(markerCode, unitSystem);
+  const value = convertFromCanonical(markerCode, valueCanonical, displayUnit);
   const decimalCount = unitSystem === 'si' ? siDecimals : scoringDecimals;
   // A small value keeps two significant digits instead of rounding to zero.
   const isSmall = value < 10 ** (1 - decimalCount);

@@ -7,4 +7,11 @@ export * from './notes.js';
 export { parseTypedNumber, removeFloatError } from './numbers.js';
 export * from './resultRecords.js';
 export { scoreResult } from './scoreResult.js';
-export { convertToCanonical, findUnit, isKnownUnit, isPlausibleValue, listUnits } from './units.js';
+export {
+  convertFromCanonical,
+  convertToCanonical,
+  findUnit,
+  isKnownUnit,
+  isPlausibleValue,
+  listUnits,
+} from './units.js';

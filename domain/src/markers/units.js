@@ -70,6 +70,12 @@ export function findConversion(markerCode, unitText) {
   return { factor: unitFactors[unit], offset: unitOffsets[unit] ?? 0 };
 }
 
+/** The unrounded value in `unitText`, which must be a unit of the marker. */
+export function convertFromCanonical(markerCode, valueCanonical, unitText) {
+  const { factor, offset } = findConversion(markerCode, unitText);
+  return Math.max((valueCanonical - offset) / factor, 0);
+}
+
 /** Returns null for an unknown unit, which is never guessed, and for a null `value`. */
 export function convertToCanonical(markerCode, value, unitText) {
   const conversion = findConversion(markerCode, unitText);

@@ -1,1 +1,4 @@
-export const exportModule = {};
+import { jobs } from './jobs.js';
+import { registerRoutes } from './routes.js';
+
+export const exportModule = { registerRoutes, jobs };

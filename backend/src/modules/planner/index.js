@@ -1,1 +1,3 @@
-export const plannerModule = {};
+import { registerRoutes } from './routes.js';
+
+export const plannerModule = { registerRoutes };

@@ -1,0 +1,2 @@
+export * from './exportJobs.js';
+export * from './exportRecords.js';
