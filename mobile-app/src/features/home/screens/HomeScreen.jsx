@@ -5,6 +5,7 @@ import { VerifyEmailNotice } from '../../account';
 import { LatestInsightCard } from '../../insights';
 import { HealthRingsCard, ReferralNotices, useResults } from '../../markers';
 import { NewPartnerNotice } from '../../partner';
+import { NextTestCard } from '../../planner';
 import { NewPlanNotice } from '../../protocol';
 import { NewAnswerNotice } from '../../questions';
 import { PendingReportsCard } from '../../reports';
@@ -48,6 +49,7 @@ export function HomeScreen() {
       <SummaryTiles />
       <HealthOverview onRetry={refetchAll} />
       <LatestInsightCard />
+      <NextTestCard />
       {!isEmailNoticeDismissed && (
         <VerifyEmailNotice onDismiss={() => setIsEmailNoticeDismissed(true)} />
       )}

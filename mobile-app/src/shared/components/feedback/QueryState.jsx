@@ -17,7 +17,6 @@ function QueryError({ query }) {
   const { t } = useTranslation();
   const action = {
     label: t('common.retry'),
-    isBusy: query.isFetching,
     onPress: () => query.refetch(),
   };
   return query.error.isOffline ? (

@@ -4,7 +4,7 @@ import { Button } from '../controls/Button';
 import { ChoiceChips } from '../controls/ChoiceChips';
 import { ChoiceRows } from '../controls/ChoiceRows';
 import { Notice } from '../feedback/Notice';
-import { DateField, TimeField } from './DateField';
+import { DateField } from './DateField';
 import { CodeField, TextField } from './TextField';
 
 /** Binds `Input` to react-hook-form; `changePropName` is the prop that receives a new value. */
@@ -25,7 +25,6 @@ function createFormField(Input, changePropName = 'onChange') {
 export const FormTextField = createFormField(TextField, 'onChangeText');
 export const FormCodeField = createFormField(CodeField, 'onChangeText');
 export const FormDateField = createFormField(DateField);
-export const FormTimeField = createFormField(TimeField);
 export const FormChoiceChips = createFormField(ChoiceChips);
 export const FormChoiceRows = createFormField(ChoiceRows);
 

@@ -34,7 +34,7 @@ export function ScreenHeader({ title, subtitle, left, right, onBack, children })
         {Boolean(title) && (
           <Text
             variant={isCompact ? 'h3' : 'h2'}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={1.6}
             align="center"
             isHeading
             aria-level={1}

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import Animated, { cubicBezier } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from '../../theme';
 import { useMotionDuration } from '../basics/useMotionDuration';
-import { Coverable, OverlayLayer, useModalQueue } from './OverlayLayer';
+import { useModalQueue } from './OverlayLayer';
+import { NestedSheetPortal, SheetModal, useIsInSheet } from './SheetModal';
 import { SheetPanel } from './SheetPanel';
 
 const CLOSED_POSITION = { transform: [{ translateY: '100%' }] };
@@ -42,9 +42,12 @@ export function BaseSheet({ isVisible, ...panelProps }) {
   const insets = useSafeAreaInsets();
   const transition = isVisible ? OPENING : CLOSING;
   const animationDuration = useMotionDuration(transition.durationMs);
-  const isPresented = useModalQueue(useDelayedUnmount(Boolean(isVisible), animationDuration));
-  if (!isPresented) return null;
+  const isMounted = useDelayedUnmount(Boolean(isVisible), animationDuration);
+  const isNested = useIsInSheet();
+  const isModalPresented = useModalQueue(isMounted && !isNested);
+  if (isNested ? !isMounted : !isModalPresented) return null;
 
+  const Container = isNested ? NestedSheetPortal : SheetModal;
   const closeSheet = () => panelProps.onClose();
   const createAnimation = (animationName) =>
     animationDuration > 0 && {
@@ -55,45 +58,33 @@ export function BaseSheet({ isVisible, ...panelProps }) {
     };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={panelProps.title}
-      onRequestClose={closeSheet}
-    >
-      <GestureHandlerRootView style={styles.fill}>
-        <OverlayLayer>
-          <Coverable>
-            <Animated.View
-              style={[
-                StyleSheet.absoluteFill,
-                { backgroundColor: colors.scrim },
-                createAnimation(transition.scrimKeyframes),
-              ]}
-            />
-            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-              <Animated.View
-                style={[
-                  styles.frame,
-                  { paddingTop: insets.top + spacing.xl },
-                  !isVisible && styles.closing,
-                  createAnimation(transition.panelKeyframes),
-                ]}
-              >
-                <Pressable
-                  accessible={false}
-                  tabIndex={-1}
-                  onPress={closeSheet}
-                  style={[StyleSheet.absoluteFill, styles.backdrop]}
-                />
-                <SheetPanel {...panelProps} onClose={closeSheet} />
-              </Animated.View>
-            </KeyboardAvoidingView>
-          </Coverable>
-        </OverlayLayer>
-      </GestureHandlerRootView>
-    </Modal>
+    <Container title={panelProps.title} onClose={closeSheet}>
+      <Animated.View
+        style={[
+          StyleSheet.absoluteFill,
+          { backgroundColor: colors.scrim },
+          createAnimation(transition.scrimKeyframes),
+        ]}
+      />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Animated.View
+          style={[
+            styles.frame,
+            { paddingTop: insets.top + spacing.xl },
+            !isVisible && styles.closing,
+            createAnimation(transition.panelKeyframes),
+          ]}
+        >
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={closeSheet}
+            style={[StyleSheet.absoluteFill, styles.backdrop]}
+          />
+          <SheetPanel {...panelProps} onClose={closeSheet} />
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Container>
   );
 }
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme';
 import { Toast } from './Toast';
 
-// A modal is a native window above the root view. Each window is a layer, and only the topmost
-// layer draws what has to stay above everything: the toast and the cover.
+// A modal is a native window above the root view. While one is open, it draws what has to stay
+// above everything: the toast and the cover.
 const LayerContext = createContext(null);
 const CoverContext = createContext(null);
 
@@ -21,8 +21,8 @@ export function OverlayLayer({ children }) {
 }
 
 /**
- * Queues a modal in its layer while `isRequested`, and returns whether it may be presented.
- * iOS drops a modal whose parent is still presenting another.
+ * Queues a modal while `isRequested`, and returns whether it may be presented.
+ * iOS drops a modal that is presented while another is open.
  */
 export function useModalQueue(isRequested) {
   const modalId = useId();
@@ -37,19 +37,20 @@ export function useModalQueue(isRequested) {
 
 /**
  * While `cover` is an element, hides `children` and their modals from view, touch and screen
- * readers without unmounting them. An omitted `cover` is inherited from the parent layer.
+ * readers without unmounting them. With `isInModal`, it inherits the `cover` of its ancestor.
  */
-export function Coverable({ cover: ownCover, children }) {
+export function Coverable({ cover: ownCover, isInModal, children }) {
   const { colors } = useTheme();
   const { activeModalId } = useContext(LayerContext);
   const inheritedCover = useContext(CoverContext);
   const cover = ownCover || inheritedCover;
-  const isCoverInLayer = Boolean(cover) && !activeModalId;
+  const isCoverInLayer = Boolean(cover) && (isInModal || !activeModalId);
   return (
     <CoverContext value={cover}>
       <View
         collapsable={false}
         aria-hidden={isCoverInLayer}
+        inert={isCoverInLayer}
         style={[styles.content, isCoverInLayer && styles.hidden]}
       >
         {children}

@@ -43,6 +43,18 @@ it('asks before closing a sheet with unsaved changes', async () => {
   expect(screen.queryByText('First')).toBeNull();
 });
 
+it('shows a nested sheet in the same modal, and closes it first on the back button', async () => {
+  await renderScreen(SheetsScreen, { params: { hasUnsavedChanges: true } });
+  await pressButton('Open first');
+  await pressButton('Close');
+  expect(screen.UNSAFE_getAllByType(Modal).length).toBe(1);
+  expect(screen.queryByText('First')).toBeNull();
+
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+  expect(screen.getByText('First')).toBeOnTheScreen();
+});
+
 it('renders a toast once, inside the topmost modal', async () => {
   await renderScreen(SheetsScreen);
   await pressButton('Open first');
