@@ -33,12 +33,12 @@ function findBlocks(pageLines, dateOrder) {
 export function parseReport(pages) {
   const lines = readLines(pages);
   const paragraphs = findParagraphs(lines);
-  const context = readReportContext(lines);
   const dates = listDates(lines);
   const dateOrder = detectDateOrder(dates);
 
   const blockReadings = findBlocks(lines, dateOrder).map((block) => readBlock(block, dateOrder));
   const readings = [...blockReadings.filter(Boolean), ...readSentences(paragraphs)];
+  const context = { ...readReportContext(lines), hasFlags: readings.some(({ flag }) => flag) };
   const candidates = readings.map((reading) => buildResult(reading, context)).filter(Boolean);
   const results = reconcileResults(candidates, dateOrder);
 

@@ -8,10 +8,11 @@ export const segmentName = createLexicon({ ...ANALYTE_TERMS, ...QUALIFIER_TERMS 
 // One misspelt word leaves the other words of its phrase unknown too.
 const MAX_MISSPELT_WORDS = 3;
 const ANALYTE_TAGS = new Set(Object.keys(ANALYTE_TERMS).map((tags) => tags.split(' ')[0]));
-const RULES = MARKER_RULES.map((rule) => ({
-  ...rule,
-  requiredTags: rule.required.split(' '),
-  allowedTags: new Set(`neutral ${rule.required} ${rule.optional}`.split(' ')),
+const RULES = MARKER_RULES.map(([markerCode, required, optional, condition]) => ({
+  markerCode,
+  condition,
+  requiredTags: required.split(' '),
+  allowedTags: new Set(`neutral ${required} ${optional}`.split(' ')),
 }));
 
 // "TSH with reflex to free T4" is a TSH result.

@@ -1,6 +1,7 @@
 import { getMarker, isMarkerForSex } from '@seedleaf/domain';
 import { readFastingState } from '../context/reportContext.js';
 import { resolveUnit } from '../tokens/units.js';
+import { EXCLUDED_UNITS } from '../vocabulary/markerRules.js';
 import { segmentName } from './matchName.js';
 
 const MAX_UNKNOWN_WORDS = 2;
@@ -23,10 +24,13 @@ function isSemenResult({ name, section, printedUnit }, hasKnownUnit, context) {
   return hasKnownUnit || (!printedUnit && !mayBeTotalCount);
 }
 
-function isBloodResult({ name, section, unitToken, nearbyText }, hasKnownUnit, context) {
+function isBloodResult({ name, section, unitToken, nearbyText, ranges }, hasKnownUnit, context) {
   const { rule, unknownCount, isCorrected } = name.match;
   if (context.sex && !isMarkerForSex(rule.markerCode, context.sex)) return false;
+  // Urine glucose has no lower limit.
+  const hasBloodRange = rule.markerCode === 'GLUCOSE_FASTING' && ranges.labRange?.low > 0;
   const isOtherSpecimen =
+    !hasBloodRange &&
     section === 'otherSpecimen' &&
     MULTI_SPECIMEN_MARKERS.includes(rule.markerCode) &&
     !BLOOD_PATTERN.test(name.text);
@@ -35,7 +39,7 @@ function isBloodResult({ name, section, unitToken, nearbyText }, hasKnownUnit, c
     hasOtherUnit &&
     (unknownCount > 0 ||
       isCorrected ||
-      ['%', ...(rule.excludedUnits ?? [])].includes(unitToken.text));
+      ['%', ...(EXCLUDED_UNITS[rule.markerCode] ?? [])].includes(unitToken.text));
   if (isOtherSpecimen || isOtherQuantity) return false;
   if (rule.condition === 'highSensitivity') {
     return segmentName(nearbyText).some(({ tags }) => tags.includes('highSensitivity'));

@@ -15,6 +15,10 @@ const MAX_OCR_RANGE_EXCESS = 4;
 const MAX_RANGE_DEVIATION = 4;
 const MAX_STRICT_MORPHOLOGY = 50;
 
+// "l.8", "4. 86", "1O" or ".5": OCR may have split the number or read a digit as a letter.
+const BROKEN_NUMBER_PATTERN =
+  /(?:^|[^a-z/])[OoIl][.,]?\d|\d[.,] \d|\d [.,]\d|\d[.,]?[Oo](?![a-z])|(?:^|\D)\.\d/;
+
 /** The confidence of a row with each reason, most important first. */
 const CONFIDENCE_BY_REASON = {
   unclear_text: 0.45,
@@ -39,28 +43,21 @@ function getPosition({ value, comparator, labRefLow, labRefHigh }) {
 
 function hasUnclearText({ valueToken, unitToken, ranges, isUnitRepaired, page }) {
   const rangeTokens = ranges.usedRanges.map(({ token }) => token);
-  // A digit next to a letter that OCR confuses with one, or a bare point, may be a broken number.
-  const surroundingText = valueToken.cell.text.slice(
-    Math.max(0, valueToken.start - 3),
-    valueToken.end + 2,
-  );
+  const { cell, start, end } = valueToken;
   const isBroken =
-    page.isOcr &&
-    /(?:^|[^a-z/])[OoIl][.,]?\d|\d[.,] \d|\d [.,]\d|\d[.,]?[Oo](?![a-z])|(?:^|[^\d])\.\d/.test(
-      surroundingText,
-    );
+    page.isOcr && BROKEN_NUMBER_PATTERN.test(cell.text.slice(Math.max(0, start - 3), end + 2));
   return (
     valueToken.digitConfidence < MIN_VALUE_DIGIT_PROBABILITY ||
     rangeTokens.some((token) => token.digitConfidence < MIN_RANGE_DIGIT_PROBABILITY) ||
     [valueToken, unitToken, ...rangeTokens].some(
       (token) => token?.confidence < MIN_SYMBOL_PROBABILITY,
     ) ||
-    isUnitRepaired ||
+    (isUnitRepaired && !ranges.labRange) ||
     isBroken
   );
 }
 
-function isImplausible(row, { page, flag }) {
+function isImplausible(row, { page, flag, valueToken, ranges }) {
   if (row.valueCanonical === null) return false;
   if (!isPlausibleValue(row.markerCode, row.valueCanonical)) return true;
   // A total of 100% is the sum of the motile and immotile grades.
@@ -68,7 +65,9 @@ function isImplausible(row, { page, flag }) {
   if (row.markerCode === 'SPERM_MORPHOLOGY') return row.value > MAX_STRICT_MORPHOLOGY;
   const isFarAbove =
     row.labRefUnit === row.unit && row.value > MAX_OCR_RANGE_EXCESS * (row.labRefHigh ?? Infinity);
-  return page.isOcr && isFarAbove && flag !== 'high';
+  const hasDecimals = (token) => /\d[.,]\d/.test(token.text);
+  if (!page.isOcr || !isFarAbove) return false;
+  return flag !== 'high' || (hasDecimals(ranges.labRange.token) && !hasDecimals(valueToken));
 }
 
 /** A range far from every default one suggests a misread bound, a wrong unit or another analyte. */
@@ -106,16 +105,19 @@ const mayBeThreshold = ({ valueToken, ranges, isOnNameLine, isAboutMember }) =>
   isOnNameLine &&
   !isAboutMember;
 
-function hasFlagMismatch(row, { flag }) {
+function hasFlagMismatch(row, { flag, page, isSentence }, context) {
   const position = row.labRefUnit === row.unit ? getPosition(row) : undefined;
-  return Boolean(flag && position && flag !== position);
+  if (!position) return false;
+  if (flag) return flag !== position;
+  // Where the lab flags abnormal results, an unflagged one may have been misread.
+  return page.isOcr && context.hasFlags && !isSentence && position !== 'within';
 }
 
 /** Lists the reasons to doubt `row`, which was built from `reading`. */
 export function listFlagReasons(row, reading, context) {
   const { match } = reading.name;
   const isMarker = row.markerCode !== null;
-  // A printed range confirms a misspelt name or an implied unit, since an unusual one is flagged.
+  // A printed range confirms a misspelt name or an inferred unit, since an unusual one is flagged.
   const hasLabRange = Boolean(reading.ranges.labRange);
   const checks = {
     unclear_text: hasUnclearText(reading),
@@ -126,7 +128,7 @@ export function listFlagReasons(row, reading, context) {
     uncertain_name:
       isMarker && (match.unbracketedUnknownCount > 0 || (match.isCorrected && !hasLabRange)),
     uncertain_layout: reading.isLayoutUncertain || mayBeThreshold(reading),
-    flag_mismatch: hasFlagMismatch(row, reading),
+    flag_mismatch: hasFlagMismatch(row, reading, context),
     uncertain_range: hasUncertainRange(row, reading),
     fasting_unknown:
       isMarker &&

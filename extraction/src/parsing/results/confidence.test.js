@@ -84,3 +84,21 @@ test('one improbable digit flags the row', () => {
   assert.deepEqual([row.value, row.flagReasons], [45, ['unclear_text']]);
   assert.ok(row.confidence < 0.7);
 });
+
+testLayout(
+  'a printed range confirms or contradicts a completed unit',
+  `
+TSH        3.12    mU/     0.27-4.20
+Free T4    1.2     ng/     0.8-1.8`,
+  ['TSH 3.12 mIU/L 0.27..4.2', 'FREE_T4 1.2 ng/L 0.8..1.8 !uncertain_range'],
+  'ocr',
+);
+
+testLayout(
+  'a scanned value is doubted when it lacks the flag or the decimals that it should have',
+  `
+TSH         486 H    mIU/L    0.27-4.20
+Ferritin    4        ng/mL    15-150`,
+  ['TSH 486 mIU/L 0.27..4.2 !implausible_value', 'FERRITIN 4 ng/mL 15..150 !flag_mismatch'],
+  'ocr',
+);

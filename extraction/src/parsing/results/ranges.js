@@ -100,10 +100,11 @@ function readEntryRanges(entry, value) {
       ...(token.column?.captionTokens ?? []),
       ...readCaption(token, entry, { isValueLine, isTrailing }),
     ]);
+  const leading = tokens.length > 0 && readToken(tokens[0], false);
+  const trailing = leading && !hasQualifier(leading) && readToken(tokens.at(-1), true);
+  // In "Range: 0.4-4.5   Low", the tier is the status of the result.
   const isTrailing =
-    tokens.length > 0 &&
-    !hasQualifier(readToken(tokens[0], false)) &&
-    hasQualifier(readToken(tokens.at(-1), true));
+    Boolean(trailing) && hasQualifier(leading.hasKeyword ? { ...trailing, tier: null } : trailing);
   return tokens.map((token) => ({
     ...getBounds(token),
     ...readToken(token, isTrailing),

@@ -132,3 +132,22 @@ Ferritin      45 ng/mL
 <15      15-150      >150`,
   ['VITAMIN_D 44 ng/mL 30..100', 'FERRITIN 45 ng/mL 15..150'],
 );
+
+testLayout(
+  'a status after the range is not its tier',
+  `
+TSH                         0.21 mIU/L
+Range: 0.40 - 4.50                 Low
+
+Ferritin                     9 ng/mL
+15 - 150                         Low`,
+  ['TSH 0.21 mIU/L 0.4..4.5', 'FERRITIN 9 ng/mL 15..150'],
+);
+
+testLayout(
+  'a method line with the second unit is not another test',
+  `
+Vitamine B12             301 pmol/L     145 à 569
+(Automate Exemple)       408 ng/L       197 à 771`,
+  ['VITAMIN_B12 301 pmol/L 145..569'],
+);

@@ -101,7 +101,10 @@ function readAbsentSperm({ name, entries: [entry] }) {
   return { token, entry, isUncertain: true, impliedUnit: 'million/mL' };
 }
 
-/** Reads a block as a reading: a name with its value, unit, flag and ranges. Null without a value. */
+/**
+ * Returns the block's reading, or null if it has no value. A reading is a name with its value,
+ * unit, flag and ranges, and the evidence from the layout by which later stages judge it.
+ */
 export function readBlock(block, dateOrder) {
   const value = selectValue(block, dateOrder) ?? readAbsentSperm(block);
   if (!value) return null;

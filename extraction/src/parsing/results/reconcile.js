@@ -1,49 +1,12 @@
-import { findUnit, removeFloatError } from '@seedleaf/domain';
-import { mergeBoxes } from '../../boxes.js';
+import { findUnit } from '@seedleaf/domain';
 import { readFastingState } from '../context/reportContext.js';
 import { findNewestDate, getDateKey } from '../tokens/dates.js';
+import { demoteToOther, getCondition } from './buildResult.js';
+import { checkMotility, sumMotilityGrades } from './motility.js';
 import { preferMatches } from './preferMatches.js';
 import { isSameQuantity } from './selectValue.js';
 
 const MAX_COMPARED_RESULTS = 20;
-
-const getCondition = ({ row, reading }) => row.markerCode && reading.name.match.rule.condition;
-
-function demoteToOther(result) {
-  Object.assign(result.row, { markerCode: null, valueCanonical: null, statedCyclePhase: null });
-  result.reasons = result.reasons.filter((reason) => reason === 'unclear_text');
-}
-
-/** Progressive motility is grade a plus grade b. A sum that the report does not print is flagged. */
-function sumMotilityGrades(results) {
-  const [rapid, slow] = ['rapidGrade', 'slowGrade'].map((grade) =>
-    results.find((result) => getCondition(result) === grade),
-  );
-  const markerCode = rapid?.row.markerCode;
-  // "Progressive (a)" is the whole of it where a report has no slow grade.
-  const isWhole = (result) =>
-    result === rapid &&
-    !slow &&
-    !rapid.reading.name.match.tags.has('rapid') &&
-    rapid.reading.name.match.tags.has('progressive');
-  results
-    .filter((result) => /Grade$/.test(getCondition(result)) && !isWhole(result))
-    .forEach(demoteToOther);
-  if (!rapid || !slow || results.some(({ row }) => row.markerCode === markerCode)) return [];
-  const value = removeFloatError(rapid.row.value + slow.row.value);
-  const row = {
-    ...rapid.row,
-    markerCode,
-    printedName: `${rapid.row.printedName} + ${slow.row.printedName}`.slice(0, 120),
-    value,
-    valueCanonical: rapid.row.unit === null ? null : value,
-    labRefLow: null,
-    labRefHigh: null,
-    printedRanges: [],
-    sourceBox: { ...rapid.row.sourceBox, ...mergeBoxes([rapid.row.sourceBox, slow.row.sourceBox]) },
-  };
-  return [{ row, reading: rapid.reading, reasons: ['uncertain_layout'] }];
-}
 
 function keepNewest(results, dateOrder) {
   const dates = results.map(({ reading }) => reading.dateToken ?? reading.dateAbove);
@@ -109,14 +72,6 @@ function reconcileMarker(results, dateOrder) {
     for (const result of distinct) result.reasons.push('duplicate_marker');
   }
   return [...distinct, ...weaker];
-}
-
-function checkMotility(results) {
-  const [total, progressive] = ['SPERM_MOTILITY_TOTAL', 'SPERM_MOTILITY_PROGRESSIVE'].map((code) =>
-    results.find(({ row }) => row.markerCode === code),
-  );
-  if (!(progressive?.row.value > total?.row.value)) return;
-  for (const result of [total, progressive]) result.reasons.push('implausible_value');
 }
 
 /** Beside a table, a sentence gives a result only if it is plainly about the member. */

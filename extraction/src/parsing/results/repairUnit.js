@@ -19,7 +19,7 @@ function isOneEditApart(first, second) {
 
 /**
  * Returns the unit that OCR has damaged to `row.unit`, as in "nmol/" or "pol/L": the only one of
- * the marker's that is spelt nearly so and suits the value and range. The caller flags the row.
+ * the marker's that is spelt nearly so and suits the value and range.
  */
 export function repairUnit(row) {
   if (row.unit === null || isKnownUnit(row.unit)) return undefined;

@@ -1,3 +1,4 @@
+import { hasValue } from '../structure/entries.js';
 import { isRangeRole } from '../structure/headers.js';
 import { isWord } from '../tokens/token.js';
 import { preferMatches } from './preferMatches.js';
@@ -81,7 +82,8 @@ export function selectRanges(allRanges, value, entries) {
     (range, index, list) => !isOuterZone(range, list),
     ({ token }) => token.role !== 'optimal',
     ({ unit }) => !unit || !value.unit || unit.text === value.unit.text,
-    ({ entry }) => entry === value.entry || entry !== value.secondValue?.entry,
+    // A range beside another number belongs to that number: the result in a second unit.
+    ({ entry }) => entry === value.entry || !hasValue(entry),
   ]
     .reduce(
       preferMatches,
@@ -97,8 +99,9 @@ export function selectRanges(allRanges, value, entries) {
     ({ entry }) => entry === value.entry,
     ({ hasKeyword, isQualified }) => hasKeyword || isQualified,
   ].reduce(preferMatches, ranges);
-  const isOnlyRange =
-    ranges.length === 1 && first.entry === value.entry && !isMemberSpecific(first);
+  // A lone range has no tiers, so a tier after it is the status of the result.
+  const isUncaptioned = first.entry === value.entry || !first.token.captionTokens.some(isWord);
+  const isOnlyRange = ranges.length === 1 && isUncaptioned && !isMemberSpecific(first);
   if (!first.isQualified || isOnlyRange) {
     const isRival = (range) =>
       !range.isQualified &&

@@ -34,6 +34,10 @@ export function findFollowingUnit(token, entry) {
 
 const countWords = ({ token }) => token.cell.tokens.filter(isWord).length;
 
+/** OCR reads the bracket or border after a range as "1". */
+const isMisreadBracket = ({ token, entry: { tokens, line } }) =>
+  line.page.isOcr && token.text === '1' && tokens[tokens.indexOf(token) - 1]?.type === 'range';
+
 function convertCandidate({ token, unit }, markerCode) {
   const resolved = unit && resolveUnit(markerCode, getPrintedText(unit), true);
   return convertToCanonical(markerCode, token.value, resolved?.unit);
@@ -124,6 +128,7 @@ export function selectValue(block, dateOrder) {
   const isRuledOut = (rival) =>
     rival.token.value === chosen.token.value ||
     isEquivalent(rival) ||
+    isMisreadBracket(rival) ||
     (rival.entry !== chosen.entry && countWords(rival) > 1 + countWords(chosen)) ||
     (!markerCode && rival.unit?.text !== chosen.unit?.text) ||
     (rival.token.comparator && !chosen.token.comparator);

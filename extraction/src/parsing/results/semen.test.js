@@ -110,3 +110,15 @@ Nº de espermatozoides/ml:       48 millones
 Nº total de espermatozoides:    168 millones`,
   ['SPERM_CONCENTRATION 48 millones /ml', '"Nº total de espermatozoides" 168 millones'],
 );
+
+testLayout(
+  '"actively motile" is only a grade beside a sluggish one',
+  `
+Actively Motile     : 40 %
+Sluggish Motile     : 20 %`,
+  [
+    '"Actively Motile" 40 %',
+    '"Sluggish Motile" 20 %',
+    'SPERM_MOTILITY_PROGRESSIVE 60 % !uncertain_layout',
+  ],
+);

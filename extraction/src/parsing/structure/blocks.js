@@ -33,6 +33,7 @@ function findValueEntry(entry, followingEntries) {
  * 'interruption': probably a subtitle or method between the block's name and its value.
  */
 function classifyUnknownName(entry, followingEntries, block) {
+  if (block && /^\(.*\)$/.test(entry.name.text)) return 'text';
   const valueEntry = findValueEntry(entry, followingEntries);
   if (!valueEntry) return entry.hasNoResult && entry.line.cells.length > 1 ? 'test' : 'text';
   const hasOwnValue = valueEntry === entry;
@@ -48,7 +49,7 @@ function classifyUnknownName(entry, followingEntries, block) {
   if (!rule) return isSubtitle ? 'text' : 'test';
   if (![...block.entries, valueEntry].some((other) => hasUnitOf(other, rule.markerCode)))
     return 'test';
-  if (isSubtitle || entry.name.text.startsWith('(')) return 'text';
+  if (isSubtitle) return 'text';
   const isUnderHeading = rule.condition === 'semen' || getVerticalGap(block.name, entry.name) > 1;
   return hasOwnValue && isUnderHeading ? 'test' : 'interruption';
 }

@@ -6,6 +6,9 @@ import { detectDecimalSeparator } from '../tokens/numbers.js';
 import { tokenizeCell } from '../tokens/tokenize.js';
 import { labelCells } from './labels.js';
 
+// Several times what a printed line holds. It bounds the comparisons between a line's tokens.
+const MAX_TOKENS_PER_LINE = 300;
+
 export function createLine(cells, page) {
   const { left, top, right, bottom } = mergeBoxes(cells);
   const tokens = [].concat(...cells.map((cell) => cell.tokens));
@@ -29,6 +32,7 @@ export function readLines(pages) {
     const cells = row.cells.filter((cell) => cell.tokens.length > 0);
     if (cells.length === 0) return [];
     const line = createLine(cells, row.page);
+    if (line.tokens.length > MAX_TOKENS_PER_LINE) return [];
     labelCells(line);
     return line;
   });

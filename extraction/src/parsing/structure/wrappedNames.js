@@ -1,7 +1,7 @@
 import { getHorizontalGap, getVerticalGap } from '../../layout/geometry.js';
 import { getQuantile } from '../../statistics.js';
 import { isExactMarker } from '../names/matchName.js';
-import { isNumeric } from '../tokens/token.js';
+import { isDate, isNumeric } from '../tokens/token.js';
 import { hasOutcome, hasValue } from './entries.js';
 import { hasMeaning, isModifier, isTestName, joinLabels } from './labels.js';
 
@@ -75,7 +75,9 @@ function continuesCell(stack, lower) {
 
 function continuesName(stack, lower, next, rowGap) {
   const upper = stack.entry;
-  const isUpperField = upper.name.kind !== 'analyte' && /: ?\S/.test(upper.name.text);
+  const isUpperField =
+    upper.name.kind !== 'analyte' &&
+    (/: ?\S/.test(upper.name.text) || upper.line.cells[0].tokens.some(isDate));
   if (lower.name.kind === 'method' || upper.name.kind === 'method' || isUpperField) return false;
   if (completesName(upper.name, lower.name) && !belongsToNext(upper, lower, next)) return true;
   if (isUnfinished(upper)) return true;

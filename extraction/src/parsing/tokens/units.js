@@ -1,10 +1,10 @@
-import { findUnit, isKnownUnit } from '@seedleaf/domain';
+import { findUnit } from '@seedleaf/domain';
 import { foldText } from '../foldText.js';
 
 // A grammar of units over folded text. [il1] and [o0] admit OCR look-alikes.
 const PREFIX = '(?:micro|milli|nano|pico|mc|[munpfk])?';
 const AMOUNT = String.raw`m[o0][il1](?:es?)?|gr?m?s?|grams?|[il1]\.?[ue]\.?|u\.?[il1]\.?|(?:int'?l?\.? ?|i)?units?|u|eq|kat|val|osm`;
-const POWER = String.raw`(?:[x*] ?)?10(?:(?:\^|\*{1,2}|e)\d{1,2}|[-a"']6(?=/)|[⁶^]{1,2})|[x*] ?10(?: ?\d{1,2}|[°%'"])?(?![\d.,])|10(?:[369°]|12)(?=/[a-z])`;
+const POWER = String.raw`x ?e\d{1,2}|(?:[x*] ?)?10(?:(?:\^|\*{1,2}|e)\d{1,2}|[-a"']6(?=/)|[⁶^]{1,2})|[x*] ?10(?: ?\d{1,2}|[°%'"])?(?![\d.,])|10(?:[369°]|12)(?=/[a-z])`;
 const MILLION = String.raw`mill?(?:ions?|ionen|ones|on)?\.?|mio\.?`;
 const NUMERATOR = `${POWER}|${MILLION}|${PREFIX} ?(?:${AMOUNT})|thous(?:and)?|lakhs?|cells|sperm|spz|m[ml]|[mkt]`;
 const DENOMINATOR = String.raw`(?:milli|deci)?lit(?:re|er)|m?m[o0][il1](?: hb)?|(?:100 ?|mc|[mdunpf])?m?[il1]|[mk]?g|cc|cu\.? ?mm|c?mm[3^]?|[hl]pf|min(?:/1[.,]73 ?m\^?2?)?|(?:24 ?|1st )?h(?:ou)?r?|e[jy]a[ck](?:ulate?|ulado|\.)?|sample`;
@@ -38,8 +38,10 @@ const SPELLING_REWRITES = [
   [/(?:(?:int'?l?|i)?units?|[l1][ue]|u[l1])\//, 'iu/'],
   [/(?<=[/md])[i1]$/, 'l'],
 ];
-// OCR reads µ as p and loses a raised 6. These apply only to a unit that the marker cannot have.
+// OCR merges l into a slash, reads µ as p and loses a raised 6. These apply only to a unit that the
+// marker cannot have.
 const OCR_REWRITES = [
+  [/\/$/, '/l'],
   [/^p(?=g\/l|iu|u|mol)/, 'u'],
   [/^[x*]?10[-a°%'"]?[568]?\/ml$/, 'million/ml'],
 ];
@@ -58,7 +60,6 @@ export function resolveUnit(markerCode, printedUnit, isOcr) {
   const unit = findUnit(markerCode, spelling);
   if (unit) return { unit, isKnown: true };
   const repairedUnit = isOcr && findUnit(markerCode, applyRewrites(spelling, OCR_REWRITES));
-  // pg/L and pIU/mL do not exist, but pmol/L does: that repair needs the member's check.
-  if (repairedUnit) return { unit: repairedUnit, isKnown: true, isRepaired: isKnownUnit(spelling) };
+  if (repairedUnit) return { unit: repairedUnit, isKnown: true, isRepaired: true };
   return { unit: printedUnit, isKnown: false };
 }

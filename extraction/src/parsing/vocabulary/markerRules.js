@@ -2,6 +2,8 @@
 const BLOOD_TAGS = 'fasting basal normal abnormal concentration gradeA gradeB gradeC';
 const INSULIN_TAGS = `${BLOOD_TAGS} total highSensitivity`;
 const SIMPLE_TAGS = `${INSULIN_TAGS} nonFasting d2 d3`;
+const MOTILITY_TAGS = 'semen motility firstHour';
+const GRADE_TAGS = `${MOTILITY_TAGS} progressive gradeA gradeB`;
 
 /**
  * A name matches the first rule for which it has every `required` tag and no tag outside
@@ -11,90 +13,47 @@ const SIMPLE_TAGS = `${INSULIN_TAGS} nonFasting d2 d3`;
  * - noTotal: no other row of the report gives this marker
  * - semen: the row is in a semen analysis
  * - rapidGrade, slowGrade: the two rows are added when their sum is not printed
- * `excludedUnits` indicate another analyte, such as free testosterone.
  */
+// prettier-ignore
 export const MARKER_RULES = [
-  { markerCode: 'ESTRADIOL', required: 'estradiol', optional: SIMPLE_TAGS },
-  { markerCode: 'PROLACTIN', required: 'prolactin', optional: SIMPLE_TAGS },
-  {
-    markerCode: 'TESTOSTERONE_TOTAL',
-    required: 'testosterone',
-    optional: SIMPLE_TAGS,
-    excludedUnits: ['pg/ml', 'pmol/l'],
-  },
-  { markerCode: 'SHBG', required: 'shbg', optional: SIMPLE_TAGS },
-  { markerCode: 'TSH', required: 'tsh', optional: SIMPLE_TAGS },
-  { markerCode: 'FREE_T4', required: 'thyroxine free', optional: BLOOD_TAGS },
-  { markerCode: 'VITAMIN_D', required: 'vitaminD', optional: `${BLOOD_TAGS} hydroxy total` },
-  { markerCode: 'VITAMIN_D', required: 'vitaminD d2 d3', optional: 'hydroxy total' },
-  {
-    markerCode: 'VITAMIN_D',
-    required: 'vitaminD d3',
-    optional: 'hydroxy total',
-    condition: 'noTotal',
-  },
-  { markerCode: 'VITAMIN_B12', required: 'vitaminB12', optional: SIMPLE_TAGS },
-  { markerCode: 'FOLATE', required: 'folate', optional: SIMPLE_TAGS },
-  { markerCode: 'FERRITIN', required: 'ferritin', optional: SIMPLE_TAGS },
-  {
-    markerCode: 'HBA1C',
-    required: 'hba1c',
-    optional: `${SIMPLE_TAGS} hemoglobin glycated averageGlucose`,
-  },
-  { markerCode: 'HBA1C', required: 'hemoglobin glycated', optional: BLOOD_TAGS },
-  { markerCode: 'GLUCOSE_FASTING', required: 'glucose fasting', optional: BLOOD_TAGS },
-  { markerCode: 'GLUCOSE_FASTING', required: 'glucose basal', optional: BLOOD_TAGS },
-  {
-    markerCode: 'GLUCOSE_FASTING',
-    required: 'glucose',
-    optional: BLOOD_TAGS,
-    condition: 'fasting',
-  },
-  { markerCode: 'INSULIN_FASTING', required: 'insulin fasting', optional: INSULIN_TAGS },
-  { markerCode: 'INSULIN_FASTING', required: 'insulin basal', optional: INSULIN_TAGS },
-  {
-    markerCode: 'INSULIN_FASTING',
-    required: 'insulin',
-    optional: INSULIN_TAGS,
-    condition: 'fasting',
-  },
-  { markerCode: 'HOMOCYSTEINE', required: 'homocysteine', optional: SIMPLE_TAGS },
-  { markerCode: 'HS_CRP', required: 'crp highSensitivity', optional: SIMPLE_TAGS },
-  { markerCode: 'HS_CRP', required: 'crp', optional: SIMPLE_TAGS, condition: 'highSensitivity' },
-  { markerCode: 'AMH', required: 'amh', optional: SIMPLE_TAGS },
-  { markerCode: 'FSH', required: 'fsh', optional: SIMPLE_TAGS },
-  { markerCode: 'LH', required: 'lh', optional: SIMPLE_TAGS },
-  { markerCode: 'PROGESTERONE', required: 'progesterone', optional: SIMPLE_TAGS },
-
-  { markerCode: 'SEMEN_VOLUME', required: 'volume', optional: 'semen total', condition: 'semen' },
-  {
-    markerCode: 'SPERM_CONCENTRATION',
-    required: 'concentration',
-    optional: 'semen total',
-    condition: 'semen',
-  },
-  {
-    markerCode: 'SPERM_MOTILITY_TOTAL',
-    required: 'motility',
-    optional: 'semen total firstHour',
-    condition: 'semen',
-  },
-  ...[
-    ['progressive', 'semen'],
-    ['rapid', 'rapidGrade'],
-    ['gradeA', 'rapidGrade'],
-    ['slow', 'slowGrade'],
-    ['gradeB', 'slowGrade'],
-  ].map(([required, condition]) => ({
-    markerCode: 'SPERM_MOTILITY_PROGRESSIVE',
-    required,
-    optional: `semen motility progressive firstHour ${condition === 'semen' ? 'total' : 'gradeA gradeB'}`,
-    condition,
-  })),
-  {
-    markerCode: 'SPERM_MORPHOLOGY',
-    required: 'morphology',
-    optional: 'semen normal strict total',
-    condition: 'semen',
-  },
+  // markerCode, required, optional, condition
+  ['ESTRADIOL', 'estradiol', SIMPLE_TAGS],
+  ['PROLACTIN', 'prolactin', SIMPLE_TAGS],
+  ['TESTOSTERONE_TOTAL', 'testosterone', SIMPLE_TAGS],
+  ['SHBG', 'shbg', SIMPLE_TAGS],
+  ['TSH', 'tsh', SIMPLE_TAGS],
+  ['FREE_T4', 'thyroxine free', BLOOD_TAGS],
+  ['VITAMIN_D', 'vitaminD', `${BLOOD_TAGS} hydroxy total`],
+  ['VITAMIN_D', 'vitaminD d2 d3', 'hydroxy total'],
+  ['VITAMIN_D', 'vitaminD d3', 'hydroxy total', 'noTotal'],
+  ['VITAMIN_B12', 'vitaminB12', SIMPLE_TAGS],
+  ['FOLATE', 'folate', SIMPLE_TAGS],
+  ['FERRITIN', 'ferritin', SIMPLE_TAGS],
+  ['HBA1C', 'hba1c', `${SIMPLE_TAGS} hemoglobin glycated averageGlucose`],
+  ['HBA1C', 'hemoglobin glycated', BLOOD_TAGS],
+  ['GLUCOSE_FASTING', 'glucose fasting', BLOOD_TAGS],
+  ['GLUCOSE_FASTING', 'glucose basal', BLOOD_TAGS],
+  ['GLUCOSE_FASTING', 'glucose', BLOOD_TAGS, 'fasting'],
+  ['INSULIN_FASTING', 'insulin fasting', INSULIN_TAGS],
+  ['INSULIN_FASTING', 'insulin basal', INSULIN_TAGS],
+  ['INSULIN_FASTING', 'insulin', INSULIN_TAGS, 'fasting'],
+  ['HOMOCYSTEINE', 'homocysteine', SIMPLE_TAGS],
+  ['HS_CRP', 'crp highSensitivity', SIMPLE_TAGS],
+  ['HS_CRP', 'crp', SIMPLE_TAGS, 'highSensitivity'],
+  ['AMH', 'amh', SIMPLE_TAGS],
+  ['FSH', 'fsh', SIMPLE_TAGS],
+  ['LH', 'lh', SIMPLE_TAGS],
+  ['PROGESTERONE', 'progesterone', SIMPLE_TAGS],
+  ['SEMEN_VOLUME', 'volume', 'semen total', 'semen'],
+  ['SPERM_CONCENTRATION', 'concentration', 'semen total', 'semen'],
+  ['SPERM_MOTILITY_TOTAL', 'motility', `${MOTILITY_TAGS} total`, 'semen'],
+  ['SPERM_MOTILITY_PROGRESSIVE', 'progressive', `${MOTILITY_TAGS} total`, 'semen'],
+  ['SPERM_MOTILITY_PROGRESSIVE', 'rapid', GRADE_TAGS, 'rapidGrade'],
+  ['SPERM_MOTILITY_PROGRESSIVE', 'gradeA', GRADE_TAGS, 'rapidGrade'],
+  ['SPERM_MOTILITY_PROGRESSIVE', 'slow', GRADE_TAGS, 'slowGrade'],
+  ['SPERM_MOTILITY_PROGRESSIVE', 'gradeB', GRADE_TAGS, 'slowGrade'],
+  ['SPERM_MORPHOLOGY', 'morphology', 'semen normal strict total', 'semen'],
 ];
+
+/** These units indicate another analyte: free testosterone. */
+export const EXCLUDED_UNITS = { TESTOSTERONE_TOTAL: ['pg/ml', 'pmol/l'] };

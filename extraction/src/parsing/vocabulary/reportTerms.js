@@ -11,14 +11,14 @@ export const SECTION_TERMS = {
   otherSpecimen: `urin[a-z]*, orina, uroanalisis, harn[a-z]*, ecbu, saliva[a-z]*, speichel[a-z]*,
     csf, cerebrospinal, stool`,
   semen: `semen, seminal, seminogram+[ae]?, e?sperm[a-z]*, e[jy]a[ck]ula[a-z]*, androlog[a-z]*,
-    pre wash`,
+    pre wash, (?:original|neat|raw|fresh|initial|native) (?:sample|specimen)`,
   commentary: `interpret[a-z]*, comments?, notes?, remarks?, guidelines?, guidance, beurteilung,
     hinweise?, kommentar, commentaires?, comentarios?, observaciones, (?:current )?medications?, supplements,
     (?:who )?(?:lower )?(?:reference|normal) (?:values|limits|ranges)`,
   blood: `blood, serum, plasma, [a-z]*chemi(?:stry|e), biochimie, [a-z]*quimica, ha?ematolog[a-z]*,
     hamatologie, ha?emogram+[ae]?, hormon[a-z]*, endo[ck]rin[a-z]*, i[mn]munolog[a-z]*,
     immunoassays?, thyroid, metabolic, vitamin[a-z]*, lipids?, diabetes, blut[a-z]*, sang,
-    sanguine?, sangre, suero`,
+    sanguine?, sangre, suero, panel, profile?, perfil, bilan, fertility, screen(?:ing)?`,
 };
 
 /** Labels of numbers that are not results. They match at the start of a label. */
@@ -52,7 +52,7 @@ export const DATE_LABEL_TERMS = {
     nee?, naissance, edite, recu, nacimiento, recepcion, informe, emision, impresion`,
   nonEnglishCollection: `[a-z]*(?:ent|ab)nahme[a-z]*, entnommen, abgenommen, [a-z]*gewinnung,
     [a-z]*abgabe[a-z]*, probendatum, prelevee?s?, prelevement, recueil(?:li)?, prise de sang, toma,
-    tomada, extraccion, extraida, recogida, recoleccion, obtencion, muestra, muestreo`,
+    tomada, extracci[a-z]*, extraida, recogida, recolecci[a-z]*, obtenci[a-z]*, muestra, muestreo`,
   collection: `collected(?:on)?, collection, coll, drawn?, taken, sampled, sampling, obtained,
-    produced, (?:sample|specimen|test) date, date of (?:sample|specimen|test)`,
+    produced, (?:sample|specimen|test) date, date of (?:sample|specimen|test|service)`,
 };

@@ -1,0 +1,48 @@
+import { isFootnoteCode } from '../tokens/token.js';
+
+const MAX_OTHER_NAME_WORDS = 8;
+const MAX_VALUE = 1e9;
+// In characters: room for a flag or a range after a value that has no unit.
+const MAX_SUFFIX_LENGTH = 16;
+
+const NAME_PATTERN = /[a-z].?[a-z\d]|^k$/;
+const IDENTIFIER_PATTERN = /^\d{4,}$/;
+const UNITLESS_NAME_PATTERN = /\b(?:ph|inr|homa|ratio|index|indice|quotient|score|gravity)\b/;
+
+const isInResultColumn = ({ isInTable, valueToken }) => isInTable && valueToken.role === 'result';
+
+function isMarkerResult(reading, hasKnownUnit) {
+  const { name, valueToken, hasOwnRange } = reading;
+  if (reading.isCommentary) return hasKnownUnit && (hasOwnRange || !valueToken.comparator);
+  if (reading.unitToken || hasOwnRange || isInResultColumn(reading)) return true;
+  return (
+    reading.isOnNameLine &&
+    name.match.unknownCount === 0 &&
+    !IDENTIFIER_PATTERN.test(valueToken.text)
+  );
+}
+
+function isUnitlessResult(reading) {
+  const { cell, text, start, end } = reading.valueToken;
+  if (IDENTIFIER_PATTERN.test(text) || cell.text.length > end + MAX_SUFFIX_LENGTH) return false;
+  if (reading.hasOwnRange) return true;
+  const hasOwnCell = reading.isOnNameLine && /^:? ?$/.test(cell.text.slice(0, start));
+  return hasOwnCell && (isInResultColumn(reading) || UNITLESS_NAME_PATTERN.test(reading.name.text));
+}
+
+function isOtherResult(reading) {
+  const { name, hasOwnUnit, hasOwnRange } = reading;
+  const isName =
+    NAME_PATTERN.test(name.text) && name.text.split(' ').length <= MAX_OTHER_NAME_WORDS;
+  if (!isName || (reading.isSentence && !reading.isAboutMember)) return false;
+  if (reading.isCommentary) return hasOwnUnit && hasOwnRange;
+  if (!reading.valueToken.comparator) return hasOwnUnit || isUnitlessResult(reading);
+  return [hasOwnUnit, hasOwnRange, isInResultColumn(reading)].filter(Boolean).length > 1;
+}
+
+/** Separates test results from addresses, identifiers and figures in tables of interpretation. */
+export function isResult(reading, markerCode, hasKnownUnit) {
+  const { valueToken, unitToken } = reading;
+  if (valueToken.value >= MAX_VALUE || (isFootnoteCode(valueToken) && !unitToken)) return false;
+  return markerCode ? isMarkerResult(reading, hasKnownUnit) : isOtherResult(reading);
+}
