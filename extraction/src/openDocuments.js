@@ -7,9 +7,13 @@ import { openPdf } from './pdf/openPdf.js';
 async function openDocument(fileBuffer) {
   const { extension } = await detectFileType(fileBuffer);
   if (extension === 'pdf') return openPdf(fileBuffer);
+  let image;
   return {
     pageCount: 1,
-    readPage: async () => ({ textPage: null, image: await decodeImage(fileBuffer, extension) }),
+    async decode() {
+      image = await decodeImage(fileBuffer, extension);
+    },
+    readPage: () => ({ textPage: null, image }),
   };
 }
 
@@ -30,6 +34,8 @@ export async function openDocuments(fileBuffers, callback) {
       pageCount += document.pageCount;
       if (pageCount > MAX_REPORT_PAGE_COUNT) throw new ExtractionError('too_many_pages');
     }
+    // A damaged last photo then fails the report before any OCR has been spent on it.
+    for (const document of documents) await document.decode?.();
     return await callback(documents);
   } finally {
     for (const document of documents) document.close?.();

@@ -2,8 +2,9 @@ import { ExtractionError } from './ExtractionError.js';
 import { getOcrEngine } from './ocr/engine.js';
 import { recognizePage } from './ocr/recognizePage.js';
 import { openDocuments } from './openDocuments.js';
+import { getMean } from './statistics.js';
 
-const LEGIBLE_CONFIDENCE = 0.7;
+const LEGIBLE_CONFIDENCE = 0.87;
 const MIN_LEGIBLE_WORD_RATIO = 0.5;
 const MIN_LEGIBLE_WORD_COUNT = 2;
 
@@ -11,7 +12,7 @@ function isLegible({ source, words }) {
   if (source === 'text') return words.length > 0;
   const longWords = words.filter(({ text }) => text.length > 1);
   const legibleCount = longWords.filter(
-    ({ confidence }) => confidence >= LEGIBLE_CONFIDENCE,
+    (word) => getMean(word.characterConfidences) >= LEGIBLE_CONFIDENCE,
   ).length;
   return (
     legibleCount >= Math.max(MIN_LEGIBLE_WORD_COUNT, MIN_LEGIBLE_WORD_RATIO * longWords.length)
@@ -21,7 +22,7 @@ function isLegible({ source, words }) {
 async function readDocument(document, modelDirectory) {
   const pages = [];
   for (let pageIndex = 0; pageIndex < document.pageCount; pageIndex++) {
-    const { textPage, image } = await document.readPage(pageIndex);
+    const { textPage, image } = document.readPage(pageIndex);
     pages.push(textPage, image && (await recognizePage(image, getOcrEngine(modelDirectory))));
   }
   return pages.filter(Boolean);

@@ -50,7 +50,7 @@ export function sampleColumns(image, { width, height, getColumn }) {
         total += sums[sumIndex];
         sums[sumIndex++] = 0;
       }
-      data[index] = total * weight;
+      data[index] = (total * weight) | 0;
     }
   }
   return { data, width, height, channels: 1 };

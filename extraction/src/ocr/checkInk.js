@@ -3,7 +3,7 @@ import { getBearings } from './splitWords.js';
 
 const SUSPECT_CONFIDENCE = 0.5;
 const MAX_COMPARATOR_CENTROID = 0.39;
-const MIN_DASH_ASPECT_RATIO = 1.2;
+const MIN_DASH_ASPECT_RATIO = 1.3;
 // Fractions of the cap height.
 const UPPER_ZONE_HEIGHT = 0.6;
 const LOWER_ZONE_TOP = 0.75;
@@ -50,8 +50,8 @@ function flagLostSeparators(characters, sample) {
 /** The recogniser also knows rotated text, so it reads the dash of an empty cell as a digit. */
 function restoreDash({ characters, runs }) {
   if (characters.length !== 1 || runs.length !== 1 || !/[\dIil|]/.test(characters[0].text)) return;
-  const [{ left, right, thickness }] = runs;
-  if (right - left > MIN_DASH_ASPECT_RATIO * thickness) characters[0].text = '-';
+  const [{ left, top, right, bottom }] = runs;
+  if (right - left > MIN_DASH_ASPECT_RATIO * (bottom - top)) characters[0].text = '-';
 }
 
 /** A border that touches a word can hide a character, or pass for one. */

@@ -10,7 +10,7 @@ const MAX_DETECTION_SCALE = 2;
 // Line heights at detection scale. Below the minimum, the detector misses single digits.
 const MIN_LINE_HEIGHT = 9;
 const PREFERRED_LINE_HEIGHT = 12;
-// The detector breaks up lines that are further than this from either axis.
+// The detector breaks up lines that are further than this from the horizontal.
 const MAX_SKEW_ANGLE = (12 * Math.PI) / 180;
 // Far above any printed page; bounds the work on a photo of a texture.
 const MAX_LINE_COUNT = 1500;
@@ -42,7 +42,7 @@ async function detectAtScale(image, scale, engine) {
 
 /**
  * Finds the text `lines` of a greyscale image, and the `angle` along which they are read. Both
- * refer to the returned `image`, which is a rotated copy when the text is strongly skewed.
+ * refer to the returned `image`, which is a rotated copy when the text is far from horizontal.
  */
 export async function detectLines(image, engine) {
   const shortSide = Math.min(image.width, image.height);
@@ -52,7 +52,7 @@ export async function detectLines(image, engine) {
   );
 
   let detection = await detectAtScale(image, scale, engine);
-  if (Math.abs(Math.sin(2 * detection.angle)) > Math.sin(2 * MAX_SKEW_ANGLE)) {
+  if (Math.abs(detection.angle) > MAX_SKEW_ANGLE) {
     detection = await detectAtScale(await rotateImage(image, -detection.angle), scale, engine);
   }
   const lineHeight = getMedianHeight(detection.lines);

@@ -1,32 +1,27 @@
 import { openRawImage, toRawImage } from '../image/rawImage.js';
 import { findComponents } from './findComponents.js';
-
-const BLOCK_SIZE = 32;
-// Bounds the detector's memory; tiles also run in parallel.
-const MAX_TILE_PIXEL_COUNT = 220_000;
+import { BLOCK_SIZE, planTiles } from './planTiles.js';
 
 const roundToBlocks = (length) => Math.max(2, Math.round(length / BLOCK_SIZE)) * BLOCK_SIZE;
 
-/** Runs the detector on horizontal tiles that overlap by one block. */
-async function detectTiles({ data, width, height }, engine) {
-  const stepCount = height / BLOCK_SIZE - 1;
-  const roundCount = Math.ceil(data.length / MAX_TILE_PIXEL_COUNT / engine.threadCount);
-  const tileCount = Math.min(stepCount, roundCount * engine.threadCount);
-  const getTileTop = (tileIndex) => Math.round((stepCount * tileIndex) / tileCount) * BLOCK_SIZE;
-  const probabilities = new Float32Array(data.length);
+async function detectTiles(image, engine) {
+  const probabilities = new Float32Array(image.data.length);
 
-  async function detectTile(tileIndex) {
-    const top = getTileTop(tileIndex);
-    const bottom = getTileTop(tileIndex + 1) + BLOCK_SIZE;
-    const tileData = new Uint8Array(data.subarray(top * width, bottom * width));
-    const output = await engine.detectText({ data: tileData, width, height: bottom - top });
-    const margin = (BLOCK_SIZE / 2) * width;
-    const start = top === 0 ? 0 : margin;
-    const end = output.length - (bottom === height ? 0 : margin);
-    probabilities.set(output.subarray(start, end), top * width + start);
+  async function detectTile({ left, top, right, bottom, ownTop, ownBottom }) {
+    const [width, height] = [right - left, bottom - top];
+    const data = new Uint8Array(width * height);
+    for (let row = top; row < bottom; row++) {
+      const start = row * image.width + left;
+      data.set(image.data.subarray(start, start + width), (row - top) * width);
+    }
+    const output = await engine.detectText({ data, width, height });
+    for (let row = ownTop; row < ownBottom; row++) {
+      const start = (row - top) * width;
+      probabilities.set(output.subarray(start, start + width), row * image.width + left);
+    }
   }
 
-  await Promise.all(Array.from({ length: tileCount }, (_, tileIndex) => detectTile(tileIndex)));
+  await Promise.all(planTiles(image, engine.threadCount).map(detectTile));
   return probabilities;
 }
 

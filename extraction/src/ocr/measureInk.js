@@ -59,17 +59,21 @@ function findInkRuns(strip, top, bottom) {
   const runs = [];
   for (let column = 0; column < width; column++) {
     let inkCount = 0;
-    let thickness = 0;
+    let firstRow = height;
+    let lastRow = -1;
     for (let row = 0; row < height; row++) {
       if (data[row * width + column] >= FAINT_INK_LEVEL) continue;
       inkCount++;
-      if (row > top && row < bottom - 1) thickness++;
+      if (row <= top || row >= bottom - 1) continue;
+      firstRow = Math.min(firstRow, row);
+      lastRow = row;
     }
-    if (thickness === 0) continue;
-    if (runs.at(-1)?.right !== column) runs.push({ left: column, thickness });
+    if (lastRow === -1) continue;
+    if (runs.at(-1)?.right !== column) runs.push({ left: column, top: height, bottom: 0 });
     const run = runs.at(-1);
     run.right = column + 1;
-    run.thickness = Math.max(run.thickness, thickness);
+    run.top = Math.min(run.top, firstRow);
+    run.bottom = Math.max(run.bottom, lastRow + 1);
     if (inkCount > ruleCount && crossesLine(strip, column, top, bottom)) {
       run.ruleStart ??= column;
       run.ruleEnd = column + 1;

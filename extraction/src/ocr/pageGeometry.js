@@ -5,12 +5,13 @@ import { createRotation } from './textLines.js';
 
 const INVERSION_STEP_COUNT = 4;
 
-const getCorners = ({ left, right, height, knots }) => [
-  { x: left - height, y: knots[0].y - height },
-  { x: left - height, y: knots[0].y + height },
-  { x: right + height, y: knots.at(-1).y - height },
-  { x: right + height, y: knots.at(-1).y + height },
-];
+function getCorners({ left, right, height, knots }) {
+  const margin = Math.min(height, right - left);
+  return [-1, 1].flatMap((side) => [
+    { x: left - margin, y: knots[0].y + (side * (height + margin)) / 2 },
+    { x: right + margin, y: knots.at(-1).y + (side * (height + margin)) / 2 },
+  ]);
+}
 
 /**
  * Relates three coordinate systems: the image, the page frame (the image rotated by `angle`, in

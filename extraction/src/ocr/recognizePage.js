@@ -5,8 +5,9 @@ import { detectLines } from './detectLines.js';
 import { findMissedMarks } from './findMissedMarks.js';
 import { createPageGeometry } from './pageGeometry.js';
 import { readLine } from './readLine.js';
+import { isVertical } from './textLines.js';
 
-const MARK_PATTERN = /^(?:[%HL]|[<>≤≥]?\d?(?:[.,]?\d)?)$/;
+const MARK_PATTERN = /^(?:[HL]|[<>≤≥]?\d?(?:[.,]?\d)?)$/;
 const MIN_MARK_CONFIDENCE = 0.8;
 
 function positionWord(word, line, segmentIndex, { mapFrameToPage }) {
@@ -51,15 +52,18 @@ async function readMark(line, context) {
   const words = await readLine(line, context);
   return words.filter(
     ({ text, characterConfidences }) =>
-      MARK_PATTERN.test(text) && Math.min(...characterConfidences) >= MIN_MARK_CONFIDENCE,
+      text === '%' ||
+      (MARK_PATTERN.test(text) && Math.min(...characterConfidences) >= MIN_MARK_CONFIDENCE),
   );
 }
 
 /** Reads a greyscale image into a page (see `readPages`), or null when it shows no text. */
 export async function recognizePage(sourceImage, engine) {
-  const { image, angle, lines: detectedLines } = await detectLines(sourceImage, engine);
+  const { image, ...detection } = await detectLines(sourceImage, engine);
+  // The detector can join a column of lone characters, which are then found again as marks.
+  const detectedLines = detection.lines.filter((line) => !isVertical(line));
   if (detectedLines.length === 0) return null;
-  const geometry = createPageGeometry(detectedLines, angle);
+  const geometry = createPageGeometry(detection.lines, detection.angle);
   const context = { image, geometry, engine };
   // The search for marks runs while the inference threads read the lines.
   const lineReadings = detectedLines.map((line) => readLine(line, context));

@@ -13,6 +13,8 @@ const FRINGE = { x: 3, y: 2 };
  */
 export const FAST_PROFILE = { height: 32, capHeight: 20, capWidth: 24, top: 5, padding: 6 };
 export const CAREFUL_PROFILE = { height: 48, capHeight: 28, capWidth: 29, top: 9, padding: 8 };
+/** The recogniser emits one character per frame, too few for the "tilit" of "motility". */
+export const NARROW_LETTER_PROFILE = { ...CAREFUL_PROFILE, capWidth: 38 };
 /** The recogniser takes some lone characters for ideographs, but not between copies of them. */
 export const LONE_CHARACTER_PROFILE = { ...CAREFUL_PROFILE, padding: 5, copyCount: 3 };
 

@@ -61,18 +61,25 @@ function removeShading(strip) {
     y: Math.max(1, getLevel(strip, block, PAPER_QUANTILE)),
   }));
   for (let column = 0; column < width; column++) {
-    const gain = 255 / interpolateKnots(paperLevels, column);
-    for (let index = column; index < data.length; index += width) data[index] *= gain;
+    // Fixed point, because storing a float in a clamped array is several times slower.
+    const gain = ((255 << 8) / interpolateKnots(paperLevels, column)) | 0;
+    for (let index = column; index < data.length; index += width) {
+      data[index] = (data[index] * gain + 128) >> 8;
+    }
   }
 }
 
+function mapLevels({ data }, mapLevel) {
+  const levels = new Uint8ClampedArray(256).map((_, level) => mapLevel(level));
+  for (let index = 0; index < data.length; index++) data[index] = levels[data[index]];
+}
+
 function stretchContrast(strip) {
-  const { data, width, height } = strip;
+  const { width, height } = strip;
   const core = { left: 0, right: width, top: height / 4, bottom: (3 * height) / 4 };
   const contrast = Math.max(MIN_CONTRAST, 255 - getLevel(strip, core, INK_QUANTILE));
   const gain = 255 / (contrast * (1 - NOISE_RATIO));
-  for (let index = 0; index < data.length; index++)
-    data[index] = (data[index] - 255 + contrast) * gain;
+  mapLevels(strip, (level) => (level - 255 + contrast) * gain);
 }
 
 /**
@@ -113,8 +120,9 @@ export function sampleLine(
 
   const strip = sampleColumns(image, { width, height: STRIP_HEIGHT, getColumn });
   const endMargin = Math.round(margin / pixelSize);
-  if (hasLightText(strip, endMargin) !== isPolarityReversed)
-    strip.data = strip.data.map((level) => 255 - level);
+  if (hasLightText(strip, endMargin) !== isPolarityReversed) {
+    mapLevels(strip, (level) => 255 - level);
+  }
   removeShading(strip);
   stretchContrast(strip);
   return { strip, endMargin, mapColumn, mapRow: (row) => row * pixelSize - radius };

@@ -7,6 +7,7 @@ import { getMedian, sumValues } from '../statistics.js';
 // The detector marks a shrunken core, which expands by area x ratio / perimeter.
 const UNCLIP_RATIO = 1.5;
 const KNOT_SPACING = 8;
+const MIN_VERTICAL_RATIO = 1.8;
 const MAX_JOIN_OFFSET = 0.3;
 const MAX_JOIN_HEIGHT_RATIO = 1.4;
 
@@ -95,6 +96,8 @@ export const reverseTextLine = (line) => ({
   height: line.height,
   knots: line.knots.map(({ x, y }) => ({ x: -x, y: -y })).reverse(),
 });
+
+export const isVertical = ({ left, right, height }) => height > MIN_VERTICAL_RATIO * (right - left);
 
 export const getMedianHeight = (lines) => getMedian(lines.map((line) => line.height));
 

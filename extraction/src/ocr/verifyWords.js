@@ -1,5 +1,10 @@
 import { getConfidence, getText, mergeReadings } from './mergeReadings.js';
-import { CAREFUL_PROFILE, LONE_CHARACTER_PROFILE, recognizeSpan } from './recognizeSpan.js';
+import {
+  CAREFUL_PROFILE,
+  LONE_CHARACTER_PROFILE,
+  NARROW_LETTER_PROFILE,
+  recognizeSpan,
+} from './recognizeSpan.js';
 
 const CERTAIN_NUMBER_CONFIDENCE = 0.97;
 const CERTAIN_UNIT_CONFIDENCE = 0.9;
@@ -12,6 +17,7 @@ const MAX_CHARACTER_WIDTH = 1.1;
 const LABEL_PATTERN = /\d{5}|\d:\d\d|\d([./-])\w+\1\d\d|^(?:19|20)\d\d\W*$/;
 const QUANTITY_PATTERN = /(?<![a-z\d])\d|\d[.,]\d|[<>≤≥]/i;
 const INTEGER_PATTERN = /(?<![\d.,])\d{2,}(?![.,]?\d)/;
+const NARROW_LETTER_PATTERN = /[filt]{3}|[Mm]il/;
 const UNIT_PATTERN = /^\W*[a-zμ]{1,4}\/[a-z]{1,2}\W*$/i;
 
 function needsSecondReading({ characters, runs }, wordCount) {
@@ -26,7 +32,11 @@ function needsSecondReading({ characters, runs }, wordCount) {
     );
   }
   if (characters.length === 1 && runs.length > 1) return true;
-  return confidence < CERTAIN_WORD_CONFIDENCE && (wordCount < PROSE_WORD_COUNT || /\d/.test(text));
+  if (wordCount >= PROSE_WORD_COUNT && !/\d/.test(text)) return false;
+  return (
+    confidence < CERTAIN_WORD_CONFIDENCE ||
+    (NARROW_LETTER_PATTERN.test(text) && runs.length !== characters.length)
+  );
 }
 
 /** Groups the words to read again with the signs next to them, which are illegible alone. */
@@ -46,10 +56,17 @@ function selectPhrases(words, capHeight) {
   return phrases.filter((phrase) => phrase.some(isSelected));
 }
 
+function selectProfile(phrase, relativeWidth) {
+  if (relativeWidth < MAX_CHARACTER_WIDTH) return LONE_CHARACTER_PROFILE;
+  const hasNarrowLetters = phrase.some((word) =>
+    NARROW_LETTER_PATTERN.test(getText(word.characters)),
+  );
+  return hasNarrowLetters ? NARROW_LETTER_PROFILE : CAREFUL_PROFILE;
+}
+
 async function verifyPhrase(phrase, sample, engine) {
   const span = { left: phrase[0].left, right: phrase.at(-1).right };
-  const isLone = span.right - span.left < MAX_CHARACTER_WIDTH * sample.ink.capHeight;
-  const profile = isLone ? LONE_CHARACTER_PROFILE : CAREFUL_PROFILE;
+  const profile = selectProfile(phrase, (span.right - span.left) / sample.ink.capHeight);
   const characters = await recognizeSpan(sample, span, profile, engine);
   const boundaries = phrase.map((word, index) =>
     index === 0 ? -Infinity : (phrase[index - 1].right + word.left) / 2,

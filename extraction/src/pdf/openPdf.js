@@ -28,6 +28,10 @@ function hasTextAnnotations(pdfium, pageHandle) {
 
 /** Opens a PDF as a document (see `openDocuments`). */
 export async function openPdf(fileBuffer) {
+  // PDFium repairs some truncated files, which would silently lose their last results.
+  if (fileBuffer.lastIndexOf('%%EOF') <= fileBuffer.lastIndexOf('endobj')) {
+    throw new ExtractionError('file_damaged');
+  }
   const pdfium = await loadPdfium();
   const filePointer = pdfium.allocateMemory(fileBuffer.length);
   pdfium.getBytes(filePointer, fileBuffer.length).set(fileBuffer);

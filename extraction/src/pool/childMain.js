@@ -26,7 +26,7 @@ async function handleRequest({ operation, parameters }) {
 }
 
 const workerData = { parentPid: Number(process.argv[2]) };
-new Worker(new URL('./watchdogThread.js', import.meta.url), { workerData }).unref();
+new Worker(new URL('./watchdogThread.js', import.meta.url), { workerData, execArgv: [] }).unref();
 
 // A signal to the process group must not interrupt a job that the parent is draining.
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});

@@ -19,32 +19,54 @@ export function createExtractor({
   const slots = Array.from({ length: processCount }, () => ({ child: null }));
   const idleSlots = [...slots];
   const slotWaiters = [];
+  let isWarm = false;
   let isClosed = false;
+
+  async function runInSlot(slot, request) {
+    if (isClosed) throw createClosedError();
+    const isNewProcess = !slot.child?.isRunning();
+    if (isNewProcess) slot.child = startProcess();
+    try {
+      return await slot.child.sendRequest(...request);
+    } catch (error) {
+      // Loaded models and earlier jobs count towards the limit, so only a new process is decisive.
+      if (error.code === 'out_of_memory' && !isNewProcess) return runInSlot(slot, request);
+      throw error;
+    }
+  }
 
   async function runRequest(operation, parameters, requestTimeoutMs) {
     const slot = idleSlots.pop() ?? (await new Promise((resolve) => slotWaiters.push(resolve)));
     try {
-      if (isClosed) throw createClosedError();
-      if (!slot.child?.isRunning()) slot.child = startProcess();
-      return await slot.child.sendRequest(
+      return await runInSlot(slot, [
         operation,
         { ...parameters, modelDirectory },
         requestTimeoutMs,
-      );
+      ]);
     } finally {
       if (slotWaiters.length > 0) slotWaiters.shift()(slot);
       else idleSlots.push(slot);
     }
   }
 
+  const warmUpProcess = () => runRequest('warmUp', {}, DEFAULT_TIMEOUT_MS);
+
   return {
     /** Resolves to `{ collectedOn, rows }`, as `extractReport` does. */
-    extract: (fileBuffers, { includeCrops = true } = {}) =>
-      runRequest('extract', { fileBuffers, includeCrops }, timeoutMs),
+    async extract(fileBuffers, { includeCrops = true } = {}) {
+      try {
+        return await runRequest('extract', { fileBuffers, includeCrops }, timeoutMs);
+      } finally {
+        // A failure to warm the replacement recurs in the next job, which reports it.
+        if (isWarm && idleSlots.at(-1)?.child?.isRunning() === false)
+          warmUpProcess().catch(() => {});
+      }
+    },
 
-    /** Starts every process and loads PDFium and the OCR models. */
+    /** Starts every process and loads PDFium and the OCR models, also in later replacements. */
     async warmUp() {
-      await Promise.all(slots.map(() => runRequest('warmUp', {}, DEFAULT_TIMEOUT_MS)));
+      await Promise.all(slots.map(warmUpProcess));
+      isWarm = true;
     },
 
     /** Ends every process. Running and queued jobs reject with a plain Error. */

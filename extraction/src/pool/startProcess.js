@@ -8,7 +8,8 @@ const MAX_IDLE_BYTES = 0.75 * MAX_PROCESS_BYTES;
 const FORK_OPTIONS = {
   // The process parses untrusted files, so it inherits none of the server's settings.
   env: { ORT_DISABLE_TELEMETRY: '1', MALLOC_ARENA_MAX: '2', MALLOC_MMAP_THRESHOLD_: '1048576' },
-  execArgv: ['--max-semi-space-size=4'],
+  // Parallel garbage collection would wait for cores that the OCR threads occupy.
+  execArgv: ['--max-semi-space-size=4', '--single-threaded-gc'],
   serialization: 'advanced',
   stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
 };
