@@ -38,7 +38,8 @@ export function parseReport(pages) {
 
   const blockReadings = findBlocks(lines, dateOrder).map((block) => readBlock(block, dateOrder));
   const readings = [...blockReadings.filter(Boolean), ...readSentences(paragraphs)];
-  const context = { ...readReportContext(lines), hasFlags: readings.some(({ flag }) => flag) };
+  const pagesWithFlags = new Set(readings.filter(({ flag }) => flag).map(({ page }) => page));
+  const context = { ...readReportContext(lines), pagesWithFlags };
   const candidates = readings.map((reading) => buildResult(reading, context)).filter(Boolean);
   const results = reconcileResults(candidates, dateOrder);
 

@@ -1,10 +1,10 @@
 import { getHorizontalGap, getVerticalGap } from '../../layout/geometry.js';
 import { createTermPattern } from '../lexicon.js';
 import { getDateKey, isLegibleDate, resolveDate } from '../tokens/dates.js';
-import { isDate, isWord, joinWords } from '../tokens/token.js';
+import { isDate, isWord, joinTokens } from '../tokens/token.js';
 import { DATE_LABEL_TERMS } from '../vocabulary/reportTerms.js';
 
-const MAX_LABEL_TOKENS = 8;
+const MAX_LABEL_TOKENS = 10;
 const MAX_LABEL_GAP = 2;
 
 const LABEL_PATTERNS = Object.entries(DATE_LABEL_TERMS).map(([kind, terms]) => [
@@ -13,7 +13,8 @@ const LABEL_PATTERNS = Object.entries(DATE_LABEL_TERMS).map(([kind, terms]) => [
 ]);
 
 /** The word nearest to the date decides: "Sample collection received" labels another date. */
-function classifyLabel(text) {
+function classifyLabel(labelText) {
+  const text = labelText.replace(/1(?=1?[a-z])/g, 'l');
   let [nearestKind, nearestEnd] = [undefined, -1];
   for (const [kind, pattern] of LABEL_PATTERNS) {
     for (const match of text.matchAll(pattern)) {
@@ -34,9 +35,10 @@ function readLabelBefore(date, line, lineAbove) {
 
   const wrappedTokens = date.cell.isProse && lineAbove?.cells[0].isProse ? lineAbove.tokens : [];
   const before = [...wrappedTokens, ...line.tokens.slice(0, index)].slice(-MAX_LABEL_TOKENS);
-  const words = before.slice(before.findLastIndex(isDate) + 1).filter(isWord);
+  const tokens = before.slice(before.findLastIndex(isDate) + 1);
+  const labelCell = tokens.findLast(isWord)?.cell;
   return classifyLabel(
-    joinWords(words.filter(({ cell }) => date.cell.isProse || cell === words.at(-1).cell)),
+    joinTokens(tokens.filter(({ cell }) => date.cell.isProse || cell === labelCell)),
   );
 }
 

@@ -8,6 +8,7 @@ for (const [text, expectedDate] of [
   ['Collected: 03/04/2026    DOB: 19/07/1984', '2026-04-03'],
   ['Collected: 03/04/2026    DOB: 19/07/1984    Printed: 04/21/2026', null],
   ['Prélevé le 03/04/2026 à 07h48', '2026-04-03'],
+  ['Co11ected: 2026-Apr-03 08:05', '2026-04-03'],
   ['Entnahme: 03.04.26', '2026-04-03'],
   ['Fecha de toma: 3 de abril de 2026', '2026-04-03'],
   ['Collected on Apr 3, 2026 8:10 AM', '2026-04-03'],

@@ -24,7 +24,7 @@ const SEMEN_TEST_PATTERN =
   /sperm|semen|motil|mo[bv]ili[td]|beweglich|kruger|normal forms|formes typiques/;
 
 const CYCLE_DAY_PATTERN =
-  /(?:cycle ?day|day of cycle|zyklustag|jour du cycle|dia del ciclo)[ :]{0,4}(\d{1,2})\b|\b(?:day|dia) (\d{1,2}) (?:of (?:her |your |the )?cycle|del ciclo)|\b(\d{1,2})(?:e|eme|\.) (?:jour du cycle|zyklustag)/;
+  /(?:cycle ?day|day of cycle|zyklustag|jour du cycle|dia del ciclo)[ :]{0,4}(\d{1,2})\b|\b(?:day|dia) (\d{1,2}) (?:of (?:her |your |the )?cycle|del ciclo)|\b(\d{1,2})(?:e|eme|\.) (?:jour du cycle|zyklustag|zt\b)/;
 const LAST_EARLY_FOLLICULAR_DAY = 5;
 
 /** Returns 'fasting', 'fed' or 'unknown' as `text` states it, or null when it does not mention it. */

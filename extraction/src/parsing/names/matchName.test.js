@@ -79,3 +79,12 @@ testLayout(
   'Serum folate level - (GP1) - Normal - No Action 4.2 ug/L (3.0 - 20.0)',
   ['FOLATE 4.2 ug/L 3..20'],
 );
+
+testLayout(
+  'a urine heading may contain a duration',
+  `
+Plaquettes     264 000 /mm3     150 000 - 400 000
+URINES DE 24 HEURES
+Glucose        0,05 g/L`,
+  ['"Plaquettes" 264000 /mm3 150000..400000', '"Glucose" 0.05 g/L'],
+);

@@ -110,7 +110,7 @@ function hasFlagMismatch(row, { flag, page, isSentence }, context) {
   if (!position) return false;
   if (flag) return flag !== position;
   // Where the lab flags abnormal results, an unflagged one may have been misread.
-  return page.isOcr && context.hasFlags && !isSentence && position !== 'within';
+  return page.isOcr && context.pagesWithFlags.has(page) && !isSentence && position !== 'within';
 }
 
 /** Lists the reasons to doubt `row`, which was built from `reading`. */

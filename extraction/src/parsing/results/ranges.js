@@ -49,7 +49,9 @@ function isRangeToken(token, value) {
   if (token.type === 'number' && /^(?:previous|change)$/.test(token.role)) return false;
   if (!isPlainNumber(token)) return true;
   if (/^(?:199|20[0-3])\d$/.test(token.text) && token.previous) return false;
-  return isRangeRole(token.role) && !isTestName(token.cell.label) && !isFootnoteCode(token);
+  // OCR may read the sign before a limit as one or two letters.
+  const isInPhrase = isTestName(token.cell.label) && token.cell.label.text.length > 2;
+  return isRangeRole(token.role) && !isInPhrase && !isFootnoteCode(token);
 }
 
 /** Lists the tokens after `token` up to the next number: the caption of "3.5-12.5 follicular". */

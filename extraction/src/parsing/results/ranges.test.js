@@ -151,3 +151,17 @@ Vitamine B12             301 pmol/L     145 à 569
 (Automate Exemple)       408 ng/L       197 à 771`,
   ['VITAMIN_B12 301 pmol/L 145..569'],
 );
+
+test('a separate matrix of ranges applies to the results above it', () => {
+  const text = `
+FSH      3     IU/L
+LH       6     IU/L
+
+                    FSH        LH
+Follicular          2-10       2-7
+Post menopausal     >20        10-65`;
+  assert.deepEqual(listRanges(text), [
+    ['2..10 follicular', '20.. postmenopausal'],
+    ['2..7 follicular', '10..65 postmenopausal'],
+  ]);
+});

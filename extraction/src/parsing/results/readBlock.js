@@ -45,7 +45,7 @@ function findUnitToken(value, entries) {
 /** Tests that the unit is the value's, and that neither is part of a phrase such as "28 day cycle". */
 function isOwnUnit(unitToken, { unit, entry, token }) {
   if (!unit) return entry.line.tokens.includes(unitToken) && unitToken.cell !== token.cell;
-  return !(isDuration(unit) && unit.next && isWord(unit.next));
+  return !isDuration(unit) || ![token.previous, unit.next].some((other) => other && isWord(other));
 }
 
 /** Returns text that stands where a unit should, although it is none that the grammar knows. */
@@ -86,6 +86,12 @@ function findRangeUnit({ token, secondValue }, range) {
     : undefined;
 }
 
+function readReferenceTable({ referenceEntries }, value, unitToken) {
+  const units = referenceEntries.flatMap(({ line }) => line.tokens.filter(isUnit));
+  if (units.some(({ text, cell }) => !cell.isProse && text !== unitToken?.text)) return [];
+  return readRanges(referenceEntries, value).filter(({ isQualified }) => isQualified);
+}
+
 /** "Sperm count: nil" is a concentration of zero. */
 function readAbsentSperm({ name, entries: [entry] }) {
   const cell = entry.line.cells.find((candidate) => NO_SPERM_PATTERN.test(candidate.foldedText));
@@ -110,7 +116,8 @@ export function readBlock(block, dateOrder) {
   if (!value) return null;
   const entries = [...block.leadingEntries, ...block.entries];
   const unitToken = findUnitToken(value, block.entries);
-  const allRanges = readRanges(entries, value);
+  const ownRanges = readRanges(entries, value);
+  const allRanges = ownRanges.length > 0 ? ownRanges : readReferenceTable(block, value, unitToken);
   const ranges = selectRanges(allRanges, { ...value, unit: unitToken }, entries);
   const rangeUnit = findRangeUnit(value, ranges.labRange ?? ranges.usedRanges[0]);
   const { line } = value.entry;

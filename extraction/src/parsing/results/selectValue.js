@@ -24,7 +24,7 @@ export const isSameQuantity = (first, second) =>
   Math.abs(first - second) <= SECOND_UNIT_TOLERANCE * Math.max(first, second);
 
 /** Returns the unit that follows `token` on its line, past a flag but before any other number. */
-export function findFollowingUnit(token, entry) {
+function findFollowingUnit(token, entry) {
   const index = entry.tokens.indexOf(token);
   const next = entry.tokens
     .slice(index + 1, index + 6)

@@ -122,3 +122,14 @@ Sluggish Motile     : 20 %`,
     'SPERM_MOTILITY_PROGRESSIVE 60 % !uncertain_layout',
   ],
 );
+
+testLayout(
+  'a post-wash heading below a grid of cards does not apply to its right column',
+  `
+Sperm concentration        Total motility
+56 M/mL                    62 %
+
+Post-wash
+Total motility                    92 %`,
+  ['SPERM_CONCENTRATION 56 M/mL', 'SPERM_MOTILITY_TOTAL 62 %', '"Total motility" 92 %'],
+);

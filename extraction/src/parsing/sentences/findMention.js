@@ -1,18 +1,10 @@
 import { splitTerms } from '../lexicon.js';
 import { createLabel } from '../structure/labels.js';
-import { getPrintedText } from '../tokens/token.js';
+import { getPrintedText, joinTokens } from '../tokens/token.js';
 import { CONNECTING_TERMS } from '../vocabulary/sentenceTerms.js';
 import { hasAnalyte, matchName, segmentName } from '../names/matchName.js';
 
 const LINK_WORDS = new Set(splitTerms(`${CONNECTING_TERMS}, high, low, your, range, normalrange`));
-
-const joinTokens = (tokens, getText) =>
-  tokens
-    .map(
-      (token, index) =>
-        (index > 0 && token.previous?.end !== token.start ? ' ' : '') + getText(token),
-    )
-    .join('');
 
 const isNameTerm = (term) =>
   term?.tags.length > 0 &&
@@ -35,7 +27,7 @@ const isSpecimenTerm = (term) => /^(?:serum|plasma|blood)$/.test(term.text);
  * the `lead` text before it and the `link` text after it, or null.
  */
 export function findMention(tokens) {
-  const text = joinTokens(tokens, (token) => token.text);
+  const text = joinTokens(tokens);
   const terms = segmentName(text);
   const analyteIndex = terms.findLastIndex((term) => hasAnalyte(term) || isMisspeltMarker(term));
   if (analyteIndex === -1) return null;

@@ -59,6 +59,7 @@ Ferritin     45    ng/mL    15-150
 HbA1c 6.5% or higher indicates diabetes.
 A TSH of 10 mIU/L is usually treated.
 Vitamin D <20 ng/mL suggests deficiency.
+AMH < 0.5 ng/mL foretells poor response.
 In one study the mean AMH was 2.3 ng/mL.
 If your prolactin is 100 ng/mL, see a doctor.
 Conversion: testosterone 1 ng/mL = 3.47 nmol/L`,
@@ -88,4 +89,12 @@ testLayout(
 Your HbA1c, a measure of blood sugar, was 34 mmol/mol. FSH and LH were 6.8 and
 4.1 IU/L respectively.`,
   ['HBA1C 34 mmol/mol', 'FSH 6.8 IU/L', 'LH 4.1 IU/L'],
+);
+
+testLayout(
+  'a list may break between a value and its unit',
+  `
+Labor (3. ZT): FSH 10,8 IU/l, LH 4,6 IU/l, Östradiol 58
+pg/ml; TSH 3,4 mU/l.`,
+  ['FSH 10.8 IU/l', 'LH 4.6 IU/l', 'ESTRADIOL 58 pg/ml', 'TSH 3.4 mU/l'],
 );

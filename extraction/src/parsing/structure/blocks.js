@@ -1,5 +1,6 @@
 import { getHeightRatio, getHorizontalGap, getVerticalGap } from '../../layout/geometry.js';
-import { getPrintedText, isUnit } from '../tokens/token.js';
+import { isExactMarker } from '../names/matchName.js';
+import { getPrintedText, isNumeric, isUnit } from '../tokens/token.js';
 import { resolveUnit } from '../tokens/units.js';
 import { hasOutcome, hasValue } from './entries.js';
 import { isModifier, isTestName, joinLabels } from './labels.js';
@@ -116,6 +117,19 @@ function claimValuesAbove(blocks) {
   });
 }
 
+/** Gives each block the `referenceEntries` under its marker's name in a separate table of ranges. */
+function linkReferenceTables(blocks) {
+  const isReference = (block) =>
+    isExactMarker(block.name.match) &&
+    needsValue(block) &&
+    block.entries.filter(({ tokens }) => tokens.some(isNumeric)).length > 1;
+  const entriesByRule = new Map(
+    blocks.filter(isReference).map(({ name, entries }) => [name.match.rule, entries]),
+  );
+  for (const block of blocks)
+    block.referenceEntries = entriesByRule.get(block.name.match.rule) ?? [];
+}
+
 /**
  * Groups entries into blocks `{ name, entries }`, one for each test: the line of its name, then
  * the lines up to the next test, which may hold its value, method or ranges. `looseEntries` are
@@ -141,5 +155,6 @@ export function groupBlocks(entries) {
   });
   claimValuesAbove(blocks);
   inheritNames(blocks);
+  linkReferenceTables(blocks);
   return blocks;
 }

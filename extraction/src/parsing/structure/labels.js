@@ -10,6 +10,7 @@ import {
   isPlainNumber,
   isUnit,
   isWord,
+  joinTokens,
 } from '../tokens/token.js';
 import { isDuration } from '../tokens/units.js';
 import { HEADER_TERMS } from '../vocabulary/headerTerms.js';
@@ -78,16 +79,11 @@ export const joinLabels = (first, second) =>
   );
 
 /** Creates the label of consecutive `tokens` of one cell. A unit among them is not matched. */
-export function createTokenLabel(tokens) {
+function createTokenLabel(tokens) {
   const [{ cell, start }, { end }] = [tokens[0], tokens.at(-1)];
-  const foldedText = tokens
-    .map((token) => {
-      const isOmitted =
-        token.type === 'age' || isFootnoteCode(token) || (isUnit(token) && !isDuration(token));
-      const separator = token.previous?.end === token.start ? '' : ' ';
-      return isOmitted ? ' ' : separator + token.text;
-    })
-    .join('');
+  const isOmitted = (token) =>
+    token.type === 'age' || isFootnoteCode(token) || (isUnit(token) && !isDuration(token));
+  const foldedText = joinTokens(tokens, (token) => (isOmitted(token) ? ' ' : token.text));
   return createLabel(cell.text.slice(start, end), foldedText.trim(), locateSpan(cell, start, end));
 }
 

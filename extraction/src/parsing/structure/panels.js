@@ -135,6 +135,9 @@ function extendUpward(band, output) {
   }
 }
 
+const isHeading = ({ cells, tokens }) =>
+  cells.length === 1 && !tokens.some(isNumeric) && !tokens.some(isUnit);
+
 const hasSameLanes = (first, second) =>
   !second.hasValuesBelow &&
   !first.hasValuesBelow &&
@@ -148,7 +151,10 @@ export function splitPanels(lines) {
   const output = [];
   let band = null;
   const closeBand = () => {
-    if (band) for (const line of splitBand(band)) output.push(line);
+    if (!band) return;
+    // A heading after the last row belongs to what follows every lane.
+    const heading = band.lines.length > 1 && isHeading(band.lines.at(-1)) ? [band.lines.pop()] : [];
+    for (const line of [...splitBand(band), ...heading]) output.push(line);
     band = null;
   };
   lines.forEach((line, index) => {

@@ -17,6 +17,11 @@ const SENTENCE_WORDS = createWordSet(
 const isFunctionWord = (token) =>
   SENTENCE_WORDS.has(token?.text) || CONNECTING_WORDS.has(token?.text);
 
+/** "AMH <0.5 ng/mL predicts poor response." */
+const isGuidance = (number) =>
+  !isPlainNumber(number) &&
+  / [a-z]{2,} [a-z]{2,}\.$/.test(number.cell.text.slice(number.end).slice(-60));
+
 /** "Serum TSH level 4.86 mU/L [0.27 - 4.2]; this is above the limit" is a row, however it ends. */
 function startsWithResult({ label, labelTokens }) {
   const number = labelTokens?.at(-1).next;
@@ -26,20 +31,21 @@ function startsWithResult({ label, labelTokens }) {
     label.kind === 'caption' ||
     (label.kind === 'analyte' && label.match.unbracketedUnknownCount === 0);
   if (!isKnown || CONNECTING_WORDS.has(number.previous.text)) return false;
-  return !isFunctionWord(isUnit(number.next) ? number.next.next : number.next);
+  return (
+    !isFunctionWord(isUnit(number.next) ? number.next.next : number.next) && !isGuidance(number)
+  );
 }
 
 /** "FSH 7.2 IU/L, LH 5.1 IU/L" */
 function isResultList({ tokens }) {
-  const firstIndex = tokens.findIndex(isPlainNumber);
-  const lastNumber = tokens.findLast(isPlainNumber);
-  const separator = tokens.findLast(
-    (token) => /^(?:[,;]|and|und|et|y)$/.test(token.text) && token.start < lastNumber?.start,
-  );
-  return (
-    separator?.start > tokens[firstIndex]?.start &&
-    isUnit(lastNumber.next) &&
-    separator.next !== lastNumber
+  const lastValue = tokens.findLast((token) => isPlainNumber(token) && isUnit(token.next));
+  const firstValue = tokens.find(isPlainNumber);
+  return tokens.some(
+    ({ text, start, next }) =>
+      start > firstValue?.start &&
+      start < lastValue?.start &&
+      next !== lastValue &&
+      /^(?:[,;]|and|und|et|y)$/.test(text),
   );
 }
 
@@ -52,6 +58,7 @@ function isSentence(cell, isAfterOpenSentence) {
   const hasNumber = cell.tokens.some(isNumeric);
   if (isExactMarker(cell.label?.match) && !hasNumber) return false;
   return (
+    (hasNumber && cell.label?.kind === 'analyte' && isGuidance(cell.tokens.find(isNumeric))) ||
     (hasNumber && REPORTING_PATTERN.test(cell.foldedText)) ||
     (words.length >= 3 && countIn(SENTENCE_WORDS) >= 2) ||
     (words.length >= (hasNumber ? 4 : 6) && countIn(SENTENCE_WORDS) >= 1) ||

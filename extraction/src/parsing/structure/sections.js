@@ -1,5 +1,6 @@
 import { createTermPattern } from '../lexicon.js';
 import { isDate, isNumeric, isPlainNumber, isUnit, isWord } from '../tokens/token.js';
+import { isDuration } from '../tokens/units.js';
 import { SECTION_TERMS } from '../vocabulary/reportTerms.js';
 
 const MAX_HEADING_WORDS = 8;
@@ -8,10 +9,14 @@ export const SECTION_PATTERNS = Object.fromEntries(
   Object.entries(SECTION_TERMS).map(([kind, terms]) => [kind, createTermPattern(terms)]),
 );
 
+/** False for the numbers in "24 hour urine" and "WHO 2021". */
+const isMeasurement = (token) =>
+  isNumeric(token) && !isDuration(token.next) && !/^20\d\d$/.test(token.text);
+
 function readHeading({ cells, tokens, text }) {
   if (text.search(SECTION_PATTERNS.commentary) === 0) return 'commentary';
   const isSpecimenField = cells.length <= 3 && /^(?:specimen|sample|material|muestra)/.test(text);
-  const isShort = tokens.filter(isWord).length <= MAX_HEADING_WORDS && !tokens.some(isNumeric);
+  const isShort = tokens.filter(isWord).length <= MAX_HEADING_WORDS && !tokens.some(isMeasurement);
   if (!isShort || cells[0].isProse || (cells.length > 1 && !isSpecimenField)) return undefined;
   const kinds = Object.keys(SECTION_PATTERNS).filter((kind) => SECTION_PATTERNS[kind].test(text));
   const listsBothSpecimens = kinds[0] === 'otherSpecimen' && /serum|blood|plasma/.test(text);

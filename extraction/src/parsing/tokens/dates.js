@@ -39,6 +39,10 @@ const createReadings = (date) => ({ dayFirst: date, monthFirst: date });
 
 const DATE_FORMATS = [
   [
+    String.raw`(${FULL_YEAR})[-/ ]${MONTH}[-/ ](\d\d)(?![\d:])`,
+    ([, year, month, day]) => createReadings(formatDate(year, getMonthNumber(month), day)),
+  ],
+  [
     String.raw`(${FULL_YEAR})([-/.])(\d\d)\2(\d\d)`,
     ([, year, , month, day]) => createReadings(formatDate(year, month, day)),
   ],

@@ -1,4 +1,4 @@
-const GROUPED_NUMBER = String.raw`[1-9]\d{0,2}(?:[.,']\d{3}){1,2}|[1-9]\d{0,2} \d{3} \d{3}|[1-9] \d{3}`;
+const GROUPED_NUMBER = String.raw`[1-9]\d{0,2}(?:[.,']\d{3}){1,2}|[1-9]\d{0,2} \d{3} \d{3}|[1-9] \d{3}|[1-9]\d{1,2} 000`;
 export const NUMBER = String.raw`(?:(?:${GROUPED_NUMBER})(?:[.,]\d{1,2})?|\d{1,9}(?:[.,]\d{1,5})?|(?<![a-z\d.)])\.\d{1,4})(?![.,]?\d)`;
 
 const THREE_DECIMALS_PATTERN = /^[1-9]\d{0,2}([., ])\d{3}$/;

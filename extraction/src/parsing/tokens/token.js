@@ -14,3 +14,12 @@ export const joinWords = (tokens) =>
     .filter(isWord)
     .map((token) => token.text)
     .join(' ');
+
+/** Joins the text of `tokens`, with a space wherever they were not adjacent. */
+export const joinTokens = (tokens, getText = (token) => token.text) =>
+  tokens
+    .map(
+      (token, index) =>
+        (index > 0 && token.previous?.end !== token.start ? ' ' : '') + getText(token),
+    )
+    .join('');

@@ -37,7 +37,8 @@ export const HEADER_TERMS = {
   other: `method, methodology, technology, methode, metodo, technique, lab, site, loc, code, loinc,
     no, nr, sr, specimen, sample, material, muestra, comment, comments, note, notes, remarks,
     cycle day, day, cd, codigo`,
-  connector: `baseline, initial, and, of, the, for, or, biological, bio, biologico, edition, ed, th, si, conventional,
+  connector: `post menopausal, post menopause, pre menopausal, pre menopause,
+    baseline, initial, and, of, the, for, or, biological, bio, biologico, edition, ed, th, si, conventional,
     preparation, prep, processing, wash, aufbereitung, grenze, grenzwert, de, du, des, la, del,
     en, und, s`,
 };

@@ -5,13 +5,13 @@ export const SECTION_TERMS = {
   processedSemen: `post wash, post prep[a-z]*, post processing, post thaw, after wash[a-z]*,
     after prep[a-z]*, after processing, (?:washed|prepared|processed) (?:sample|specimen), swim up,
     nach aufbereitung, apres (?:preparation|migration|lavage), test de migration,
-    post capacitacion, (?:tras|post) lavado, capacitado`,
+    post capacitacion, (?:tras|post) lavado, capacitad[oa]`,
   history: `(?:previous|prior|earlier|past|historical) (?:results?|values?), vorbefunde?, vorwerte,
     resultats anterieurs, resultados (?:anteriores|previos)`,
   otherSpecimen: `urin[a-z]*, orina, uroanalisis, harn[a-z]*, ecbu, saliva[a-z]*, speichel[a-z]*,
     csf, cerebrospinal, stool`,
   semen: `semen, seminal, seminogram+[ae]?, e?sperm[a-z]*, e[jy]a[ck]ula[a-z]*, androlog[a-z]*,
-    pre wash, (?:original|neat|raw|fresh|initial|native) (?:sample|specimen)`,
+    pre wash, en fresco, (?:original|neat|raw|fresh|initial|native) (?:sample|specimen)`,
   commentary: `interpret[a-z]*, comments?, notes?, remarks?, guidelines?, guidance, beurteilung,
     hinweise?, kommentar, commentaires?, comentarios?, observaciones, (?:current )?medications?, supplements,
     (?:who )?(?:lower )?(?:reference|normal) (?:values|limits|ranges)`,
@@ -29,7 +29,7 @@ export const METADATA_TERMS = `age, alter, edad, sex[eo]?(?!.horm), gender, dob,
   hosp[a-z]*, unit no, ref no, ref by, your ref, our ref, reg[a-z]*, bill[a-z]*, invoice, barcode,
   specimen (?:id|no|number), sample (?:id|no|number), report[a-z]*, collect[a-z]*, received, printed,
   room, suite, po box, address, zip, version, dossier, auftrag[a-z]*, folio, dni, cycle day,
-  day of cycle, zyklustag, lmp, copyright, conversion, optimal, target, kit, visit`;
+  day of cycle, zyklustag, lmp, sampling, plan, copyright, conversion, optimal, target, kit, visit`;
 
 export const METHOD_LABEL_TERMS = 'method, methodology, methode, metodo, technique, tecnica';
 

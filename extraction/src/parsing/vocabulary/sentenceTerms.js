@@ -11,7 +11,7 @@ export const PERSONAL_TERMS = `her, his, your, she, he, results, ihr, ihre, sein
 
 /** Mark a general statement, a threshold or a target. */
 export const COMMENTARY_TERMS = `may, can, could, should, would, will, must, if, unless, when, until,
-  suggests, suggest, suggestive, indicates, indicate, indicative, supports, consistent, considered,
+  suggests, suggest, suggestive, indicates, indicate, indicative, supports, predicts, implies, reflects, consistent, considered,
   defined, defines, diagnostic, associated, recommended, recommends, recommend, target, goal, aim,
   ideally, prefer, usually, typically, generally, often, median, average, threshold, cut off,
   corresponds, equivalent, patients, women, men, people, individuals, studies, study, guideline,
