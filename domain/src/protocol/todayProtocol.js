@@ -29,11 +29,8 @@ export function buildTodayProtocol(schedule, date) {
     }
     const taskChecks = checks.filter(({ taskKey }) => taskKey === key);
     const done = taskChecks.some((check) => check.date === date);
-    const wasDoneEarlier =
-      frequency === 'weekly' &&
-      taskChecks.some((check) => check.date >= weekStart && check.date < date);
     const { pillar, why, linkedMarkerCodes, evidence, source } = task;
-    lists[wasDoneEarlier && !done ? 'completedWeeklyTasks' : 'tasks'].push({
+    const item = {
       id,
       key,
       pillar,
@@ -45,7 +42,14 @@ export function buildTodayProtocol(schedule, date) {
       source,
       startsOn,
       done,
-    });
+    };
+    const earlierCheck =
+      frequency === 'weekly' &&
+      !done &&
+      taskChecks.find((check) => check.date >= weekStart && check.date < date);
+    if (earlierCheck)
+      lists.completedWeeklyTasks.push({ ...item, done: true, doneOn: earlierCheck.date });
+    else lists.tasks.push(item);
   }
   return {
     protocolState: getProtocolState(schedule),

@@ -54,7 +54,7 @@ export const todayProtocolSchema = z.object({
   approvedAt: timestampSchema.nullable(),
   isUpdateInReview: z.boolean(),
   tasks: z.array(scheduledTaskSchema),
-  completedWeeklyTasks: z.array(scheduledTaskSchema),
+  completedWeeklyTasks: z.array(scheduledTaskSchema.extend({ doneOn: calendarDateSchema })),
   inactiveTasks: z.array(inactiveTaskSchema),
   nextSteps: z.array(nextStepSchema),
   checks: z.array(z.object({ taskKey: z.string(), date: calendarDateSchema })),

@@ -17,7 +17,8 @@ export function registerRoutes(app, context) {
   app.put(
     '/task-checks',
     {
-      config,
+      // One upsert, which counting it would double.
+      config: { ...config, rateLimit: null },
       schema: {
         summary: 'Check or uncheck a task for a date; safe to replay',
         body: taskCheckSchema,

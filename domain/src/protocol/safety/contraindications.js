@@ -91,6 +91,12 @@ const CONTRAINDICATIONS = [
     appliesTo: (facts) => facts.takesMedicine('thiazide'),
     reason: 'With thiazide water tablets, vitamin D needs a doctor’s advice first.',
   },
+  {
+    code: 'pregnancy',
+    substances: ['unknown_supplement'],
+    appliesTo: (facts) => facts.isPregnant,
+    reason: 'In pregnancy, this supplement needs a doctor’s advice first.',
+  },
   ...ALLERGENS.map((allergen) => ({
     code: `${allergen}_allergy`,
     substances: [allergen],

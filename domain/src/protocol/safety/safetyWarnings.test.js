@@ -48,6 +48,11 @@ describe('listSafetyWarnings', () => {
     [{ title: 'Another 800 µg of folic acid' }, ['upper_limit']],
     [{ title: 'Iron 100 mg', pillar: 'lifestyle' }, ['upper_limit']],
     [{ title: 'Take selenium' }, ['unchecked_dose']],
+    [
+      { title: 'Take selenium daily' },
+      ['pregnancy', 'unchecked_dose'],
+      { conceptionStage: 'pregnant' },
+    ],
     [{ title: 'Take 10k IU of vitamin D' }, ['unchecked_dose']],
     [{ title: 'Take 18 mg of iron' }, ['high_ferritin'], { values: { FERRITIN: 300 } }],
     [{ title: 'Take 15 mg of zinc' }, ['male_fertility_supplement'], { sexAtBirth: 'male' }],

@@ -31,10 +31,10 @@ export function getTaskDoses(task) {
  * it, so a reviewer's acknowledgement does not extend to a later result.
  */
 export function listTaskContraindications(task, facts) {
-  const substances = [
-    ...Object.keys(getTaskDoses(task)),
-    ...findFoods(`${task.title} ${task.why}`),
-  ];
+  const nutrients = Object.keys(getTaskDoses(task));
+  const substances = [...nutrients, ...findFoods(`${task.title} ${task.why}`)];
+  if (task.pillar === 'supplements' && nutrients.length === 0)
+    substances.push('unknown_supplement');
   return listContraindications(facts, substances).map(({ code, markerCodes = [], reason }) => {
     const values = markerCodes.map((markerCode) => facts.getResult(markerCode)?.valueCanonical);
     return { key: [code, task.key, ...values].join(':'), reason };

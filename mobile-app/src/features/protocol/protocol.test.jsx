@@ -81,8 +81,10 @@ describe('Protocol tab', () => {
     plan.server.clock.set('2027-01-16T08:00:00Z');
     await restart();
     await screen.findByText('0 of 9 done');
-    expect(screen.queryByRole('checkbox', { name: STRENGTH })).toBeNull();
     expect(screen.getByLabelText(/15 Jan: 2 of 9 tasks done/)).toBeOnTheScreen();
+    expect(screen.getByText('Done for this week')).toBeOnTheScreen();
+    await pressControl('checkbox', STRENGTH);
+    expect(screen.getByText('0 of 10 done')).toBeOnTheScreen();
   });
 
   it('replaces a suspended task with the reason', async () => {

@@ -28,7 +28,8 @@ export function useTodayProtocol() {
   const data = useMemo(() => {
     if (!query.data) return undefined;
     const todayProtocol = rebuildTodayProtocol(query.data, today);
-    return { ...todayProtocol, ...getTodayProgress(todayProtocol) };
+    const suspendedTasks = todayProtocol.inactiveTasks.filter((task) => task.suspensionReason);
+    return { ...todayProtocol, ...getTodayProgress(todayProtocol), suspendedTasks };
   }, [query.data, today]);
   return { ...query, data };
 }
@@ -41,8 +42,8 @@ export function useRefreshProtocol() {
   );
 }
 
-/** Returns `checkTask(task, done)`, which records the check for `date`. */
-export function useCheckTask(date) {
+/** Returns `checkTask(task, done)`. A finished weekly task is unchecked on the day it was done. */
+export function useCheckTask(today) {
   const { clock, createId } = useServices();
   const enqueueWrite = useEnqueueWrite();
   return useCallback(
@@ -51,12 +52,18 @@ export function useCheckTask(date) {
         queryKey: TODAY_QUERY_KEY,
         method: 'PUT',
         url: '/task-checks',
-        body: { id: createId(), taskId: task.id, date, done, checkedAt: clock.now().toISOString() },
+        body: {
+          id: createId(),
+          taskId: task.id,
+          date: task.doneOn ?? today,
+          done,
+          checkedAt: clock.now().toISOString(),
+        },
         // The key, unlike the id, still names the task after a new version arrives.
         meta: { taskKey: task.key },
         invalidatedKeys: [['partner', 'summary']],
       }),
-    [clock, createId, date, enqueueWrite],
+    [clock, createId, today, enqueueWrite],
   );
 }
 

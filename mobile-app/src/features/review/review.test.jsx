@@ -5,21 +5,29 @@ import {
   openDraft,
   saveValues,
 } from '../../../../backend/testing/protocols';
-import { createFakeServer, fillField, pressButton, renderScreen } from '../../../testing';
+import { uploadAndExtract } from '../../../../backend/testing/reportUploads';
+import {
+  createFakeServer,
+  fillField,
+  pressButton,
+  pressControl,
+  renderScreen,
+} from '../../../testing';
 import { reviewScreens } from '.';
 
 const VITAMIN_D = 'Take 1,000 IU (25 µg) of vitamin D';
+
+function renderConsole(server, client) {
+  const screens = { ReviewItem: reviewScreens.ReviewItem };
+  return renderScreen(reviewScreens.ReviewConsole, { server, client, screens });
+}
 
 async function renderDraft() {
   const server = createFakeServer();
   const member = await server.createMember();
   const reviewer = await server.createStaff('reviewer');
   const draft = await openDraft({ member, reviewer }, { VITAMIN_D: 18 });
-  await renderScreen(reviewScreens.ReviewConsole, {
-    server,
-    client: reviewer,
-    screens: { ReviewItem: reviewScreens.ReviewItem },
-  });
+  await renderConsole(server, reviewer);
   await pressButton(/^Draft plan, version 1/);
   await screen.findByText(VITAMIN_D);
   return { server, member, draft };
@@ -38,9 +46,9 @@ describe('Review console', () => {
     await screen.findByText('Task saved');
 
     await pressButton('Approve');
-    expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
-    await pressButton(/upper limit/);
-    await pressButton('Approve');
+    expect(screen.getByRole('button', { name: 'Approve plan' })).toBeDisabled();
+    await pressControl('checkbox', /upper limit/);
+    await pressButton('Approve plan');
     await screen.findByText('Nothing is waiting');
     expect(findTask(await getTodayProtocol(member), 'vitamin_d').title).toMatch(/5000 IU/);
   });
@@ -50,7 +58,7 @@ describe('Review console', () => {
     const otherReviewer = await server.createStaff('reviewer');
     await otherReviewer.post(`${draft.url}/remove-task`, { taskKey: 'fish' });
     await pressButton('Approve');
-    await pressButton('Approve');
+    await pressButton('Approve plan');
     await screen.findByText(/changed after you opened it/);
     await screen.findByText('Removed by a reviewer');
     expect((await getTodayProtocol(member)).protocolState).toBe('in_review');
@@ -64,5 +72,27 @@ describe('Review console', () => {
     await pressButton('Reject plan');
     await screen.findByText(/already been decided, or replaced/);
     expect(screen.getByDisplayValue('Too many tasks.')).toBeOnTheScreen();
+  });
+
+  it('verifies one uncertain reading and corrects another', async () => {
+    const server = createFakeServer();
+    server.switches.hasLowConfidenceRows = true;
+    const member = await server.createMember();
+    const { id, rows } = await uploadAndExtract(server, member);
+    await member.post(`/reports/${id}/confirm`, { rows });
+    await renderConsole(server, await server.createStaff('reviewer'));
+
+    await pressButton(/^Uncertain reading: TSH/);
+    await pressButton('It matches');
+    await pressButton('Confirm');
+    await pressButton(/^Uncertain reading: Ferritin/);
+    await pressButton('Correct it');
+    await fillField('Value', '80');
+    await pressButton('Save correction');
+    await screen.findByText('Reading corrected');
+    expect((await member.get('/results')).body.results).toMatchObject([
+      { markerCode: 'TSH', isReviewerVerified: true, correctedFrom: null },
+      { markerCode: 'FERRITIN', value: 80, correctedFrom: { value: 30 } },
+    ]);
   });
 });

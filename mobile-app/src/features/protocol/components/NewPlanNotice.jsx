@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { navigateToTab, Notice } from '../../../shared/components';
@@ -8,11 +9,27 @@ import { useSeenPlanVersion, useTodayProtocol } from '../queries';
 const isAlreadyFollowed = ({ tasks, checks }) =>
   checks.some(({ date }) => date > tasks[0]?.startsOn);
 
+/** Tells the member of a newly approved plan, or of a task that they should stop. */
 export function NewPlanNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: protocol } = useTodayProtocol();
   const [seenVersion] = useSeenPlanVersion();
+  const action = {
+    label: t('protocol.newPlan.open'),
+    onPress: () => navigateToTab(navigation, 'Protocol'),
+  };
+  const count = protocol?.suspendedTasks.length;
+  if (count > 0) {
+    return (
+      <Notice
+        tone="warning"
+        icon={CirclePause}
+        title={t('protocol.suspended.summary', { count })}
+        action={action}
+      />
+    );
+  }
   const isUnseen = protocol?.version > seenVersion && !isAlreadyFollowed(protocol);
   if (!isUnseen) return null;
   return (
@@ -21,10 +38,7 @@ export function NewPlanNotice() {
       icon={Sparkles}
       title={protocol.version === 1 ? t('protocol.newPlan.first') : t('protocol.newPlan.updated')}
       message={t('protocol.newPlan.message')}
-      action={{
-        label: t('protocol.newPlan.open'),
-        onPress: () => navigateToTab(navigation, 'Protocol'),
-      }}
+      action={action}
     />
   );
 }

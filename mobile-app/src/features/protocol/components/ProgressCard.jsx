@@ -60,7 +60,7 @@ function describeRemainder(t, { tasks }) {
     : t('protocol.progress.keepGoing');
 }
 
-export function ProgressCard({ protocol }) {
+export const ProgressCard = memo(function ProgressCard({ protocol }) {
   const { t } = useTranslation();
   const { formatDate, formatPercent } = useFormatters();
   const { date, doneCount, taskCount } = protocol;
@@ -98,6 +98,6 @@ export function ProgressCard({ protocol }) {
       </Row>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ day: { alignItems: 'center' } });

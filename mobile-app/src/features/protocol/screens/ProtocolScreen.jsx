@@ -3,7 +3,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ActionRow,
@@ -37,7 +37,7 @@ function PlanInReview() {
   const { t } = useTranslation();
   return (
     <>
-      <ReferralNotices />
+      <ReferralNotices isPersistent />
       <EmptyState
         icon={Hourglass}
         title={t('protocol.inReview.title')}
@@ -50,12 +50,12 @@ function PlanInReview() {
 const STATE_COMPONENTS = { empty: NoPlan, in_review: PlanInReview, active: ActivePlan };
 
 // The query is read below the screen's frame, so that a check does not redraw the frame.
-function ProtocolContent() {
+function ProtocolContent({ scrollRef }) {
   return (
     <QueryState query={useTodayProtocol()}>
       {(protocol) => {
         const StateComponent = STATE_COMPONENTS[protocol.protocolState];
-        return <StateComponent protocol={protocol} />;
+        return <StateComponent protocol={protocol} scrollRef={scrollRef} />;
       }}
     </QueryState>
   );
@@ -63,6 +63,7 @@ function ProtocolContent() {
 
 export function ProtocolScreen({ navigation }) {
   const { t } = useTranslation();
+  const scrollRef = useRef(null);
   const refreshProtocol = useRefreshProtocol();
   // A suspension or an approval must not wait for the cached response to go stale.
   useFocusEffect(
@@ -71,9 +72,9 @@ export function ProtocolScreen({ navigation }) {
     }, [refreshProtocol]),
   );
   return (
-    <Screen title={t('protocol.title')} onRefresh={refreshProtocol}>
+    <Screen title={t('protocol.title')} onRefresh={refreshProtocol} scrollRef={scrollRef}>
       <DisclaimerBanner />
-      <ProtocolContent />
+      <ProtocolContent scrollRef={scrollRef} />
       <ActionRow
         icon={HeartPulse}
         tone="rose"

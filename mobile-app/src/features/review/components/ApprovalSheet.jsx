@@ -45,7 +45,7 @@ export function ApprovalSheet({ draft, isVisible, onClose, onApproved }) {
       onClose={onClose}
       onConfirm={approveDraft}
       title={t('review.approval.title')}
-      confirmLabel={t('review.approval.approve')}
+      confirmLabel={t('review.approval.confirm')}
       isConfirmDisabled={acknowledgedWarningKeys.length < warnings.length}
     >
       {warnings.map(({ key, message, taskKeys }) => (

@@ -1,10 +1,10 @@
 import { HEALTH_PROFILE_LISTS, listCaveats, listHealthProfileEntries } from '@seedleaf/domain';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card, Notice, PrivateText, Text } from '../../../shared/components';
+import { StyleSheet, View } from 'react-native';
+import { Card, Notice, PrivateText, Row, Text } from '../../../shared/components';
 import { useFormatters } from '../../../shared/i18n';
-import { describeMember } from '../describeMember';
+import { describeMember } from '../../questions';
 
 export function MemberCard({ basis }) {
   const { t } = useTranslation();
@@ -27,14 +27,18 @@ export function MemberCard({ basis }) {
 
   return (
     <Card title={describeMember(t, basis)} icon={UserRound} padding="md">
-      {answers.map(([label, answer]) => (
-        <View key={label}>
-          <Text variant="caption" color="textSecondary">
-            {label}
-          </Text>
-          <PrivateText>{answer}</PrivateText>
-        </View>
-      ))}
+      {answers.length > 0 && (
+        <Row gap="ms" align="flex-start" isWrapping>
+          {answers.map(([label, answer]) => (
+            <View key={label} style={styles.answer}>
+              <Text variant="caption" color="textSecondary">
+                {label}
+              </Text>
+              <PrivateText>{answer}</PrivateText>
+            </View>
+          ))}
+        </Row>
+      )}
       {answers.length + caveats.length === 0 && (
         <Text variant="small" color="textSecondary">
           {t('review.profile.empty')}
@@ -50,3 +54,5 @@ export function MemberCard({ basis }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ answer: { minWidth: '45%', maxWidth: '100%' } });

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Card, IconTile, Row, Stack, StatusChip, Text } from '../../../shared/components';
 import { useFormatters } from '../../../shared/i18n';
 import { UrgencyChip } from '../../protocol';
-import { describeMember } from '../describeMember';
+import { describeMember } from '../../questions';
 
 export function QueueRow({ item, isSelected, onPress }) {
   const { t } = useTranslation();

@@ -1,11 +1,14 @@
 import { resultChangesSchema } from '@seedleaf/domain';
+import ScanText from 'lucide-react-native/icons/scan-text';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
   ButtonRow,
+  ConfirmationSheet,
   FormFooter,
   Sheet,
   Text,
+  useDisclosure,
   useFormSubmit,
   useSchemaForm,
   useSheetRequest,
@@ -45,13 +48,15 @@ function CorrectionSheet({ reading, isVisible, onClose, onSave }) {
 export function ReadingDecision({ data: reading, isDisabled, onDecided }) {
   const { t } = useTranslation();
   const toast = useToast();
-  const sheet = useSheetRequest();
+  const correction = useSheetRequest();
+  const verification = useDisclosure();
   const reviewAction = useReviewAction({ kind: 'extraction', id: reading.result.id });
 
   async function resolveReading(changes) {
     const { correctedFrom } = await reviewAction.mutateAsync({ actionName: 'resolve', ...changes });
     toast.showSuccess(correctedFrom ? t('review.reading.corrected') : t('review.reading.verified'));
-    sheet.close();
+    correction.close();
+    verification.close();
     onDecided();
   }
 
@@ -62,20 +67,28 @@ export function ReadingDecision({ data: reading, isDisabled, onDecided }) {
           variant="secondary"
           title={t('review.reading.correct')}
           isDisabled={isDisabled}
-          onPress={() => sheet.open()}
+          onPress={() => correction.open()}
         />
         <Button
           title={t('review.reading.verify')}
           isDisabled={isDisabled}
-          isBusy={reviewAction.isPending}
-          onPress={() => resolveReading({}).catch(toast.showError)}
+          onPress={verification.open}
         />
       </ButtonRow>
+      <ConfirmationSheet
+        isVisible={verification.isVisible}
+        onClose={verification.close}
+        onConfirm={() => resolveReading({})}
+        tone="success"
+        icon={ScanText}
+        title={t('review.reading.verificationTitle')}
+        message={t('review.reading.verificationMessage')}
+      />
       <CorrectionSheet
-        key={sheet.key}
+        key={correction.key}
         reading={reading}
-        isVisible={sheet.isVisible}
-        onClose={sheet.close}
+        isVisible={correction.isVisible}
+        onClose={correction.close}
         onSave={resolveReading}
       />
     </>

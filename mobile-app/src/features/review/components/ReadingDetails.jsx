@@ -5,7 +5,7 @@ import { Card, Row, Stack, Text } from '../../../shared/components';
 import { useFormatters } from '../../../shared/i18n';
 import { MarkerStatusChip, useMarkerFormat } from '../../markers';
 import { FlagReasonList, RowCrop } from '../../reports';
-import { describeMember } from '../describeMember';
+import { describeMember } from '../../questions';
 import { getItemUrl } from '../queries';
 
 export function ReadingCrop({ result, hasCrop }) {

@@ -32,11 +32,13 @@ function TwoPaneQueue({ query }) {
         {selectedItem ? (
           <ReviewPane key={selectedItem.id} item={selectedItem} onClose={selectNextItem} />
         ) : (
-          <EmptyState
-            icon={ClipboardList}
-            title={t('review.queue.noSelectionTitle')}
-            message={t('review.queue.noSelectionMessage')}
-          />
+          <View style={styles.placeholder}>
+            <EmptyState
+              icon={ClipboardList}
+              title={t('review.queue.noSelectionTitle')}
+              message={t('review.queue.noSelectionMessage')}
+            />
+          </View>
         )}
       </View>
     </View>
@@ -83,4 +85,5 @@ const styles = StyleSheet.create({
   },
   listPane: { width: 380, borderRightWidth: StyleSheet.hairlineWidth },
   detailPane: { flex: 1 },
+  placeholder: { flex: 1, justifyContent: 'center' },
 });
