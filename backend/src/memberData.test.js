@@ -39,7 +39,12 @@ const UNEXPORTED_TABLES = {
   export_jobs: 'The export itself',
 };
 
-const IMPERSONAL_TABLES = ['schema_versions', 'rate_limit_counters', 'unreferenced_files'];
+const IMPERSONAL_TABLES = [
+  'schema_versions',
+  'rate_limit_counters',
+  'job_leases',
+  'unreferenced_files',
+];
 const MEMBER_TABLES = Object.keys({ ...RECORD_TYPES_BY_TABLE, ...UNEXPORTED_TABLES });
 
 const selectRows = async (sql, values) => (await server.context.database.query(sql, values)).rows;

@@ -1,10 +1,9 @@
-import { execFileSync } from 'node:child_process';
+import { openPdf } from '../../extraction/src/pdf/openPdf.js';
 
-/** The selectable text of each page, with single spaces. Needs Poppler's `pdftotext`. */
-export function readPdfPages(pdfBytes) {
-  const text = execFileSync('pdftotext', ['-layout', '-', '-'], {
-    input: pdfBytes,
-    encoding: 'utf8',
-  });
-  return text.replace(/ +/g, ' ').split('\f').slice(0, -1);
+/** The selectable words that lie on each page, in drawing order and joined by spaces. */
+export async function readPdfPages(pdfBytes) {
+  const { pageCount, readPage, close } = await openPdf(pdfBytes);
+  const pages = Array.from({ length: pageCount }, (_, pageIndex) => readPage(pageIndex).textPage);
+  close();
+  return pages.map(({ words }) => words.map(({ text }) => text).join(' '));
 }

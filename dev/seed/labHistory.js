@@ -1,6 +1,6 @@
 // Invented results of the fictional demo couple, oldest first. A typed row is
-// [markerCode, value, unit, labRefLow, labRefHigh]. Her dates fall on cycle day 3, or a week
-// before a period for progesterone, in the cycles of ./cycle.js.
+// [markerCode, value, unit, labRefLow, labRefHigh]. Her dates fall on day 3 of the cycles in
+// ./cycle.js. Her progesterone was drawn too early, so the test planner has a date to suggest.
 
 const CONVENTIONAL_LAB = 'Example Diagnostics';
 const SI_LAB = 'Sampletown Fertility Clinic';
@@ -60,7 +60,6 @@ export const TYPED_REPORTS = [
       ['SPERM_MORPHOLOGY', 4, '%', 4, null],
     ],
   },
-  { owner: 'woman', daysAgo: 166, labName: SI_LAB, rows: [['PROGESTERONE', 34, 'nmol/L']] },
   {
     owner: 'woman',
     daysAgo: 127,
@@ -93,7 +92,7 @@ export const TYPED_REPORTS = [
       ['SPERM_MORPHOLOGY', 5, '%', 4, null],
     ],
   },
-  { owner: 'woman', daysAgo: 76, labName: SI_LAB, rows: [['PROGESTERONE', 43, 'nmol/L']] },
+  { owner: 'woman', daysAgo: 82, labName: SI_LAB, rows: [['PROGESTERONE', 11, 'nmol/L']] },
   {
     owner: 'man',
     daysAgo: 40,

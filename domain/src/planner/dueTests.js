@@ -35,6 +35,19 @@ function wasDrawnOnUnsuitableDay({ cyclePhase, cycleDay, status }, kind) {
     : cyclePhase !== 'early_follicular';
 }
 
+/** The last result, unless it is in range but badly timed and a valid earlier one can stand. */
+function findDecidingResult(results, markerCode, { kind }, today) {
+  const isValid = ({ status, measuredOn }) =>
+    status !== 'attention' && addMonths(measuredOn, ONE_YEAR.delayMonths) > today;
+  const isUninformative = (result) => isValid(result) && wasDrawnOnUnsuitableDay(result, kind);
+  const lastResult = findLastResult(results, markerCode);
+  if (!lastResult || !isUninformative(lastResult)) return lastResult;
+  const earlierResult = getMarkerHistory(results, markerCode).find(
+    (result) => !isUninformative(result),
+  );
+  return earlierResult && isValid(earlierResult) ? earlierResult : lastResult;
+}
+
 function selectRetest(result, rule, healthProfile) {
   const isTrying = healthProfile?.conceptionStage === 'trying';
   const retest = result.status === 'attention' ? rule.getRetest(result, { isTrying }) : null;
@@ -46,7 +59,7 @@ function selectRetest(result, rule, healthProfile) {
 
 function findDueTest(markerCode, { sexAtBirth, results, healthProfile }, today) {
   const rule = getTestRule(markerCode, sexAtBirth);
-  const result = findLastResult(results, markerCode);
+  const result = findDecidingResult(results, markerCode, rule, today);
   const test = {
     markerCode,
     kind: rule.kind,

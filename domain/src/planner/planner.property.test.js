@@ -94,7 +94,7 @@ describe('every test plan', () => {
     });
   });
 
-  it('has no two blood tests that could be one visit', () => {
+  it('has no two blood visits whose windows overlap', () => {
     checkPlans(({ items }) => {
       const visits = items.filter((item) => item.kind !== 'semen' && item.collectionWindowStart);
       visits.slice(1).forEach((visit, index) => {

@@ -82,7 +82,12 @@ export function describeUnscoredResults(results) {
 
   const texts = unscoredResults.slice(0, MAX_UNSCORED_COUNT).map((result) => {
     const name = getMarker(result.markerCode)?.name ?? result.printedName;
-    const parts = [name, formatValue(result), result.unit, `(${formatDate(result.measuredOn)})`];
+    const parts = [
+      `${name}:`,
+      formatValue(result),
+      result.unit,
+      `(${formatDate(result.measuredOn)})`,
+    ];
     return parts.filter(Boolean).join(' ');
   });
   const omittedCount = unscoredResults.length - texts.length;

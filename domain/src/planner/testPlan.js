@@ -5,6 +5,7 @@ import { isOnboarded } from '../schemas/account.js';
 import { TEST_PREPARATIONS, TEST_REASONS } from '../schemas/planner.js';
 import { listDueTests } from './dueTests.js';
 import { groupIntoVisits } from './visits.js';
+import { hasSummaryPage } from './visitSummary.js';
 
 const MAX_USUAL_CYCLE_LENGTH = 35;
 const HORMONE_CATEGORIES = ['hormone', 'reproductive'];
@@ -78,8 +79,9 @@ function groupDismissedTests(tests) {
  */
 export function buildTestPlan({ user, results, cycleHistory, dismissals, partner, today }) {
   const isPaused = arePredictionsPaused(user);
+  const partnerName = hasSummaryPage(partner) ? partner.displayName : null;
   if (isPaused || !isOnboarded(user)) {
-    return { isPaused, items: [], dismissedItems: [], evaluationReason: null, partnerName: null };
+    return { isPaused, items: [], dismissedItems: [], evaluationReason: null, partnerName };
   }
   const tests = listDueTests({ ...user, results }, today).map((test) => ({
     ...test,
@@ -94,7 +96,7 @@ export function buildTestPlan({ user, results, cycleHistory, dismissals, partner
     items: [...ownItems, ...listPartnerItems(partner, today)],
     dismissedItems: groupDismissedTests(tests.filter(({ dismissal }) => dismissal)),
     evaluationReason: findEvaluationReason(user, cycleHistory, today),
-    partnerName: partner?.displayName ?? null,
+    partnerName,
   };
 }
 

@@ -61,6 +61,15 @@ describe('buildTestPlan', () => {
     assert.equal(planTest('PROGESTERONE', 14, '2026-12-29'), undefined);
   });
 
+  it('does not repeat a badly timed test when a well-timed one is under a year old', () => {
+    const rows = [
+      { markerCode: 'PROGESTERONE', value: 14, measuredOn: '2026-12-29' },
+      { markerCode: 'PROGESTERONE', value: 0.3, measuredOn: '2027-01-07' },
+    ];
+    assert.equal(findTest(buildPlan({ rows }), 'PROGESTERONE'), undefined);
+    assert.equal(findTest(buildPlan({ rows: [rows[1]] }), 'PROGESTERONE').reason, 'unsuitable_day');
+  });
+
   it('uses the rest of a window that has begun, and gives no date while a period is late', () => {
     const findWindow = (today) => findTest(buildPlan({ today }), 'FSH').window;
     assert.deepEqual(findWindow('2027-01-07'), ['2027-01-07', '2027-01-08']);

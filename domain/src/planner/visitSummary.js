@@ -17,7 +17,7 @@ const NOTES = {
 };
 const PARTNER_FACT = {
   label: 'Shared data',
-  text: 'This page holds only what this partner shares in Seedleaf. Please ask them about their history and anything they take.',
+  text: 'Only what this partner shares in Seedleaf. Please ask about their history and anything they take.',
 };
 
 /** `person.results` and `person.cycleHistory` are null when not shared. */
@@ -44,6 +44,8 @@ function buildPage(person, leadingFacts, today) {
   };
 }
 
+export const hasSummaryPage = (partner) => Boolean(partner?.results || partner?.cycleHistory);
+
 /**
  * The text of the visit summary, one page per person. `partner` is null or the output of
  * `selectSharedData`; one who shares neither markers nor cycle gets no page.
@@ -55,7 +57,7 @@ export function buildVisitSummary({ user, results, cycleHistory, partner, today 
     cycleHistory: user.sexAtBirth === 'female' ? cycleHistory : null,
   };
   const pages = [buildPage(self, listProfileFacts(user.healthProfile, today), today)];
-  if (partner?.results || partner?.cycleHistory) {
+  if (hasSummaryPage(partner)) {
     pages.push(buildPage(partner, [PARTNER_FACT], today));
   }
   return { date: formatDate(today), pages };

@@ -3,7 +3,7 @@ import { calendarDateSchema } from './common.js';
 import { markerCodeSchema } from './markers.js';
 
 export const TEST_REASONS = ['out_of_range', 'unsuitable_day', 'over_a_year', 'never_tested'];
-export const VISIT_KINDS = ['any_day', 'early_cycle', 'mid_luteal', 'semen'];
+const VISIT_KINDS = ['any_day', 'early_cycle', 'mid_luteal', 'semen'];
 export const TEST_PREPARATIONS = [
   'fasting',
   'early_morning',
@@ -16,7 +16,7 @@ export const TEST_PREPARATIONS = [
   'abstinence',
   'prompt_delivery',
 ];
-export const EVALUATION_REASONS = ['time_trying', 'irregular_cycles'];
+const EVALUATION_REASONS = ['time_trying', 'irregular_cycles'];
 export const PAPER_SIZES = ['a4', 'letter'];
 
 const plannedTestSchema = z.object({
@@ -46,6 +46,7 @@ export const testPlanSchema = z.object({
   items: z.array(testPlanItemSchema),
   dismissedItems: z.array(testSelectionSchema),
   evaluationReason: z.enum(EVALUATION_REASONS).nullable(),
+  // Null unless the partner shares markers or cycle.
   partnerName: z.string().nullable(),
 });
 

@@ -1,5 +1,6 @@
 import { testPlanSchema, testSelectionSchema, visitSummaryQuerySchema } from '@seedleaf/domain';
 import { createBinaryResponse } from '../../infrastructure/http/schemas.js';
+import { warmUpFonts } from './pdf/fonts.js';
 import * as service from './service.js';
 
 const PDF_MIME_TYPE = 'application/pdf';
@@ -7,6 +8,8 @@ const PDF_MIME_TYPE = 'application/pdf';
 export function registerRoutes(app, context) {
   const config = { roles: ['member'] };
   const response = { 200: testPlanSchema };
+
+  app.addHook('onListen', async () => warmUpFonts());
 
   function registerSelectionRoute(url, summary, applySelection) {
     const schema = { summary, body: testSelectionSchema, response };
@@ -33,7 +36,7 @@ export function registerRoutes(app, context) {
   app.get(
     '/visit-summary',
     {
-      config,
+      config: { ...config, rateLimit: 'visitSummary' },
       schema: {
         summary: 'A PDF for a doctor, with one page per person',
         querystring: visitSummaryQuerySchema,

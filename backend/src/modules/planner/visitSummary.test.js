@@ -65,7 +65,7 @@ describe('visit summary PDF', () => {
       'TSH 2.15 µIU/mL 0.27 – 4.2',
       'Folate >45 nmol/L ≥ 8.83',
       'HbA1c 33 mmol/mol 20 – 41',
-      'hs-CRP 0.9 xyz (14 Dec 2026)',
+      'hs-CRP: 0.9 xyz (14 Dec 2026)',
       'member-confirmed from lab reports',
       'not diagnosis or treatment',
     ]) {

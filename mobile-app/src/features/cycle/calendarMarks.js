@@ -1,5 +1,6 @@
 import { addDays, getLastPeriodDay } from '@seedleaf/domain';
 import Droplet from 'lucide-react-native/icons/droplet';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Sparkle from 'lucide-react-native/icons/sparkle';
 import Sprout from 'lucide-react-native/icons/sprout';
 import TestTubeDiagonal from 'lucide-react-native/icons/test-tube-diagonal';
@@ -15,6 +16,7 @@ export const MARK_KINDS = {
   ovulation: { tone: 'success', fill: 'tint', borderStyle: 'dashed', icon: Sparkle },
   fertile: { tone: 'success', fill: 'tint', icon: Sprout },
   ovulationTest: { tone: 'info', icon: TestTubeDiagonal },
+  labTest: { tone: 'primary', icon: FlaskConical },
 };
 
 const KIND_ORDER = Object.keys(MARK_KINDS);
@@ -51,11 +53,12 @@ function buildPredictionMarks(prediction) {
   ];
 }
 
-export function buildCycleMarks({ entries, ovulationTests = [], prediction }) {
+export function buildCycleMarks({ entries, ovulationTests = [], prediction }, testWindows = []) {
   return [
     ...entries.map((entry) => createMark('period', entry.periodStart, getLastPeriodDay(entry))),
     ...ovulationTests.map((test) => createMark('ovulationTest', test.testedOn)),
     ...(prediction ? buildPredictionMarks(prediction) : []),
+    ...testWindows.map((testWindow) => ({ kind: 'labTest', ...testWindow })),
   ];
 }
 

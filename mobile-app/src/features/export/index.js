@@ -1,1 +1,3 @@
-export const exportScreens = {};
+import { ExportDataScreen } from './screens/ExportDataScreen';
+
+export const exportScreens = { ExportData: ExportDataScreen };

@@ -19,9 +19,14 @@ function truncateText(text, canFit) {
   const separator = canFit(`${words[0]} …`) ? ' ' : '';
   const parts = separator ? words : [...words[0]];
   const joinParts = (count) => [...parts.slice(0, count), '…'].join(separator);
-  let partCount = 1;
-  while (partCount < parts.length && canFit(joinParts(partCount + 1))) partCount += 1;
-  return joinParts(partCount);
+  // Binary search, because each measurement shapes the text.
+  let [low, high] = [1, parts.length];
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (canFit(joinParts(middle))) low = middle;
+    else high = middle - 1;
+  }
+  return joinParts(low);
 }
 
 /**

@@ -1,18 +1,29 @@
-import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { create as parseFont } from 'fontkit';
+import { openSync } from 'fontkit';
 
 const { resolve } = createRequire(import.meta.url);
 
-const readFont = (style) => readFileSync(resolve(`source-sans/TTF/SourceSans3-${style}.ttf`));
+function loadFont(style) {
+  const font = openSync(resolve(`source-sans/TTF/SourceSans3-${style}.ttf`));
+  // The micro sign and Greek mu share a glyph, which is copied as whichever was requested first.
+  font.glyphsForString('\u00B5');
+  return font;
+}
 
-export const FONT_FILES = { regular: readFont('Regular'), bold: readFont('Semibold') };
+// Documents share the parsed fonts, because parsing them takes longer than typesetting a page.
+export const FONTS = { regular: loadFont('Regular'), bold: loadFont('Semibold') };
 
 export const UNPRINTABLE_MARK = '[?]';
 
-const regularFont = parseFont(FONT_FILES.regular);
-
 const DECORATIVE_CHARACTER = /[\p{Extended_Pictographic}\p{Emoji_Component}\p{Cf}]/u;
+
+/** The fonts decode their shaping tables on first use, which would slow the first request. */
+export function warmUpFonts() {
+  const words = 'The quick brown fox jumps over the lazy dog 0123456789 µg/L'.split(' ');
+  for (const font of Object.values(FONTS)) {
+    for (const word of words) font.layout(`${word} ${word.toUpperCase()}`);
+  }
+}
 
 /**
  * `text` on one line, with UNPRINTABLE_MARK for each run of characters that the font lacks. The
@@ -20,7 +31,7 @@ const DECORATIVE_CHARACTER = /[\p{Extended_Pictographic}\p{Emoji_Component}\p{Cf
  */
 export function convertToPrintable(text) {
   const characters = [...text.normalize('NFC').replace(/\s/g, ' ')].map((character) => {
-    if (regularFont.hasGlyphForCodePoint(character.codePointAt(0))) return character;
+    if (FONTS.regular.hasGlyphForCodePoint(character.codePointAt(0))) return character;
     return DECORATIVE_CHARACTER.test(character) ? '' : '\uFFFD';
   });
   return characters

@@ -2,11 +2,10 @@ import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { CONTENT_HEIGHT, CONTENT_WIDTH, drawLabel, drawLine, drawRule } from './drawing.js';
 import { drawFacts, fitFacts, measureFacts } from './factList.js';
-import { convertToPrintable, FONT_FILES, UNPRINTABLE_MARK } from './fonts.js';
+import { convertToPrintable, FONTS, UNPRINTABLE_MARK } from './fonts.js';
 import { drawResultTable, getTableHeight } from './resultTable.js';
 
 const TITLE = 'Preconception visit summary';
-const TOP_MARGIN = 36;
 const HEADER_HEIGHT = 46;
 const DESCRIPTION_WIDTH = 100;
 const SECTION_GAP = 9;
@@ -67,10 +66,11 @@ export function renderVisitSummary({ date, pages }, paperSize) {
     displayTitle: true,
     info: { Title: TITLE, Creator: 'Seedleaf' },
   });
-  for (const [name, bytes] of Object.entries(FONT_FILES)) document.registerFont(name, bytes);
+  for (const [name, font] of Object.entries(FONTS)) document.registerFont(name, font);
   pages.forEach((page, index) => {
     document.addPage({ size: paperSize.toUpperCase(), margin: 0 });
-    document.translate((document.page.width - CONTENT_WIDTH) / 2, TOP_MARGIN);
+    const { width, height } = document.page;
+    document.translate((width - CONTENT_WIDTH) / 2, (height - CONTENT_HEIGHT) / 2);
     drawHeader(document, page, `Prepared ${date} · Page ${index + 1} of ${pages.length}`);
     const footerTop = drawFooter(document, page);
     drawBody(document, page, { top: HEADER_HEIGHT + SECTION_GAP, bottom: footerTop - 2 });

@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePrivacyMask, useSheetRequest } from '../../../shared/components';
+import { useCycleTestWindows } from '../../planner';
 import { buildCycleMarks } from '../calendarMarks';
 import { CycleCalendar } from './CycleCalendar';
 import { CycleHistory } from './CycleHistory';
@@ -28,7 +29,8 @@ export function OwnCycle({ cycle }) {
   const periodSheet = useSheetRequest();
   const testSheet = useSheetRequest();
   const openPeriodSheet = periodSheet.open;
-  const marks = useMemo(() => buildCycleMarks(cycle), [cycle]);
+  const testWindows = useCycleTestWindows();
+  const marks = useMemo(() => buildCycleMarks(cycle, testWindows), [cycle, testWindows]);
 
   useEffect(() => {
     if (!shouldOpenLog) return;

@@ -1,0 +1,112 @@
+import { CYCLE_VISIT_KINDS } from '@seedleaf/domain';
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Card,
+  Divider,
+  Icon,
+  IconButton,
+  Notice,
+  Row,
+  Stack,
+  Text,
+  usePrivacyMask,
+} from '../../../shared/components';
+import { radii, spacing, useTheme } from '../../../shared/theme';
+import { useSelectionMutation } from '../queries';
+import { useVisitFormat } from '../useVisitFormat';
+import { VisitHeading } from './VisitHeading';
+
+function PreparationList({ preparations }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Stack gap="sm" style={[styles.preparations, { backgroundColor: colors.fill }]}>
+      <Text variant="label">{t('planner.howToPrepare')}</Text>
+      {(preparations.length > 0 ? preparations : ['none']).map((code) => (
+        <Row key={code} align="flex-start">
+          <Icon icon={Check} size={18} color="success" />
+          <Text variant="small" color="textSecondary" isFlexible>
+            {t(`planner.preparations.${code}`)}
+          </Text>
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
+function ReasonRow({ group, isDismissible }) {
+  const { t } = useTranslation();
+  const names = useVisitFormat().formatNames(group.markerCodes);
+  const dismissMutation = useSelectionMutation('dismiss', t('planner.dismissedToast'));
+  return (
+    <Row align="flex-start">
+      <View style={styles.texts}>
+        <Text variant="bodyStrong">{names}</Text>
+        <Text variant="small" color="textSecondary">
+          {group.reason}
+        </Text>
+      </View>
+      {isDismissible && (
+        <IconButton
+          isPlain
+          icon={X}
+          color="textSecondary"
+          label={t('planner.dismissLabel', { names })}
+          isDisabled={dismissMutation.isPending}
+          onPress={() => dismissMutation.mutate(group)}
+          style={styles.dismissButton}
+        />
+      )}
+    </Row>
+  );
+}
+
+function VisitDetails({ item }) {
+  const { t } = useTranslation();
+  const { formatNames, listReasons } = useVisitFormat();
+  const isOwn = item.owner === 'self';
+  const referredCodes = item.tests
+    .filter((test) => test.needsDoctorFirst)
+    .map((test) => test.markerCode);
+  return (
+    <>
+      {isOwn && CYCLE_VISIT_KINDS.includes(item.kind) && (
+        <Text variant="caption" color="textSecondary">
+          {item.collectionWindowStart
+            ? t('planner.window.estimated')
+            : t('planner.window.undatedOwn')}
+        </Text>
+      )}
+      <Divider />
+      {listReasons(item).map((group) => (
+        <ReasonRow key={group.reason} group={group} isDismissible={isOwn} />
+      ))}
+      {referredCodes.length > 0 && (
+        <Notice
+          tone="warning"
+          message={t('planner.doctorFirst', { names: formatNames(referredCodes) })}
+        />
+      )}
+      <PreparationList preparations={item.preparations} />
+    </>
+  );
+}
+
+export function VisitCard({ item }) {
+  const { isMasked } = usePrivacyMask();
+  return (
+    <Card>
+      <VisitHeading item={item} />
+      {!isMasked && <VisitDetails item={item} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  preparations: { padding: spacing.ms, borderRadius: radii.md },
+  texts: { flex: 1 },
+  dismissButton: { marginTop: -spacing.sm, marginRight: -spacing.ms },
+});
