@@ -91,7 +91,9 @@ export function findCollectionDate(dates, readings, dateOrder) {
   const labelledDates = dates.filter(hasCollectionLabel);
   const hasSeveralSpecimens = new Set(labelledDates.map(getDateKey)).size > 1;
   const candidates = [
-    listReadingDates(({ valueToken }) => valueToken.column?.date),
+    listReadingDates(
+      ({ valueToken, isLayoutUncertain }) => !isLayoutUncertain && valueToken.column?.date,
+    ),
     hasSeveralSpecimens
       ? listReadingDates(({ dateToken, dateAbove }) => dateToken ?? dateAbove)
       : labelledDates,

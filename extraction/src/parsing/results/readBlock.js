@@ -1,7 +1,15 @@
 import { mergeBoxes } from '../../boxes.js';
 import { getHorizontalGap } from '../../layout/geometry.js';
 import { createTermPattern, splitTerms } from '../lexicon.js';
-import { getPrintedText, isDate, isNumeric, isUnit, isWord } from '../tokens/token.js';
+import { isRangeRole } from '../structure/headers.js';
+import {
+  getPrintedText,
+  isDate,
+  isNumeric,
+  isPlainNumber,
+  isUnit,
+  isWord,
+} from '../tokens/token.js';
 import { isDuration } from '../tokens/units.js';
 import { FLAG_TERMS } from '../vocabulary/rangeTerms.js';
 import { NO_SPERM_TERMS } from '../vocabulary/reportTerms.js';
@@ -35,7 +43,7 @@ function readFlag({ token, entry }, ranges) {
 function findUnitToken(value, entries) {
   if (value.unit) return value.unit;
   const isOtherValue = (token) =>
-    token?.role === 'change' || entries.some(({ values }) => values.includes(token));
+    token && isPlainNumber(token) && token.role !== 'previous' && !isRangeRole(token.role);
   const isMeasure = (token) => isUnit(token) && !isDuration(token) && !isOtherValue(token.previous);
   const lines = [value.entry, ...entries.slice(0, MAX_LINES_TO_UNIT)].map((entry) => entry.line);
   const tokens = lines.flatMap((line) => line.tokens).filter((token) => !token.cell.isProse);

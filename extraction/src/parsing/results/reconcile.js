@@ -77,8 +77,7 @@ function reconcileMarker(results, dateOrder) {
 /** Beside a table, a sentence gives a result only if it is plainly about the member. */
 function filterSentences(results) {
   const hasTable = results.some(
-    ({ row, reading }) =>
-      row.markerCode && !reading.isSentence && reading.ranges.usedRanges.length > 0,
+    ({ reading }) => !reading.isSentence && (reading.hasOwnRange || reading.isInTable),
   );
   const isLetter = results.filter(({ reading }) => reading.isAboutMember).length > 1;
   if (!hasTable || isLetter) return results;

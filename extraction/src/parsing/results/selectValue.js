@@ -61,7 +61,11 @@ function selectEntries({ entries }, dateOrder) {
   if (datedEntries.length > 1 && datedEntries.includes(firstEntry)) {
     const dates = datedEntries.map((entry) => entry.tokens.find(isDate));
     const { index, isCertain } = findNewestDate(dates, dateOrder);
-    return { entries: [datedEntries[index]], isUncertain: !isCertain };
+    const lastIndex = entries.indexOf(datedEntries.at(-1));
+    const hasUndatedValue = entries
+      .slice(0, lastIndex + 2)
+      .some((entry) => hasValue(entry) && !datedEntries.includes(entry));
+    return { entries: [datedEntries[index]], isUncertain: !isCertain || hasUndatedValue };
   }
   const isOnNameLine = firstEntry === entries[0] || firstEntry.continuesName;
   if (isOnNameLine || firstEntry.hasNoResult) return { entries: [firstEntry] };

@@ -112,6 +112,7 @@ export function findClauses(tokens) {
     if (mention)
       clauses.push({
         mention,
+        isUpdate,
         valueToken,
         unitToken,
         precedingTokens,

@@ -14,7 +14,9 @@ import {
 import {
   COMMENTARY_TERMS,
   HISTORY_TERMS,
+  LIMIT_TERMS,
   PERSONAL_TERMS,
+  PRESENT_TERMS,
   REPORTING_TERMS,
 } from '../vocabulary/sentenceTerms.js';
 import { findClauses, splitSentences } from './clauses.js';
@@ -25,10 +27,14 @@ const REPORTING_PATTERN = createTermPattern(REPORTING_TERMS);
 const PERSONAL_PATTERN = createTermPattern(PERSONAL_TERMS);
 const COMMENTARY_PATTERN = createTermPattern(COMMENTARY_TERMS);
 const HISTORY_PATTERN = createTermPattern(HISTORY_TERMS);
+const PRESENT_PATTERN = createTermPattern(PRESENT_TERMS);
+const LIMIT_PATTERN = createTermPattern(LIMIT_TERMS);
+const MONTH_OF_MAY_PATTERN = /(?:in|\d) may|may \d/;
+const ASIDE_PATTERN = /^(?:,[^,]{1,60},|\([^)]{1,60}\))/;
 const PERIOD_PATTERN = new RegExp(String.raw`\b(?:in|im|en|last) (?:20\d\d|${MONTH})\b`);
 // In "ferritin was normal and her leptin was 9", the value belongs to another test.
 const NEW_SUBJECT_PATTERN =
-  /;|(?:,|\b(?:and|but|while|with|und|et|y)) (?!(?:which|at|is|was|has|came|measur|now|taken|it|a (?:marker|measure|level|value))|[a-z]+ at\b)[a-z]/;
+  /;|(?:,|\b(?:and|but|while|with|und|et|y)) (?!(?:which|at|is|was|has|came|measur|now|taken|it|a (?:marker|measure|level|value))|[a-z]+ at\b|(?:a|de|bei|mit)$)[a-z]/;
 
 /** A line break may have split the range into several tokens. */
 function readBounds([previous, token, separator, next]) {
@@ -50,18 +56,41 @@ function findRange(tokens) {
   return hasKeyword || (index === 1 && isBracketed(token)) ? { ...bounds, token } : undefined;
 }
 
-const isCommentary = (text) => COMMENTARY_PATTERN.test(text.replace(PERIOD_PATTERN, ''));
+const isCommentary = (text) => COMMENTARY_PATTERN.test(text.replace(MONTH_OF_MAY_PATTERN, ''));
 
-/** Tests that a clause states the member's current value: not a threshold, target or old value. */
-function statesResult({ mention: { lead, link }, valueToken, trailingTokens }) {
-  const trailingText = joinWords(trailingTokens);
+/** The words before a name, without the end of an aside on the test before it. */
+const getOwnLead = ({ lead }) => lead.slice(lead.lastIndexOf(')') + 1);
+
+/** Tests that a clause states the member's value, not a threshold or a target. */
+function statesResult({ mention, valueToken, trailingTokens }, isPersonal) {
+  const link = mention.link.replace(ASIDE_PATTERN, '');
   if (link.split(' ').length > MAX_LINK_WORDS || NEW_SUBJECT_PATTERN.test(link)) return false;
-  if (isCommentary(`${lead.split(/[,;]/).at(-1)} ${link}`.replace(/\d may|may \d/, '')))
-    return false;
-  if (HISTORY_PATTERN.test(`${lead} ${link.replace(/from .* to$/, '')} ${trailingText}`))
-    return false;
+  if (/which was/.test(link)) return true;
+  const lead = isPersonal ? getOwnLead(mention).split(/[,;]/).at(-1) : getOwnLead(mention);
+  if (isCommentary(`${lead} ${link}`) || LIMIT_PATTERN.test(lead)) return false;
   if (REPORTING_PATTERN.test(link)) return true;
-  return !valueToken.isVerbal && (PERSONAL_PATTERN.test(lead) || !isCommentary(trailingText));
+  return (
+    !valueToken.isVerbal &&
+    (PERSONAL_PATTERN.test(lead) || !isCommentary(joinWords(trailingTokens)))
+  );
+}
+
+/** "Last year" before a test also applies to the tests after it, up to a word such as "now". */
+function removeHistory(clauses) {
+  let isHistory = false;
+  return clauses.filter(({ mention, trailingTokens, isUpdate }, index) => {
+    // After another value, only the words since the last comma are about this test.
+    const lead =
+      index === 0
+        ? mention.lead
+        : getOwnLead(mention)
+            .split(/,| and /)
+            .at(-1);
+    const link = mention.link.replace(/from .* to$/, '');
+    if (isUpdate || PRESENT_PATTERN.test(`${mention.lead} ${link}`)) isHistory = false;
+    else isHistory ||= HISTORY_PATTERN.test(lead);
+    return !isHistory && !HISTORY_PATTERN.test(`${link} ${joinWords(trailingTokens)}`);
+  });
 }
 
 function createReading({ mention, valueToken, unitToken, ...clause }) {
@@ -80,7 +109,7 @@ function createReading({ mention, valueToken, unitToken, ...clause }) {
     isSentence: true,
     isOnNameLine: true,
     // "In 2024 her prolactin was 800" may be history.
-    isLayoutUncertain: PERIOD_PATTERN.test(`${mention.lead} ${trailingText}`),
+    isLayoutUncertain: PERIOD_PATTERN.test(`${getOwnLead(mention)} ${trailingText}`),
     nearbyText: `${mention.lead} ${mention.link}`,
     box: mergeBoxes(tokens.map(({ cell }) => cell)),
   };
@@ -89,11 +118,12 @@ function createReading({ mention, valueToken, unitToken, ...clause }) {
 function readSentence(tokens, page) {
   if (!tokens.some(isNumeric)) return [];
   const text = joinWords(tokens);
-  const isAboutMember = REPORTING_PATTERN.test(text) || PERSONAL_PATTERN.test(text);
-  if (!isAboutMember && isCommentary(text)) return [];
-  return findClauses(tokens)
-    .filter(statesResult)
-    .map((clause) => ({ ...createReading(clause), page, isAboutMember }));
+  const isPersonal = REPORTING_PATTERN.test(text) || PERSONAL_PATTERN.test(text);
+  const clauses = removeHistory(findClauses(tokens)).filter((clause) =>
+    statesResult(clause, isPersonal),
+  );
+  const isAboutMember = isPersonal || (clauses.length > 1 && !isCommentary(text));
+  return clauses.map((clause) => ({ ...createReading(clause), page, isAboutMember }));
 }
 
 /** Reads the results that the sentences of `paragraphs` state, as in a clinic's letter. */

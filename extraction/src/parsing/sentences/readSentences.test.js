@@ -98,3 +98,17 @@ Labor (3. ZT): FSH 10,8 IU/l, LH 4,6 IU/l, Östradiol 58
 pg/ml; TSH 3,4 mU/l.`,
   ['FSH 10.8 IU/l', 'LH 4.6 IU/l', 'ESTRADIOL 58 pg/ml', 'TSH 3.4 mU/l'],
 );
+
+testLayout(
+  'history extends over a list but not out of an aside',
+  `
+Last year her TSH was 5.2 mU/L and her free T4 was 11 pmol/L. Her AMH is 4.6 pmol/L
+(previously 6.8) and her FSH is 11.9 IU/L.`,
+  ['AMH 4.6 pmol/L', 'FSH 11.9 IU/L'],
+);
+
+testLayout(
+  'a reference limit is not the result',
+  'The lower limit for sperm concentration is 16 million/mL and yours was 9 million/mL.',
+  ['SPERM_CONCENTRATION 9 million/mL'],
+);

@@ -62,6 +62,14 @@ export function assignColumns(numericTokens, columns) {
   const hasResultColumn = columns.some(({ role }) => role === 'result');
   const assignedColumns = alignTokens(tokens, columns);
   const emptyColumns = columns.filter((column) => !assignedColumns.includes(column));
+  // A dated table with more numbers than dates has a column whose title was not read.
+  const datedCount = columns.filter(({ role }) => role === 'result' || role === 'previous').length;
+  const numberCount = tokens.filter(
+    (token, index) =>
+      isPlainNumber(token) && !/other|change|low|high/.test(assignedColumns[index].role),
+  ).length;
+  const hasUntitledDate =
+    columns.some(({ date, role }) => date && role === 'result') && numberCount > datedCount;
   assignedColumns.forEach((column, index) => {
     const token = tokens[index];
     const distance = getDistance(token, column);
@@ -70,10 +78,8 @@ export function assignColumns(numericTokens, columns) {
     if (TEXT_ROLES.has(column.role) || (column.role === 'unknown' && !hasResultColumn)) return;
     token.column = column;
     token.role = column.role;
-    token.isMisaligned =
-      distance > 0 &&
-      emptyColumns.some(
-        (other) => other.role === 'previous' && getDistance(token, other) < 2 * distance,
-      );
+    const isNearPrevious = (other) =>
+      other.role === 'previous' && getDistance(token, other) < 2 * distance;
+    token.isMisaligned = hasUntitledDate || emptyColumns.some(isNearPrevious);
   });
 }

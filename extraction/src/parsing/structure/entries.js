@@ -1,13 +1,9 @@
 import { getHorizontalGap } from '../../layout/geometry.js';
-import { createTermPattern } from '../lexicon.js';
 import { isNumeric } from '../tokens/token.js';
-import { NO_RESULT_TERMS } from '../vocabulary/reportTerms.js';
 import { applyCaptionRole, attachCaptions, markDatedValues } from './captions.js';
 import { assignColumns } from './columns.js';
-import { isModifier, isTestName, joinLabels } from './labels.js';
+import { isModifier, isTestName, joinLabels, NO_RESULT_PATTERN } from './labels.js';
 import { listValues } from './values.js';
-
-const NO_RESULT_PATTERN = createTermPattern(NO_RESULT_TERMS);
 
 const isUnderOtherTitle = (cell, { columns, isInTable }) =>
   isInTable &&

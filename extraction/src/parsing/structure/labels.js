@@ -15,7 +15,7 @@ import {
 import { isDuration } from '../tokens/units.js';
 import { HEADER_TERMS } from '../vocabulary/headerTerms.js';
 import { RANGE_TERMS } from '../vocabulary/rangeTerms.js';
-import { METADATA_TERMS, METHOD_LABEL_TERMS } from '../vocabulary/reportTerms.js';
+import { METADATA_TERMS, METHOD_LABEL_TERMS, NO_RESULT_TERMS } from '../vocabulary/reportTerms.js';
 
 export const segmentHeader = createLexicon(HEADER_TERMS);
 export const segmentRangeLabel = createLexicon(RANGE_TERMS);
@@ -24,6 +24,7 @@ const MAX_LABEL_LENGTH = 120;
 const MAX_LABEL_WORDS = 13;
 const UNKNOWN_MATCH = matchName('unknown');
 const METADATA_PATTERN = createTermPattern(METADATA_TERMS);
+export const NO_RESULT_PATTERN = createTermPattern(NO_RESULT_TERMS);
 const METHOD_PATTERN = createTermPattern(METHOD_LABEL_TERMS);
 
 const isFullyKnown = (terms) => listUnknownTerms(terms).length === 0;
@@ -34,6 +35,7 @@ function classifyLabel(text, match) {
   const isMetadata = startsWith(text, METADATA_PATTERN);
   if (match.isAnalyte)
     return isMetadata && match.terms[0].tags.length === 0 ? 'metadata' : 'analyte';
+  if (startsWith(text, NO_RESULT_PATTERN)) return 'caption';
   if (match.unknownCount === 0) return 'qualifier';
   if (isFullyKnown(segmentRangeLabel(text)) || isFullyKnown(segmentHeader(text))) return 'caption';
   return isMetadata ? 'metadata' : 'unknown';

@@ -16,6 +16,7 @@ function findHeaderAnchors(line) {
   const roles = line.cells.map((cell) => getRole(readTitles(cell)[0].tags));
   const startsTable = (index) =>
     roles[index] === 'name' &&
+    roles.indexOf('name') < index &&
     roles.slice(0, index).includes('result') &&
     roles.includes('result', index);
   return line.cells.filter((_, index) => index === 0 || startsTable(index));

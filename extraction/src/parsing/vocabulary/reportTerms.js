@@ -49,7 +49,7 @@ export const DATE_LABEL_TERMS = {
   other: `birth, dob, d.o.b, born, received?, receipt, reached, report(?:ed|ing)?, printed, issued,
     resulted, released, filed, entered, ordered, registered, registration, authori[sz]ed, lmp,
     period, previous, prior, last, next, repeat, geb[a-z]*, [a-z]*eingang[a-z]*, befund[a-z]*,
-    nee?, naissance, edite, recu, nacimiento, recepcion, informe, emision, impresion`,
+    verified, requested, rendu, emitido, nee?, naissance, edite, recu, nacimiento, recepcion, informe, emision, impresion`,
   nonEnglishCollection: `[a-z]*(?:ent|ab)nahme[a-z]*, entnommen, abgenommen, [a-z]*gewinnung,
     [a-z]*abgabe[a-z]*, probendatum, prelevee?s?, prelevement, recueil(?:li)?, prise de sang, toma,
     tomada, extracci[a-z]*, extraida, recogida, recolecci[a-z]*, obtenci[a-z]*, muestra, muestreo`,

@@ -23,13 +23,20 @@ export const HISTORY_TERMS = `previous, previously, prior, earlier, last year, l
   originally, initially, formerly, vorwert, zuvor, damals, vorjahr, letztes jahr, precedemment,
   precedent, anterieur, an dernier, annee derniere, anterior, previo, previa, ano pasado`;
 
+export const PRESENT_TERMS = `now, today, current, currently, this time, latest, recent, repeat, jetzt,
+  aktuell[a-z]*, maintenant, actuel[a-z]*, ahora, actual[a-z]*`;
+
+/** Precede the name of a test whose reference limit follows. */
+export const LIMIT_TERMS = `(?:limit|reference value|minimum|maximum) (?:for|of), ^(?:an? )?(?:normal|optimal),
+  grenzwert, seuil, limite`;
+
 /** Directly precede a value that is not the current result: "down from 6.8". */
 export const COMPARISON_TERMS = `from, by, than, versus, vs, compared with, compared to, against, von,
   gegenuber, contre, frente a, desde`;
 
 /** Directly precede a newer value of the test just named: "and is now 450". */
 export const UPDATE_TERMS = `(?:and|but|it|this) (?:is|was|has|had) (?:now|currently), (?:and|but) now, ^now,
-  on repeat, (?:and|but|it|this) (?:has )?(?:since |now )?(?:risen|fallen|improved|dropped), jetzt,
+  (?:yours|hers|his) (?:is|was), on repeat, (?:and|but|it|this) (?:has )?(?:since |now )?(?:risen|fallen|improved|dropped), jetzt,
   aktuell, maintenant, actuellement, ahora, actualmente`;
 
 /** Occur in sentences but not in the names of tests. */
