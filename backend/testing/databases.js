@@ -28,17 +28,18 @@ export async function queryServer(sql, values) {
   }
 }
 
-export function createDatabase(databaseName) {
-  const name = pg.escapeIdentifier(databaseName);
-  return queryServer(`create database ${name} template template0 encoding 'UTF8'`);
+export function createDatabase(databaseName, templateName = 'template0') {
+  const [name, template] = [databaseName, templateName].map(pg.escapeIdentifier);
+  return queryServer(`create database ${name} template ${template} encoding 'UTF8'`);
 }
 
 export function dropDatabase(databaseName) {
   return queryServer(`drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`);
 }
 
-export async function createTestDatabase() {
+export async function createTestDatabase(templateName) {
   const databaseName = `seedleaf_test_${randomBytes(6).toString('hex')}`;
-  await createDatabase(databaseName);
-  return { databaseUrl: getDatabaseUrl(databaseName), drop: () => dropDatabase(databaseName) };
+  await createDatabase(databaseName, templateName);
+  const databaseUrl = getDatabaseUrl(databaseName);
+  return { databaseName, databaseUrl, drop: () => dropDatabase(databaseName) };
 }
