@@ -25,7 +25,7 @@ function isSemenResult({ name, section, printedUnit }, hasKnownUnit, context) {
 }
 
 function isBloodResult({ name, section, unitToken, nearbyText, ranges }, hasKnownUnit, context) {
-  const { rule, unknownCount, isCorrected } = name.match;
+  const { rule, unbracketedUnknownCount, isCorrected } = name.match;
   if (context.sex && !isMarkerForSex(rule.markerCode, context.sex)) return false;
   // Urine glucose has no lower limit.
   const hasBloodRange = rule.markerCode === 'GLUCOSE_FASTING' && ranges.labRange?.low > 0;
@@ -37,7 +37,7 @@ function isBloodResult({ name, section, unitToken, nearbyText, ranges }, hasKnow
   const hasOtherUnit = Boolean(unitToken) && !hasKnownUnit;
   const isOtherQuantity =
     hasOtherUnit &&
-    (unknownCount > 0 ||
+    (unbracketedUnknownCount > 0 ||
       isCorrected ||
       ['%', ...(EXCLUDED_UNITS[rule.markerCode] ?? [])].includes(unitToken.text));
   if (isOtherSpecimen || isOtherQuantity) return false;

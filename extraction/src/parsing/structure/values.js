@@ -22,7 +22,7 @@ function hasRangeCaption({ captionTokens }) {
 /** Decides whether "<0.2" is a result or a one-sided range. */
 function isCensoredValue(token, numerics, name) {
   if (hasRangeCaption(token)) return false;
-  if (token.role === 'result') return true;
+  if (token.role === 'result') return !(token.isVerbal && token.cell.label?.kind === 'analyte');
   const isWrittenAsRange = token.isVerbal || isBracketed(token) || /[=≤≥]/.test(token.text);
   const isTextResult = ({ cell }) => cell.label?.kind === 'unknown' && cell.label !== name;
   if (isWrittenAsRange || token.captionTokens.some(isTextResult)) return false;
