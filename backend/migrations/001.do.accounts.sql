@@ -51,7 +51,8 @@ create table staff_accesses (
 create index on staff_accesses (user_id, created_at);
 create index on staff_accesses (staff_id);
 
-create table rate_limit_counters (
+-- Unlogged, so that counting a request waits for no disk. A crash of PostgreSQL resets the counts.
+create unlogged table rate_limit_counters (
   -- SHA-256 of the limit's name and its subject: an email, a user id or an IP address.
   key_hash bytea primary key,
   request_count integer not null,
@@ -62,4 +63,12 @@ create table rate_limit_counters (
 create table unreferenced_files (
   file_path text primary key,
   delete_after timestamptz not null
+);
+
+-- One row for each running job, renewed by its worker.
+create table job_leases (
+  id uuid primary key default gen_random_uuid(),
+  job_id uuid not null unique,
+  queue_name text not null,
+  expires_at timestamptz not null
 );

@@ -27,6 +27,10 @@ export function buildApp({ databasePool, jobQueue, fileStore, clock, config, log
   });
 
   app.addHook('onRequest', setResponseHeaders);
+  // `close` ends only idle connections. A busy one would stay open for the keep-alive timeout.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) =>
     handleError(createNotFoundError('address'), request, reply),

@@ -1,5 +1,5 @@
 import { setMaxListeners } from 'node:events';
-import { pollJobs, runNextJob } from './infrastructure/jobRunner.js';
+import { pollAbandonedJobs, pollJobs, runNextJob } from './infrastructure/jobRunner.js';
 import { createContext, jobs } from './moduleRegistry.js';
 
 export function buildWorker({
@@ -26,6 +26,7 @@ export function buildWorker({
           pollJobs(context, job, { logger, signal }),
         ),
       );
+      pollingLoops.push(pollAbandonedJobs(context, { logger, signal }));
     },
 
     /** Resolves once the jobs in progress have finished. */

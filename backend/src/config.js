@@ -1,3 +1,4 @@
+import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
@@ -25,6 +26,14 @@ const fileContentSchema = z.string().transform((filePath, context) => {
     return z.NEVER;
   }
 });
+
+function isTlsKeyPairValid({ TLS_CERTIFICATE_FILE: cert, TLS_KEY_FILE: key }) {
+  try {
+    return !cert || !key || new X509Certificate(cert).checkPrivateKey(createPrivateKey(key));
+  } catch {
+    return false;
+  }
+}
 
 const databaseSettingsSchema = z.object({
   DATABASE_URL: z
@@ -65,6 +74,10 @@ const settingsSchema = databaseSettingsSchema
   .refine((settings) => !settings.TLS_CERTIFICATE_FILE === !settings.TLS_KEY_FILE, {
     path: ['TLS_CERTIFICATE_FILE'],
     error: 'and TLS_KEY_FILE must be set together',
+  })
+  .refine(isTlsKeyPairValid, {
+    path: ['TLS_CERTIFICATE_FILE'],
+    error: 'and TLS_KEY_FILE must hold a certificate and its unencrypted private key, in PEM',
   })
   .refine(
     ({ HOST, TLS_KEY_FILE, TLS_PROXY_ADDRESSES }) =>

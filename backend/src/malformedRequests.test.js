@@ -73,14 +73,11 @@ describe('no edge value causes a server error', () => {
     it(routeName, async (test) => {
       scenario ??= await createMemberScenario(server);
       if (endsScenario) test.after(() => (scenario = null));
-      const { schema, config } = server.routes.find(
-        ({ method, url }) => `${method} ${url}` === routeName,
-      );
+      const { schema } = server.routes.find(({ method, url }) => `${method} ${url}` === routeName);
       const client = scenario.clients[access] ?? scenario.clients.owner;
       const request = buildRouteRequest(routeName, scenario);
       for (const { url, body } of [...generateRequests(request, schema), request]) {
-        if (config.rateLimit)
-          await server.context.database.query('delete from rate_limit_counters');
+        await server.context.database.query('delete from rate_limit_counters');
         const { status } = await client[request.method](url, body);
         assert.ok(
           status < 500,

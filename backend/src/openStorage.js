@@ -13,7 +13,10 @@ export const attributeErrorTo = (settingName) => (cause) => {
 export async function openDatabase(config, logger) {
   const databasePool = createDatabasePool({ ...config, logger });
   await databasePool.query('select 1').catch(attributeErrorTo('DATABASE_URL'));
-  await migrateDatabase(databasePool);
+  await migrateDatabase(databasePool).catch(async (error) => {
+    await databasePool.end();
+    throw error;
+  });
   return databasePool;
 }
 

@@ -34,6 +34,7 @@ export async function startServer({ config, mailer, logger, servesApi = true }) 
   const worker = config.runsJobs ? await startWorker(dependencies) : null;
   const app = servesApi ? await startApi(dependencies) : null;
   return {
+    url: app?.listeningOrigin,
     async close() {
       await Promise.all([app?.close(), worker?.close()]);
       await storage.close();

@@ -30,3 +30,25 @@ export async function expectSuccess(pendingResponse) {
   if (status >= 300) throw new Error(`Expected 2xx, received ${status}: ${JSON.stringify(body)}`);
   return body;
 }
+
+/** Returns a `sendRequest` that calls the server at `baseUrl` over HTTP. */
+export function createHttpSender(baseUrl) {
+  return async ({ method, url, token, body, headers }) => {
+    const isJsonBody = body !== undefined && !(body instanceof FormData);
+    const response = await fetch(baseUrl + url, {
+      method,
+      headers: {
+        ...headers,
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(isJsonBody && { 'content-type': 'application/json' }),
+      },
+      body: isJsonBody ? JSON.stringify(body) : body,
+    });
+    const isJson = response.headers.get('content-type')?.startsWith('application/json');
+    return {
+      status: response.status,
+      headers: Object.fromEntries(response.headers),
+      body: isJson ? await response.json() : Buffer.from(await response.arrayBuffer()),
+    };
+  };
+}

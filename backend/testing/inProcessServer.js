@@ -41,8 +41,7 @@ export async function openInProcessServer({
     clock,
     sentMail,
     runJobs: worker.drainQueues,
-    runJob: (name, data = {}, attempt = { isLastAttempt: false }) =>
-      jobs.find((job) => job.name === name).handle(context, data, attempt),
+    runJob: (name, data = {}) => jobs.find((job) => job.name === name).handle(context, data),
     async close() {
       await Promise.all([app.close(), worker.stop()]);
       await extractor?.close?.();

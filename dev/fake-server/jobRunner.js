@@ -1,4 +1,4 @@
-/** Runs the modules' jobs on demand, each as its last attempt. */
+/** Runs the modules' jobs on demand, without retries. */
 export function createJobRunner(context, modules) {
   const jobs = modules.flatMap((module) => module.jobs ?? []);
   const queuedJobs = context.getTable('jobs');
@@ -6,7 +6,7 @@ export function createJobRunner(context, modules) {
   function runJob(name, data = {}) {
     const job = jobs.find((other) => other.name === name);
     if (!job) throw new Error(`No module of the fake server declares a job named "${name}".`);
-    return context.runTransaction(() => job.handle(context, data, { isLastAttempt: true }));
+    return context.runTransaction(() => job.handle(context, data));
   }
 
   async function runJobs() {

@@ -18,6 +18,11 @@ export function createDatabasePool({ databaseUrl, poolSize = 10, logger }) {
     max: poolSize,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
+    // A frozen or disconnected process loses its locks, and its waiters cannot occupy the pool.
+    idle_in_transaction_session_timeout: 60_000,
+    lock_timeout: 10_000,
   });
   // An `error` event without a listener ends the process. The pool reports idle connections; a
   // connection in use reports the loss through its next query.
@@ -87,6 +92,8 @@ export async function runTransaction(context, callback) {
 /** Calls `callback(client)` in a transaction, in one starting process at a time. */
 export function runWithStartupLock(databasePool, callback) {
   return runTransaction({ database: databasePool }, async ({ database }) => {
+    // A migration, in this process or another, may take any time.
+    await database.query('set local lock_timeout = 0');
     await database.query('select pg_advisory_xact_lock($1)', [STARTUP_LOCK_ID]);
     return callback(database);
   });

@@ -2,7 +2,7 @@
 // The file's relative path is authenticated too, so a file moved to another path fails to open.
 import { createCipheriv, createDecipheriv, createHmac, randomBytes } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { mkdir, open, opendir, readdir, rm } from 'node:fs/promises';
+import { access, constants, mkdir, open, opendir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
@@ -52,6 +52,7 @@ export async function openFileStore({ directory, encryptionKey }) {
     .digest()
     .subarray(0, KEY_ID_LENGTH);
   await mkdir(directory, { recursive: true, mode: 0o700 });
+  await access(directory, constants.W_OK);
   const storedKeyId = await findStoredKeyId(directory);
   if (storedKeyId && !storedKeyId.equals(keyId)) {
     throw new Error(`FILE_ENCRYPTION_KEY is not the key that encrypted the files in ${directory}`);
@@ -91,7 +92,7 @@ export async function openFileStore({ directory, encryptionKey }) {
 
     readFile: async (filePath) => buffer(await openReadStream(filePath)),
 
-    /** Resolves once `source`, a Buffer or a Readable, would survive a power failure. */
+    /** Resolves once `source`, a Buffer or a stream, would survive a power failure. */
     async writeFile(filePath, source) {
       const absolutePath = path.join(directory, filePath);
       await mkdir(path.dirname(absolutePath), { recursive: true, mode: 0o700 });

@@ -1,7 +1,10 @@
 import PgBoss from 'pg-boss';
 import { runWithStartupLock } from './database.js';
 
-const createExecutor = (database) => ({ executeSql: (sql, values) => database.query(sql, values) });
+/** Adapts a pool or a client in a transaction to the `db` option of pg-boss. */
+export function createExecutor(database) {
+  return { executeSql: (sql, values) => database.query(sql, values) };
+}
 
 function getQueueOptions(job) {
   const { expireInSeconds = 120, retryLimit = 5, retryDelay = 2, retryBackoff = true } = job;
@@ -11,7 +14,7 @@ function getQueueOptions(job) {
 
 /**
  * Starts pg-boss with one queue per entry of `jobs`. With `hasTimers`, this process also fires
- * cron schedules and requeues the jobs of dead workers.
+ * cron schedules and retries jobs that have run past their `expireInSeconds`.
  */
 export async function startJobQueue({ databasePool, jobs, logger, hasTimers = true }) {
   const jobQueue = new PgBoss({

@@ -1,38 +1,68 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import {
+  failAbandonedJobs,
+  LEASE_RENEWAL_INTERVAL_MS,
+  leaseNextJob,
+  renewLease,
+  settleLeasedJob,
+} from './jobLeases.js';
 import { serializeError } from './logger.js';
 import { isAccountClosedError } from './memberTransaction.js';
 
 /** Runs the next queued instance of `job`. Returns false when its queue is empty. */
 export async function runNextJob(context, job, logger) {
-  const { jobQueue } = context;
-  const [instance] = await jobQueue.fetch(job.name, { includeMetadata: true });
-  if (!instance) return false;
+  const lease = await leaseNextJob(context, job.name);
+  if (!lease) return false;
+  const { leaseId, jobId, data } = lease;
+  const jobLogger = logger.child({ job: job.name, jobId });
+  const startTime = performance.now();
+  const renewalTimer = setInterval(() => {
+    renewLease(context, leaseId).catch((err) => jobLogger.warn({ err }, 'job lease not renewed'));
+  }, LEASE_RENEWAL_INTERVAL_MS);
+
+  let failure;
   try {
-    const isLastAttempt = instance.retryCount >= instance.retryLimit;
-    await job.handle(context, instance.data ?? {}, { isLastAttempt });
+    jobLogger.debug('job started');
+    await job.handle(context, data);
+    jobLogger.debug({ durationMs: Math.round(performance.now() - startTime) }, 'job completed');
   } catch (error) {
     if (!isAccountClosedError(error)) {
-      logger.error({ err: error, job: job.name, jobId: instance.id }, 'job failed');
-      await jobQueue.fail(job.name, instance.id, serializeError(error));
-      return true;
+      jobLogger.error({ err: error }, 'job failed');
+      failure = serializeError(error);
     }
+  } finally {
+    clearInterval(renewalTimer);
   }
-  await jobQueue.complete(job.name, instance.id);
+  await settleLeasedJob(context, leaseId, failure);
   return true;
 }
 
-/**
- * Runs instances of `job` until `signal` aborts. pg-boss's own `work` sleeps between jobs even
- * when more are queued, and leaves a rejection unhandled when PostgreSQL restarts during a job.
- */
-export async function pollJobs(context, job, { logger, signal }) {
-  const intervalMs = (job.pollingIntervalSeconds ?? 2) * 1000;
+/** Calls `poll` until `signal` aborts, and waits `intervalMs` unless it resolves to true. */
+async function runPollingLoop(poll, intervalMs, { logger, signal }) {
+  let isFailing = false;
   while (!signal.aborted) {
-    const hasRun = await runNextJob(context, job, logger).catch((error) => {
-      logger.error({ err: error, job: job.name }, 'job state not saved; it runs again on expiry');
-      return false;
-    });
+    try {
+      const hasRun = await poll();
+      isFailing = false;
+      if (hasRun) continue;
+    } catch (error) {
+      if (!isFailing) logger.error({ err: error }, 'job queue unavailable');
+      isFailing = true;
+    }
     // `sleep` rejects only on abort, which ends the loop.
-    if (!hasRun) await sleep(intervalMs, undefined, { signal }).catch(() => {});
+    await sleep(intervalMs, undefined, { signal }).catch(() => {});
   }
+}
+
+/**
+ * Runs instances of `job` until `options.signal` aborts. pg-boss's own `work` sleeps between jobs
+ * even when more are queued, and cannot take a job and its lease in one transaction.
+ */
+export function pollJobs(context, job, options) {
+  const intervalMs = (job.pollingIntervalSeconds ?? 2) * 1000;
+  return runPollingLoop(() => runNextJob(context, job, options.logger), intervalMs, options);
+}
+
+export function pollAbandonedJobs(context, options) {
+  return runPollingLoop(() => failAbandonedJobs(context), LEASE_RENEWAL_INTERVAL_MS, options);
 }

@@ -19,16 +19,32 @@ export function lockMembers({ database }, userIds) {
   );
 }
 
+const lastTasksByUserId = new Map();
+
+/** Starts `task` once this process's earlier tasks for `userId` have settled. */
+async function runSerially(userId, task) {
+  const result = Promise.resolve(lastTasksByUserId.get(userId)).then(task, task);
+  lastTasksByUserId.set(userId, result);
+  try {
+    return await result;
+  } finally {
+    if (lastTasksByUserId.get(userId) === result) lastTasksByUserId.delete(userId);
+  }
+}
+
 /**
  * Calls `callback(context, user)` in a transaction that holds the lock on the user's row, which
  * serialises one member's writes with each other and with the deletion of the account.
  */
 export function runMemberTransaction(outerContext, userId, callback) {
-  return runTransaction(outerContext, async (context) => {
-    const [user] = await lockMembers(context, [userId]);
-    if (!user) {
-      throw new DomainError(ACCOUNT_CLOSED, 'This account has been deleted.', { status: 404 });
-    }
-    return callback(context, user);
-  });
+  const runLocked = () =>
+    runTransaction(outerContext, async (context) => {
+      const [user] = await lockMembers(context, [userId]);
+      if (!user) {
+        throw new DomainError(ACCOUNT_CLOSED, 'This account has been deleted.', { status: 404 });
+      }
+      return callback(context, user);
+    });
+  // Waiting for the row lock takes a connection, so one member's burst could exhaust the pool.
+  return outerContext.isInTransaction ? runLocked() : runSerially(userId, runLocked);
 }

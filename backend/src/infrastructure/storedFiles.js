@@ -63,27 +63,40 @@ async function deleteUnclaimedFiles(context, filePaths) {
   await deleteUnreferencedFiles(context);
 }
 
-/**
- * Writes `sources` (Buffers or Readables) durably, then calls `callback(context, filePaths, user)`
- * in a member transaction to insert the rows that reference them. Unless that transaction
- * commits, the files are deleted.
- */
-export async function storeFiles(outerContext, userId, sources, callback) {
-  const { database, fileStore, isInTransaction } = outerContext;
-  if (isInTransaction) throw new Error('storeFiles must be called outside a transaction');
+async function writeUnreferencedFiles(context, filePaths, sources) {
+  const { database, fileStore } = context;
   // A Readable that fails before its turn must not end the process; reading it throws the error.
   for (const source of sources) source.on?.('error', () => {});
-  const filePaths = sources.map(() => `${userId}/${randomUUID()}`);
-  await insertUnreferencedFiles(database, filePaths, getTimeAfter(outerContext, WRITE_TIMEOUT_MS));
+  await insertUnreferencedFiles(database, filePaths, getTimeAfter(context, WRITE_TIMEOUT_MS));
   const writes = sources.map((source, index) => fileStore.writeFile(filePaths[index], source));
+  // No write may still be running when a failure leads to the deletion of the files.
+  await Promise.allSettled(writes);
+  await Promise.all(writes);
+}
+
+/**
+ * Writes `sources` (Buffers or streams) durably, then calls `callback(context, filePaths, user)`
+ * in a member transaction to insert the rows that reference them. Unless that transaction
+ * commits, the files are deleted. An array of sources is written concurrently, and an async
+ * iterable one source at a time.
+ */
+export async function storeFiles(outerContext, userId, sources, callback) {
+  const { fileStore, isInTransaction } = outerContext;
+  if (isInTransaction) throw new Error('storeFiles must be called outside a transaction');
+  const filePaths = [];
+  function writeBatch(batch) {
+    const batchPaths = batch.map(() => `${userId}/${randomUUID()}`);
+    filePaths.push(...batchPaths);
+    return writeUnreferencedFiles(outerContext, batchPaths, batch);
+  }
   try {
-    await Promise.all(writes);
+    if (Array.isArray(sources)) await writeBatch(sources);
+    else for await (const source of sources) await writeBatch([source]);
     return await runMemberTransaction(outerContext, userId, async (context, user) => {
       await claimFiles(context, filePaths);
       return callback(context, filePaths, user);
     });
   } catch (error) {
-    await Promise.allSettled(writes);
     if (isAccountClosedError(error)) await fileStore.deleteMemberFiles(userId);
     // If the database is unreachable, fileDeletionJob deletes the files after WRITE_TIMEOUT_MS.
     await deleteUnclaimedFiles(outerContext, filePaths).catch(() => {});

@@ -7,6 +7,8 @@ const CLIENT_ERRORS_BY_STATUS = {
 };
 
 const STORAGE_FULL_CODES = ['ENOSPC', 'EDQUOT', '53100'];
+// PostgreSQL is unreachable, restarting or out of connections, or a lock wait timed out.
+const UNAVAILABLE_CODES = ['ECONNREFUSED', '57P01', '57P02', '57P03', '53300', '55P03'];
 
 /** The DomainError to answer for any thrown `error`. It never repeats an internal message. */
 function convertError(error) {
@@ -19,6 +21,10 @@ function convertError(error) {
   if (STORAGE_FULL_CODES.includes(error.code)) {
     const message = "We're out of storage space, so nothing was saved. Please try again later.";
     return new DomainError('storage_full', message, { status: 507 });
+  }
+  if (UNAVAILABLE_CODES.includes(error.code)) {
+    const message = 'Seedleaf is busy at the moment. Please try again shortly.';
+    return new DomainError('unavailable', message, { status: 503 });
   }
   const message = 'Something went wrong on our side. Please try again.';
   return new DomainError('internal_error', message, { status: 500 });

@@ -15,7 +15,11 @@ export const RATE_LIMITS = {
   upload: { windowMinutes: 60, perAccount: 100, perNetwork: 3000 },
   question: { windowMinutes: 60, perAccount: 20, perNetwork: 1000 },
   export: { windowMinutes: 60, perAccount: 10, perNetwork: 300 },
+  visitSummary: { windowMinutes: 60, perAccount: 120 },
+  write: { windowMinutes: 60, perAccount: 2000 },
 };
+
+const WRITE_METHODS = ['POST', 'PUT', 'PATCH'];
 
 export const rateLimitCleanupJob = {
   name: 'delete-expired-rate-limits',
@@ -30,7 +34,7 @@ function listCounters(limitName, request) {
   return [
     { keyHash: hashKey(getClientNetwork(request.ip)), maxCount: perNetwork },
     { keyHash: hashKey(request.user?.id ?? request.body.email), maxCount: perAccount },
-  ];
+  ].filter(({ maxCount }) => maxCount !== undefined);
 }
 
 function incrementCounter(context, keyHash, windowMinutes) {
@@ -81,10 +85,13 @@ function limitHandler(context, limitName, handler) {
   };
 }
 
-/** Applies to each route of `app` the entry of RATE_LIMITS that its `config.rateLimit` names. */
+/**
+ * Applies to each route of `app` the entry of RATE_LIMITS that its `config.rateLimit` names. A
+ * route that can add rows defaults to `write`; null exempts it.
+ */
 export function registerRateLimits(app, context) {
   app.addHook('onRoute', (route) => {
-    const limitName = route.config.rateLimit;
-    if (limitName) route.handler = limitHandler(context, limitName, route.handler);
+    const { rateLimit = WRITE_METHODS.includes(route.method) ? 'write' : null } = route.config;
+    if (rateLimit) route.handler = limitHandler(context, rateLimit, route.handler);
   });
 }

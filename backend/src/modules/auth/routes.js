@@ -42,7 +42,7 @@ export function registerRoutes(app, context) {
   app.post(
     '/auth/signout',
     {
-      config: { roles: ALL_ROLES },
+      config: { roles: ALL_ROLES, rateLimit: null },
       schema: { summary: 'Revoke this token', response: { 200: emptyResponseSchema } },
     },
     (request) => signOut(context, request.token),

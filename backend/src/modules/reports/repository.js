@@ -39,6 +39,16 @@ export function listReports(database, userId) {
   );
 }
 
+export function getReportUsage(database, userId) {
+  return queryRow(
+    database,
+    `select (select count(*) from reports where user_id = $1) as report_count,
+       (select count(*) from results where user_id = $1) as result_count,
+       (select coalesce(sum(byte_count), 0) from report_files where user_id = $1) as byte_count`,
+    [userId],
+  );
+}
+
 export function updateReport(database, userId, report) {
   const { id, status, errorText, collectedOn, labName, printedCollectedOn, confirmedAt } = report;
   return queryRow(

@@ -43,7 +43,7 @@ async function registerUploadRoute(app, context) {
       // The body is still a stream at this stage; parseUpload validates it.
       validatorCompiler: () => () => true,
     },
-    async (request) => uploadReport(context, request.user, await parseUpload(request)),
+    (request) => uploadReport(context, request.user, parseUpload(request)),
   );
 }
 

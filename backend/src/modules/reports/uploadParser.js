@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { Readable } from 'node:stream';
 import {
   assertReportFiles,
   assertUploadLimits,
@@ -15,34 +14,32 @@ const SIGNATURE_BYTES = 4096;
 /** `fileSize` exceeds the report's limit so that `assertUploadLimits` sees the excess and names it. */
 export const MULTIPART_LIMITS = { fileSize: MAX_REPORT_BYTES + 1, fieldSize: 4096, parts: 32 };
 
-/** Stops at the first byte over the report's limits, which bounds the memory of one request. */
-async function readParts(request) {
-  const fields = {};
-  const files = [];
-  for await (const part of request.parts()) {
-    if (part.type === 'field') {
-      fields[part.fieldname] = part.value;
-      continue;
-    }
-    const file = { chunks: [], size: 0 };
-    files.push(file);
-    for await (const chunk of part.file) {
-      file.chunks.push(chunk);
-      file.size += chunk.length;
-      assertUploadLimits(files);
-    }
+/** Yields the items of a part of the request's body, and blames the request for any error. */
+async function* readBody(iterable) {
+  try {
+    yield* iterable;
+  } catch {
+    const message = "The upload was incomplete or wasn't multipart form data. Please try again.";
+    throw new DomainError('malformed_upload', message);
   }
-  return { fields, files };
 }
 
-async function describeFile({ chunks, size }, fileIndex, files) {
+/** Yields the chunks of `stream`, up to the first that exceeds the limits of a report's `files`. */
+async function* measureChunks(stream, file, files) {
   const hash = createHash('sha256');
-  for (const chunk of chunks) hash.update(chunk);
+  for await (const chunk of readBody(stream)) {
+    if (file.size < SIGNATURE_BYTES) file.header = Buffer.concat([file.header, chunk]);
+    file.size += chunk.length;
+    assertUploadLimits(files);
+    hash.update(chunk);
+    yield chunk;
+  }
+  file.contentHash = hash.digest('hex');
+}
+
+async function describeFile({ header, size, contentHash }, fileIndex, files) {
   try {
-    const { mimeType } = await detectFileType(
-      Buffer.concat(chunks, Math.min(size, SIGNATURE_BYTES)),
-    );
-    return { stream: Readable.from(chunks), mimeType, size, contentHash: hash.digest('hex') };
+    return { mimeType: (await detectFileType(header)).mimeType, size, contentHash };
   } catch (error) {
     if (!(error instanceof ExtractionError)) throw error;
     const prefix = files.length > 1 ? `File ${fileIndex + 1}: ` : '';
@@ -50,16 +47,32 @@ async function describeFile({ chunks, size }, fileIndex, files) {
   }
 }
 
-/** Reads a multipart upload, whose parts may come in any order, into the input of `uploadReport`. */
-export async function parseUpload(request) {
-  const { fields, files } = await readParts(request).catch((error) => {
-    // Many clients read no response until they have sent everything, so the rest is discarded.
-    request.raw.unpipe().resume();
-    if (error instanceof DomainError) throw error;
-    const message = "The upload was incomplete or wasn't multipart form data. Please try again.";
-    throw new DomainError('malformed_upload', message);
-  });
-  const details = parseInput(newReportSchema, fields);
-  assertReportFiles(files);
-  return { ...details, files: await Promise.all(files.map(describeFile)) };
+/**
+ * Streams a multipart upload, whose parts may come in any order, so that no file is held in memory.
+ * `sources` yields the content of each file, and throws if the upload is invalid. Once it has ended,
+ * `getInput()` returns the report's fields and `files`, each `{ mimeType, size, contentHash }`.
+ */
+export function parseUpload(request) {
+  let input;
+  async function* readSources() {
+    const fields = {};
+    const files = [];
+    try {
+      for await (const part of readBody(request.parts())) {
+        if (part.type === 'field') {
+          fields[part.fieldname] = part.value;
+          continue;
+        }
+        files.push({ header: Buffer.alloc(0), size: 0 });
+        yield measureChunks(part.file, files.at(-1), files);
+      }
+    } finally {
+      // Many clients read no response until they have sent everything, so the rest is discarded.
+      request.raw.unpipe().resume();
+    }
+    const details = parseInput(newReportSchema, fields);
+    assertReportFiles(files);
+    input = { ...details, files: await Promise.all(files.map(describeFile)) };
+  }
+  return { sources: readSources(), getInput: () => input };
 }

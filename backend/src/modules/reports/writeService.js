@@ -17,6 +17,7 @@ import {
   updateReportResults,
 } from '../markers/service.js';
 import { enqueueExtraction } from './jobs.js';
+import { assertWithinQuotas } from './quotaService.js';
 import { describeReport, getReportRecord } from './readService.js';
 import * as repository from './repository.js';
 
@@ -32,10 +33,10 @@ async function createReport(context, user, { id = randomUUID(), collectedOn, lab
   return { report, isNew: newReport !== null };
 }
 
-/** Each of `files` is `{ stream, mimeType, size, contentHash }`. */
-export function uploadReport(outerContext, { id: userId }, { files, ...details }) {
-  const streams = files.map(({ stream }) => stream);
-  return storeFiles(outerContext, userId, streams, async (context, filePaths, user) => {
+/** `upload` is the result of `parseUpload`. */
+export function uploadReport(outerContext, { id: userId }, upload) {
+  return storeFiles(outerContext, userId, upload.sources, async (context, filePaths, user) => {
+    const { files, ...details } = upload.getInput();
     const { report, isNew } = await createReport(context, user, details, 'uploaded');
     if (isNew) {
       const fileRows = files.map(({ mimeType, size, contentHash }, fileIndex) => ({
@@ -46,6 +47,7 @@ export function uploadReport(outerContext, { id: userId }, { files, ...details }
         contentHash,
       }));
       await repository.insertReportFiles(context.database, userId, report.id, fileRows);
+      await assertWithinQuotas(context, userId);
       await enqueueExtraction(context, userId, report.id);
     } else {
       await releaseFiles(context, filePaths);
@@ -68,6 +70,7 @@ async function saveRows(context, user, report, submission) {
   const changes = { ...details, status: 'confirmed', errorText: null, confirmedAt: clock.now() };
   const confirmedReport = await saveChanges(context, user, report, changes);
   await saveReportResults(context, user, confirmedReport, confirmedRows);
+  await assertWithinQuotas(context, user.id);
   return confirmedReport;
 }
 
