@@ -1,4 +1,5 @@
 /** Operations on axis-aligned boxes `{ left, top, right, bottom }`. */
+import { getCenterX, getCenterY } from './layout/geometry.js';
 
 export const getBoxArea = (box) =>
   Math.max(0, box.right - box.left) * Math.max(0, box.bottom - box.top);
@@ -33,7 +34,7 @@ export const clipBox = (box, { width, height }) => ({
 
 /** Tests whether the centre of `inner` lies in `outer`. */
 export function containsCenter(outer, inner) {
-  const x = (inner.left + inner.right) / 2;
-  const y = (inner.top + inner.bottom) / 2;
+  const x = getCenterX(inner);
+  const y = getCenterY(inner);
   return x >= outer.left && x <= outer.right && y >= outer.top && y <= outer.bottom;
 }

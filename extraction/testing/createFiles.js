@@ -1,4 +1,4 @@
-/** Generates report files for tests and benchmarks. */
+/** Generates report files for tests. */
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';

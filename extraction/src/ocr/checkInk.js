@@ -1,3 +1,4 @@
+import { sumValues } from '../statistics.js';
 import { FAINT_INK_LEVEL } from './measureInk.js';
 import { getBearings } from './splitWords.js';
 
@@ -7,6 +8,8 @@ const MIN_DASH_ASPECT_RATIO = 1.3;
 // Fractions of the cap height.
 const UPPER_ZONE_HEIGHT = 0.6;
 const LOWER_ZONE_TOP = 0.75;
+const MAX_INNER_INK_WIDTH = 1.7;
+const MAX_END_INK_WIDTH = 1.15;
 const MIN_SEPARATOR_GAP = 0.32;
 
 const MIN_SEPARATOR_CONTRAST = 45;
@@ -54,6 +57,19 @@ function restoreDash({ characters, runs }) {
   if (right - left > MIN_DASH_ASPECT_RATIO * (bottom - top)) characters[0].text = '-';
 }
 
+/** Tests for a stretch of ink, wider than any glyph, in which no character was recognised. */
+export function hasUnreadInk({ characters, runs, left, right }, capHeight) {
+  // Only half of the first and the last glyph lies beyond its own column.
+  const columns = [left, ...characters.map(({ column }) => column), right];
+  return columns.slice(1).some((end, index) => {
+    const inkWidth = sumValues(
+      runs.map((run) => Math.max(0, Math.min(run.right, end) - Math.max(run.left, columns[index]))),
+    );
+    const isEnd = index === 0 || index === characters.length;
+    return inkWidth > (isEnd ? MAX_END_INK_WIDTH : MAX_INNER_INK_WIDTH) * capHeight;
+  });
+}
+
 /** A border that touches a word can hide a character, or pass for one. */
 function flagBorderContact({ characters, runs }) {
   for (const index of [0, -1]) {
@@ -91,6 +107,7 @@ function restoreComparator({ characters, runs: [run] }, sample) {
 /** Compares `words` with their ink, and amends in place the errors that the recogniser is sure of. */
 export function checkInk(words, sample) {
   for (const word of words) {
+    if (hasUnreadInk(word, sample.ink.capHeight)) word.characters.forEach(flagCharacter);
     restoreDash(word);
     flagBorderContact(word);
     restoreComparator(word, sample);

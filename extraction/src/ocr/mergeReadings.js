@@ -1,12 +1,27 @@
 const CAREFUL_READING_BONUS = 0.25;
+const CHARACTER_BONUS = 0.4;
 
 export const getText = (characters) => characters.map(({ text }) => text).join('');
 
 export const getConfidence = (characters) =>
   characters.length > 0 ? Math.min(...characters.map(({ confidence }) => confidence)) : 0;
 
+// The recogniser omits characters far more often than it invents them.
+const scoreReading = (characters) =>
+  getConfidence(characters) + CHARACTER_BONUS * characters.length;
+
 // Glyphs that many typefaces draw alike. The parser resolves them from their context.
 const foldCharacter = ({ text }) => text.toLowerCase().replace(/[il|]/, '1').replace('o', '0');
+
+const isDigit = ({ text }) => /\d/.test(text);
+
+/** Between a digit and a letter that look alike, the `neighbors` decide. */
+function mergeCharacters(first, second, neighbors) {
+  const [better, worse] = second.confidence > first.confidence ? [second, first] : [first, second];
+  if (neighbors.length === 0 || isDigit(better) === isDigit(worse)) return better;
+  const expectsDigit = /[\d.,<>≤≥%]/.test(getText(neighbors));
+  return isDigit(better) === expectsDigit ? better : { ...better, text: worse.text };
+}
 
 function countCommonPrefix(first, second) {
   const mismatchIndex = first.findIndex(
@@ -23,7 +38,7 @@ function countCommonPrefix(first, second) {
  */
 export function mergeReadings(fast, careful) {
   const prefersCareful =
-    careful.length > 0 && getConfidence(careful) + CAREFUL_READING_BONUS >= getConfidence(fast);
+    careful.length > 0 && scoreReading(careful) + CAREFUL_READING_BONUS >= scoreReading(fast);
   const [chosen, other] = prefersCareful ? [careful, fast] : [fast, careful];
   const prefixLength = countCommonPrefix(chosen, other);
   const suffixLength = countCommonPrefix(
@@ -40,6 +55,10 @@ export function mergeReadings(fast, careful) {
       return { ...character, confidence: Math.min(character.confidence, confidenceLimit) };
     }
     const counterpart = index < prefixLength ? other[index] : other.at(index - chosen.length);
-    return counterpart.confidence > character.confidence ? counterpart : character;
+    return mergeCharacters(
+      character,
+      counterpart,
+      [chosen[index - 1], chosen[index + 1]].filter(Boolean),
+    );
   });
 }

@@ -1,7 +1,8 @@
-import { checkInk } from './checkInk.js';
+import { LOW_CONFIDENCE_THRESHOLD } from '@seedleaf/domain';
+import { checkInk, hasUnreadInk } from './checkInk.js';
 import { measureInk } from './measureInk.js';
-import { getText } from './mergeReadings.js';
-import { FAST_PROFILE, recognizeSpan } from './recognizeSpan.js';
+import { getConfidence, getText } from './mergeReadings.js';
+import { FALLBACK_PROFILE, FAST_PROFILE, recognizeSpan } from './recognizeSpan.js';
 import { sampleLine } from './sampleLine.js';
 import { splitWords } from './splitWords.js';
 import { verifyWords } from './verifyWords.js';
@@ -15,6 +16,7 @@ const BOX_ASCENT = 0.05;
 const BOX_DESCENT = 0.22;
 
 const CERTAIN_CONFIDENCE = 0.9;
+const MIN_DOUBTFUL_WORD_COUNT = 3;
 
 function sampleInk(line, { image, geometry, isPolarityReversed }, marginRatio) {
   const options = { marginRatio, isPolarityReversed };
@@ -22,23 +24,38 @@ function sampleInk(line, { image, geometry, isPolarityReversed }, marginRatio) {
   return { strip, ink: measureInk(strip, endMargin), ...mappings };
 }
 
-async function readOnce(line, context) {
-  const narrowSample = sampleInk(line, context, NARROW_END_MARGIN);
+function sampleText(line, context) {
+  const sample = sampleInk(line, context, NARROW_END_MARGIN);
   // The detector sometimes ends a box in the middle of a word.
-  const sample = narrowSample.ink.isCutOff
-    ? sampleInk(line, context, WIDE_END_MARGIN)
-    : narrowSample;
+  return sample.ink.isCutOff ? sampleInk(line, context, WIDE_END_MARGIN) : sample;
+}
+
+async function readWords(sample, profile, engine) {
   const { runs } = sample.ink;
-  if (runs.length === 0) return { sample, words: [] };
+  if (runs.length === 0) return [];
   const span = { left: runs[0].left, right: runs.at(-1).right };
-  const characters = await recognizeSpan(sample, span, FAST_PROFILE, context.engine);
-  return { sample, words: splitWords(characters, sample.ink) };
+  return splitWords(await recognizeSpan(sample, span, profile, engine), sample.ink);
+}
+
+/** The fast reading can skip letters and whole words, such as the "RBC" of "Folate, RBC". */
+function hasOmissions(words, capHeight) {
+  const doubtfulCount = words.filter(
+    (word) => getConfidence(word.characters) < LOW_CONFIDENCE_THRESHOLD,
+  ).length;
+  return (
+    doubtfulCount >= Math.max(MIN_DOUBTFUL_WORD_COUNT, words.length / 2) ||
+    words.some((word) => hasUnreadInk(word, capHeight))
+  );
 }
 
 async function readVerified(line, context) {
-  const reading = await readOnce(line, context);
-  await verifyWords(reading.words, reading.sample, context.engine);
-  return reading;
+  const sample = sampleText(line, context);
+  let words = await readWords(sample, FAST_PROFILE, context.engine);
+  if (hasOmissions(words, sample.ink.capHeight)) {
+    words = await readWords(sample, FALLBACK_PROFILE, context.engine);
+  }
+  await verifyWords(words, sample, context.engine);
+  return { sample, words };
 }
 
 const countCertainCharacters = ({ words }) =>
@@ -57,7 +74,9 @@ async function readEitherPolarity(line, context) {
 
 /** Counts the certain characters in one fast reading of `line`. */
 export const probeLine = async (line, context) =>
-  countCertainCharacters(await readOnce(line, context));
+  countCertainCharacters({
+    words: await readWords(sampleText(line, context), FAST_PROFILE, context.engine),
+  });
 
 /**
  * Reads a text line into words with `text`, `characterConfidences`, `left` and `right` in the

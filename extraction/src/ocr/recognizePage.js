@@ -1,5 +1,6 @@
 import { containsCenter } from '../boxes.js';
 import { sampleColumns } from '../image/sampleColumns.js';
+import { getHeightRatio } from '../layout/geometry.js';
 import { getMean } from '../statistics.js';
 import { detectLines } from './detectLines.js';
 import { findMissedMarks } from './findMissedMarks.js';
@@ -34,7 +35,7 @@ function removeFragments(words) {
           containsCenter(other, word) &&
           other.segmentIndex !== word.segmentIndex &&
           getWidth(other) > getWidth(word) &&
-          other.bottom - other.top < 2 * (word.bottom - word.top),
+          getHeightRatio(other, word) < 2,
       ),
   );
 }

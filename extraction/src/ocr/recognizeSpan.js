@@ -5,14 +5,16 @@ const FRAME_WIDTH = 8;
 const MIN_WIDTH = 16;
 const MAX_WIDTH = 2800;
 // Pixels around the ink that hold its blurred edge.
-const FRINGE = { x: 3, y: 2 };
+const FRINGE = { side: 3, top: 2, bottom: 4 };
 
 /**
  * How text is presented to the recogniser, in pixels: the input's `height`, the height of a
  * capital, the `capWidth` that the same distance spans horizontally, and the margins.
  */
 export const FAST_PROFILE = { height: 32, capHeight: 20, capWidth: 24, top: 5, padding: 6 };
-export const CAREFUL_PROFILE = { height: 48, capHeight: 28, capWidth: 29, top: 9, padding: 8 };
+export const CAREFUL_PROFILE = { height: 48, capHeight: 28, capWidth: 29, top: 9, padding: 14 };
+/** Replaces a failed fast reading. It differs from the careful one, which then checks it. */
+export const FALLBACK_PROFILE = { ...CAREFUL_PROFILE, capHeight: 25, capWidth: 27, top: 11 };
 /** The recogniser emits one character per frame, too few for the "tilit" of "motility". */
 export const NARROW_LETTER_PROFILE = { ...CAREFUL_PROFILE, capWidth: 38 };
 /** The recogniser takes some lone characters for ideographs, but not between copies of them. */
@@ -33,9 +35,9 @@ function sampleSpan({ strip, ink }, mapFraction, width, profile) {
   });
 
   const { data } = input;
-  const margin = profile.padding - FRINGE.x;
-  data.fill(255, 0, (profile.top - FRINGE.y) * width);
-  data.fill(255, Math.ceil((ink.bottom + FRINGE.y - top) * scaleY) * width);
+  const margin = profile.padding - FRINGE.side;
+  data.fill(255, 0, (profile.top - FRINGE.top) * width);
+  data.fill(255, Math.ceil((ink.bottom + FRINGE.bottom - top) * scaleY) * width);
   for (let start = 0; start < data.length; start += width) {
     data.fill(255, start, start + margin).fill(255, start + width - margin, start + width);
   }

@@ -1,5 +1,4 @@
 import { sampleColumns } from '../image/sampleColumns.js';
-import { clampValue } from '../statistics.js';
 import { interpolateKnots } from './textLines.js';
 
 const STRIP_HEIGHT = 64;

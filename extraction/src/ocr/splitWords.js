@@ -5,6 +5,7 @@ const CERTAIN_SPACE_GAP = 0.9;
 const MIN_SPACE_EXCESS = 0.23;
 const MIN_RECOGNIZED_SPACE_EXCESS = 0.1;
 const MAX_LETTER_GAP = 0.4;
+const MAX_PUNCTUATION_GAP = 0.6;
 // A tabular "1" is much narrower than its cell.
 const DIGIT_ONE_BEARINGS = { left: 0.12, right: 0.2 };
 
@@ -30,8 +31,10 @@ function isWordBoundary({ previous, next, gapSize }, precedingGapSize, letterGap
   // Monospaced punctuation has blank space on both sides.
   if (/[.,:;)\]]/.test(next.text) || /[([]/.test(previous.text)) return false;
   const expectedGap =
-    Math.max(letterGap, /[.,:;]/.test(previous.text) ? Math.min(precedingGapSize, 0.6) : 0) +
-    getBearings(previous, next);
+    Math.max(
+      letterGap,
+      /[.,:;]/.test(previous.text) ? Math.min(precedingGapSize, MAX_PUNCTUATION_GAP) : 0,
+    ) + getBearings(previous, next);
   return (
     gapSize - expectedGap > (next.followsSpace ? MIN_RECOGNIZED_SPACE_EXCESS : MIN_SPACE_EXCESS)
   );

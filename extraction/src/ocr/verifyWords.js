@@ -6,8 +6,7 @@ import {
   recognizeSpan,
 } from './recognizeSpan.js';
 
-const CERTAIN_NUMBER_CONFIDENCE = 0.97;
-const CERTAIN_UNIT_CONFIDENCE = 0.9;
+const CERTAIN_QUANTITY_CONFIDENCE = 0.97;
 const CERTAIN_WORD_CONFIDENCE = 0.7;
 const PROSE_WORD_COUNT = 8;
 // In cap heights.
@@ -17,19 +16,17 @@ const MAX_CHARACTER_WIDTH = 1.1;
 const LABEL_PATTERN = /\d{5}|\d:\d\d|\d([./-])\w+\1\d\d|^(?:19|20)\d\d\W*$/;
 const QUANTITY_PATTERN = /(?<![a-z\d])\d|\d[.,]\d|[<>≤≥]/i;
 const INTEGER_PATTERN = /(?<![\d.,])\d{2,}(?![.,]?\d)/;
-const NARROW_LETTER_PATTERN = /[filt]{3}|[Mm]il/;
-const UNIT_PATTERN = /^\W*[a-zμ]{1,4}\/[a-z]{1,2}\W*$/i;
+const NARROW_LETTER_PATTERN = /[filt]{3}|[Mm]il|mol?\//;
+const UNIT_PATTERN = /^\W*[a-zμ]{1,4}\/[a-z]{0,2}\W*$|mol/i;
 
 function needsSecondReading({ characters, runs }, wordCount) {
   const [text, confidence] = [getText(characters), getConfidence(characters)];
   const isQuantity = QUANTITY_PATTERN.test(text) && !LABEL_PATTERN.test(text);
   if (isQuantity || UNIT_PATTERN.test(text)) {
     // A lost decimal point or comparator leaves every other character certain.
-    const mayHaveOmission = INTEGER_PATTERN.test(text) || runs.length > characters.length;
-    return (
-      mayHaveOmission ||
-      confidence < (isQuantity ? CERTAIN_NUMBER_CONFIDENCE : CERTAIN_UNIT_CONFIDENCE)
-    );
+    const mayHaveOmission =
+      INTEGER_PATTERN.test(text) || runs.length > characters.length || text.endsWith('/');
+    return mayHaveOmission || confidence < CERTAIN_QUANTITY_CONFIDENCE;
   }
   if (characters.length === 1 && runs.length > 1) return true;
   if (wordCount >= PROSE_WORD_COUNT && !/\d/.test(text)) return false;

@@ -102,6 +102,22 @@ describe('words of a text layer', () => {
     });
   }
 
+  test('a value typed into a form field is read', async () => {
+    const page = await readDrawing((document) => {
+      const font = { Type: 'Font', Subtype: 'Type1', BaseFont: 'Helvetica' };
+      const appearance = document.ref({
+        Subtype: 'Form',
+        BBox: [0, 0, 50, 14],
+        Resources: { Font: { F1: font } },
+      });
+      appearance.end('BT /F1 10 Tf 2 3 Td (11.2) Tj ET');
+      document
+        .text('Folate', 20, 50)
+        .annotate(100, 48, 50, 14, { Subtype: 'Widget', AP: { N: appearance } });
+    });
+    assert.deepEqual(listTexts(page), ['Folate', '11.2']);
+  });
+
   test('an owner password does not prevent reading', async () => {
     const options = { ownerPassword: 'owner', pdfVersion: '1.7ext3', permissions: {} };
     assert.deepEqual(listTexts(await readDrawing(drawTable, options)), TABLE_ROWS.flat());

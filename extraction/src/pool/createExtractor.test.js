@@ -60,12 +60,14 @@ test('jobs beyond processCount queue, and each gets its own result', async (test
   assert.equal(startedProcesses.length, 2);
 });
 
-test('a file that exhausts the memory limit fails alone', async (testContext) => {
+test('a file that exhausts the memory limit is retried in a new process, then fails alone', async (testContext) => {
   const extractor = createTestExtractor(testContext);
+  await extractor.extract([pdf]);
   const failingJob = extractor.extract([await createInflatingPdf()]);
   const nextJob = extractor.extract([pdf]);
   await assert.rejects(failingJob, { code: 'out_of_memory', message: /too much memory/ });
   assert.deepEqual(summarizeRows(await nextJob), TABLE_RESULTS);
+  assert.equal(startedProcesses.length, 3);
 });
 
 test('a job that exceeds the timeout fails alone', async (testContext) => {
