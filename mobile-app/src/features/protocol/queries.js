@@ -31,7 +31,8 @@ export function useTodayProtocol() {
     const suspendedTasks = todayProtocol.inactiveTasks.filter((task) => task.suspensionReason);
     return { ...todayProtocol, ...getTodayProgress(todayProtocol), suspendedTasks };
   }, [query.data, today]);
-  return { ...query, data };
+  // Spreading `query` would subscribe every caller to each change of its fetch status.
+  return { data, error: query.error, refetch: query.refetch };
 }
 
 export function useRefreshProtocol() {

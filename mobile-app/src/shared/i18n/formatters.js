@@ -1,5 +1,3 @@
-import { countDaysBetween } from '@seedleaf/domain';
-
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const DAYS_PER_YEAR = 365;
@@ -87,17 +85,6 @@ export function createFormatters({ locale, clock, t }) {
     formatRelativeTime(timestamp) {
       const duration = formatAge(timestamp);
       return duration ? t('common.time.past', { duration }) : t('common.time.justNow');
-    },
-
-    formatRelativeDate(date, today) {
-      const dayCount = countDaysBetween(today, date);
-      if (dayCount === 0) return t('common.time.today');
-      if (dayCount === 1) return t('common.time.tomorrow');
-      if (dayCount === -1) return t('common.time.yesterday');
-      const duration = formatDayCount(Math.abs(dayCount));
-      return dayCount > 0
-        ? t('common.time.future', { duration })
-        : t('common.time.past', { duration });
     },
 
     // Hermes has no Intl.ListFormat.

@@ -50,16 +50,6 @@ it.each([
   expect(createLocaleFormatters().formatRelativeTime(timestamp)).toBe(expectedText);
 });
 
-it.each([
-  ['2027-03-27', 'today'],
-  ['2027-03-28', 'tomorrow'],
-  ['2027-03-26', 'yesterday'],
-  ['2027-03-30', 'in 3 days'],
-  ['2027-03-20', '7 days ago'],
-])('formats the date %s as "%s"', (date, expectedText) => {
-  expect(createLocaleFormatters().formatRelativeDate(date, '2027-03-27')).toBe(expectedText);
-});
-
 it('formats lists and date ranges', () => {
   const { formatList, formatDateRange } = createLocaleFormatters();
   expect([[], ['a'], ['a', 'b', 'c']].map(formatList)).toEqual(['', 'a', 'a, b and c']);

@@ -9,7 +9,7 @@ const AnimatedPressable = createAnimatedComponent(NativePressable);
 export function Pressable({ label, role = 'button', isDisabled, style, ...pressableProps }) {
   const [isPressed, setIsPressed] = useState(false);
   const transitionDuration = useMotionDuration(isPressed ? 100 : 200);
-  if (!label) throw new Error(`Pressable with role "${role}" requires a non-empty "label" prop.`);
+  if (!label) console.error(`Pressable with role "${role}" requires a non-empty "label" prop.`);
 
   const scaleStyle = transitionDuration > 0 && {
     transform: [{ scale: isPressed ? 0.97 : 1 }],

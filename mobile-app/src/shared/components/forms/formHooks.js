@@ -8,7 +8,7 @@ export function useSchemaForm(schema, defaultValues) {
 }
 
 /** Shows each of `error.fieldErrors` beside its field, and anything else in FormError. */
-export function applyServerError(form, error) {
+function applyServerError(form, error) {
   const fieldErrors = Object.entries(error.fieldErrors ?? {});
   const formMessages = fieldErrors.length === 0 ? [getErrorMessage(error)] : [];
   for (const [name, message] of fieldErrors) {
