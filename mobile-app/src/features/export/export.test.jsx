@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { runExport } from '../../../../backend/testing/exports';
-import { createFakeServer, pressButton, renderScreen } from '../../../testing';
+import { createFakeServer, pressButton, renderScreen, setAppState } from '../../../testing';
 import { ExportDataScreen } from './screens/ExportDataScreen';
 
 const HOUR_MS = 3_600_000;
@@ -18,6 +18,17 @@ it('opens the share sheet once the export is ready', async () => {
     }),
   );
   await screen.findByRole('button', { name: 'Share export', busy: false });
+});
+
+it('waits for a tap when the app was in the background meanwhile', async () => {
+  const { server, services } = await renderScreen(ExportDataScreen);
+  await pressButton('Export');
+  await screen.findByText(/^We're preparing your export/);
+  await setAppState('background');
+  await server.runJobs();
+  await setAppState('active');
+  await screen.findByText(/^Your export is ready/);
+  expect(services.fileSharing.downloadFile).not.toHaveBeenCalled();
 });
 
 it('offers an earlier export without sharing it, until it expires', async () => {

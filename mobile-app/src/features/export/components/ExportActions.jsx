@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, getErrorMessage, Notice, Stack } from '../../../shared/components';
 import { useFormatters } from '../../../shared/i18n';
+import { useAppStateChange } from '../../../shared/services';
 import { useCurrentExport, useShareExport, useStartExport } from '../queries';
 
 const STATUS_TONES = { pending: 'info', ready: 'success', failed: 'error' };
@@ -33,6 +34,9 @@ export function ExportActions() {
   useEffect(() => {
     if (readyId === startedId) shareExport(readyId);
   }, [readyId, startedId, shareExport]);
+
+  // After a resume, the share sheet could otherwise open over the lock screen.
+  useAppStateChange((state) => state === 'background' && startMutation.reset());
 
   function handleStart() {
     shareMutation.reset();
