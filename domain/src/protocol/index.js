@@ -1,7 +1,6 @@
 export { buildProtocolBasis, isEvaluationDue } from './basis.js';
 export { applyTaskEdit, getTaskContent } from './draftContent.js';
 export { buildDraftReview } from './draftReview.js';
-export { joinWords } from './facts.js';
 export { generateProtocol } from './generateProtocol.js';
 export { hasProtocolInputChanged, reconcileProtocols } from './lifecycle.js';
 export { calculateCompletionRate, getTodayProgress, listWeekProgress } from './progress.js';
