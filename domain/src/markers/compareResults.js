@@ -1,22 +1,16 @@
-import { getMarker } from './catalogue/index.js';
+import { getMarker, isHormoneMarker } from './catalogue/index.js';
 import { getLatestResults } from './latestResults.js';
+import { getRoundedValue, isAboveLimit, isBelowLimit } from './limits.js';
 import { listCaveats } from './notes.js';
-import { removeFloatError, roundToDecimals } from './numbers.js';
+import { removeFloatError } from './numbers.js';
 import { getRangeOffset } from './scoreResult.js';
 
 const DIRECTION_SIGNS = { low: -1, high: 1 };
 
-const isHormone = ({ category, specimen }) =>
-  category === 'hormone' || (category === 'reproductive' && specimen === 'blood');
-
-const getRoundedValue = ({ markerCode, valueCanonical }) =>
-  roundToDecimals(valueCanonical, getMarker(markerCode).scoringDecimals);
-
 /** True when every value that `lower` may stand for is below every value of `upper`. */
 function isCertainlyBelow(lower, upper) {
   if (lower.comparator === '>' || upper.comparator === '<') return false;
-  const difference = getRoundedValue(upper) - getRoundedValue(lower);
-  return difference > 0 || (difference === 0 && Boolean(lower.comparator || upper.comparator));
+  return isBelowLimit(lower, getRoundedValue(upper)) || isAboveLimit(upper, getRoundedValue(lower));
 }
 
 function getMovement(previous, latest) {
@@ -26,7 +20,7 @@ function getMovement(previous, latest) {
 
 /** Returns why the two results cannot be judged against one optimal range, or null. */
 function findIncomparableReason(previous, latest, healthProfile) {
-  if (isHormone(getMarker(latest.markerCode)) && listCaveats(healthProfile).length > 0) {
+  if (isHormoneMarker(latest.markerCode) && listCaveats(healthProfile).length > 0) {
     return 'paused';
   }
   if (previous.cyclePhase === 'unknown' || latest.cyclePhase === 'unknown') return 'unknown_phase';
@@ -52,7 +46,11 @@ function getMovementReason(previous, latest) {
     if (!isCertain || isDistanceAmbiguous) return 'censored';
   }
   if (hasCrossedRange && latest.status === 'attention') return 'overshoot';
-  if (Math.abs(latestOffset) < Math.abs(previousOffset)) return 'toward_optimal';
+  if (Math.abs(latestOffset) < Math.abs(previousOffset)) {
+    // Assays differ, so a value is on that side of the optimal range only if its own range agrees.
+    const isSideConfirmed = previousOffset * DIRECTION_SIGNS[previous.direction] > 0;
+    return isSideConfirmed ? 'toward_optimal' : 'different_range';
+  }
   if (latestOffset === 0) return isSameStatus ? 'stayed_optimal' : 'different_range';
   return hasCrossedRange ? 'overshoot' : 'away_from_optimal';
 }

@@ -36,6 +36,18 @@ describe('compareResults', () => {
     });
   }
 
+  it("does not call a value improved that was optimal on its own laboratory's range", () => {
+    const previous = { value: 18, unit: 'pmol/L', labRefLow: 12, labRefHigh: 22 };
+    for (const value of [15, 12]) {
+      const latest = { value, unit: 'pmol/L', labRefLow: 7.9, labRefHigh: 14.4 };
+      assert.deepEqual(describeChange('FREE_T4', previous, latest), [
+        'changed',
+        'down',
+        'different_range',
+      ]);
+    }
+  });
+
   it('calls a hormone improved only within one cycle phase', () => {
     const latest = createPhaseRow(12, 'mid_luteal');
     const getReason = (previous) => describeChange('PROGESTERONE', previous, latest)[2];

@@ -16,6 +16,7 @@ export const SCORING_FLAGS = [
   'unknown_unit',
   'not_applicable',
   'range_unclear',
+  'unknown_range_unit',
   'spans_statuses',
   'implausible_value',
 ];

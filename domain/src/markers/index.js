@@ -3,9 +3,11 @@ export * from './compareResults.js';
 export * from './constants.js';
 export * from './displayUnits.js';
 export * from './latestResults.js';
+export { isAboveLimit, isBelowLimit } from './limits.js';
 export * from './notes.js';
 export { parseTypedNumber, removeFloatError } from './numbers.js';
 export * from './resultRecords.js';
+export * from './rowEdits.js';
 export { scoreResult } from './scoreResult.js';
 export {
   convertFromCanonical,

@@ -1,4 +1,5 @@
 import { countDaysBetween } from '../dates/index.js';
+import { isAboveLimit, isBelowLimit } from './limits.js';
 
 // Canonical units: ng/mL for ferritin and mg/L for hs-CRP.
 const LOW_FERRITIN = 30;
@@ -9,6 +10,9 @@ const INFLAMMATION_WINDOW_DAYS = 14;
 const HBA1C_WINDOW_DAYS = 90;
 
 const HORMONAL_MEDICINES = ['hormonal', 'testosterone'];
+
+const isLowFerritin = (result) => isBelowLimit(result, LOW_FERRITIN);
+const isRaisedCrp = (result) => isAboveLimit(result, RAISED_CRP);
 
 /** Returns the circumstances in `healthProfile` under which the default ranges do not apply. */
 export function listCaveats(healthProfile) {
@@ -23,24 +27,23 @@ export function listCaveats(healthProfile) {
 
 /** Returns codes of notes on a `result` whose status alone could mislead, given all `results`. */
 export function listResultNotes(result, results) {
-  const { markerCode, valueCanonical, status, measuredOn, cyclePhase } = result;
+  const { markerCode, status, measuredOn, cyclePhase } = result;
   if (status === null) return [];
-  const listValuesWithin = (otherCode, dayCount) =>
+  const listResultsWithin = (otherCode, dayCount) =>
     results
       .filter((other) => other.markerCode === otherCode && other.status !== null)
-      .filter((other) => Math.abs(countDaysBetween(other.measuredOn, measuredOn)) <= dayCount)
-      .map((other) => other.valueCanonical);
+      .filter((other) => Math.abs(countDaysBetween(other.measuredOn, measuredOn)) <= dayCount);
 
   const isFerritinInRange = markerCode === 'FERRITIN' && status !== 'attention';
   return [
     cyclePhase === 'unknown' && 'unknown_phase',
-    isFerritinInRange && valueCanonical < LOW_FERRITIN && 'low_iron_stores',
+    isFerritinInRange && isLowFerritin(result) && 'low_iron_stores',
     isFerritinInRange &&
-      valueCanonical <= MAX_FERRITIN_MASKED_BY_INFLAMMATION &&
-      listValuesWithin('HS_CRP', INFLAMMATION_WINDOW_DAYS).some((value) => value > RAISED_CRP) &&
+      !isAboveLimit(result, MAX_FERRITIN_MASKED_BY_INFLAMMATION) &&
+      listResultsWithin('HS_CRP', INFLAMMATION_WINDOW_DAYS).some(isRaisedCrp) &&
       'inflammation_raises_ferritin',
     markerCode === 'HBA1C' &&
-      listValuesWithin('FERRITIN', HBA1C_WINDOW_DAYS).some((value) => value < LOW_FERRITIN) &&
+      listResultsWithin('FERRITIN', HBA1C_WINDOW_DAYS).some(isLowFerritin) &&
       'low_iron_raises_hba1c',
   ].filter(Boolean);
 }

@@ -21,4 +21,10 @@ describe('listResultNotes', () => {
     assert.deepEqual(listNotes(ferritin.measuredOn), ['inflammation_raises_ferritin']);
     assert.deepEqual(listNotes('2026-06-01'), []);
   });
+
+  it('draws no conclusion from a limit that leaves it open', () => {
+    const ferritin = createTestResult({ markerCode: 'FERRITIN', value: '>20' });
+    const crp = createTestResult({ markerCode: 'HS_CRP', value: '<10' });
+    assert.deepEqual(listResultNotes(ferritin, [ferritin, crp]), []);
+  });
 });

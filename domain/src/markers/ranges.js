@@ -101,5 +101,6 @@ export function resolveRanges(marker, row, member) {
     optimal === 'reference'
       ? referenceRange
       : optimal && intersectRanges([toRange(optimal), referenceRange]);
-  return { referenceRange, optimalRange, labRange, isUnclear };
+  const hasUnknownUnit = range !== null && conversion === null;
+  return { referenceRange, optimalRange, labRange, isUnclear, hasUnknownUnit };
 }

@@ -3,6 +3,7 @@ import { getAge } from '../dates/index.js';
 import { DomainError } from '../errors.js';
 import { getMarker } from './catalogue/index.js';
 import { LOW_CONFIDENCE_THRESHOLD } from './constants.js';
+import { hasSameReading, isRowEdited } from './rowEdits.js';
 import { findRowIssue } from './rowValidation.js';
 import { scoreResult } from './scoreResult.js';
 
@@ -54,13 +55,11 @@ function applyChanges(result, changes) {
   return changedResult;
 }
 
-const isSameReading = (a, b) =>
-  a.value === b.value && a.comparator === b.comparator && a.unit === b.unit;
-
 export function applyMemberChanges(result, changes) {
   const changedResult = applyChanges(result, changes);
-  if (isSameReading(result, changedResult)) return changedResult;
-  return { ...changedResult, isMemberEdited: true, isReviewerVerified: false, correctedFrom: null };
+  if (!isRowEdited(changedResult, result)) return changedResult;
+  const correctedFrom = hasSameReading(result, changedResult) ? result.correctedFrom : null;
+  return { ...changedResult, isMemberEdited: true, isReviewerVerified: false, correctedFrom };
 }
 
 /** True for an uncertain reading that neither the member nor a reviewer has settled. */
@@ -80,7 +79,7 @@ export function applyReviewerChanges(result, changes) {
   }
   const { value, comparator, unit } = result;
   const changedResult = applyChanges(result, changes);
-  const correctedFrom = isSameReading(result, changedResult) ? null : { value, comparator, unit };
+  const correctedFrom = hasSameReading(result, changedResult) ? null : { value, comparator, unit };
   return { ...changedResult, isReviewerVerified: true, correctedFrom };
 }
 

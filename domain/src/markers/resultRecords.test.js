@@ -52,6 +52,7 @@ describe('applyReviewerChanges', () => {
   it('refuses a result that the member edited or a reviewer verified', () => {
     for (const result of [
       applyMemberChanges(uncertainResult, { value: 19 }),
+      applyMemberChanges(uncertainResult, { labRefLow: 20 }),
       applyReviewerChanges(uncertainResult, {}),
     ]) {
       assert.throws(() => applyReviewerChanges(result, { value: 78 }), { status: 409 });

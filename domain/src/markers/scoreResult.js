@@ -7,6 +7,7 @@ import { convertToCanonical, findConversion, isPlausibleValue } from './units.js
 // Moves a rounded value past a bound that it equals; smaller than any scoring resolution.
 const EPSILON = 1e-6;
 const COMPARATOR_SIGNS = { '<': -1, '>': 1 };
+const CONTRADICTED_DIRECTIONS = { '<': 'high', '>': 'low' };
 
 const OPERATORS = {
   '<': (value, limit) => value < limit,
@@ -85,7 +86,7 @@ export function scoreResult(row, { sexAtBirth, age, cyclePhase: inferredPhase })
   const hasPhase = marker.isPhaseDependent && sexAtBirth === 'female';
   const cyclePhase = hasPhase ? (row.statedCyclePhase ?? inferredPhase ?? 'unknown') : null;
   const member = { sexAtBirth, age, cyclePhase };
-  const { labRange, isUnclear, ...ranges } = resolveRanges(marker, row, member);
+  const { labRange, isUnclear, hasUnknownUnit, ...ranges } = resolveRanges(marker, row, member);
 
   const comparatorSign = COMPARATOR_SIGNS[row.comparator] ?? 0;
   const roundedValue = roundToDecimals(valueCanonical, marker.scoringDecimals);
@@ -96,6 +97,7 @@ export function scoreResult(row, { sexAtBirth, age, cyclePhase: inferredPhase })
 
   const flagStates = {
     range_unclear: isUnclear,
+    unknown_range_unit: hasUnknownUnit,
     spans_statuses:
       comparatorSign !== 0 &&
       (intervalEnd.status !== status || intervalEnd.direction !== direction),
@@ -104,7 +106,8 @@ export function scoreResult(row, { sexAtBirth, age, cyclePhase: inferredPhase })
   return {
     valueCanonical,
     status,
-    direction,
+    // "<5" cannot show that a value is high, nor ">20" that it is low.
+    direction: direction === CONTRADICTED_DIRECTIONS[row.comparator] ? null : direction,
     ...ranges,
     rangeSource: labRange ? 'lab' : 'default',
     referral: findReferral(marker, scoringValue, row.comparator, member),

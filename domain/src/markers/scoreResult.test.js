@@ -79,13 +79,11 @@ describe("scoreResult with the laboratory's range", () => {
     assert.deepEqual(referenceRange, { low: 200, high: null });
   });
 
-  it('converts the range from its own unit, and ignores it if that unit is unknown', () => {
+  it('converts the range from its own unit, and flags it if that unit is unknown', () => {
     const fields = { unit: 'nmol/L', labRefLow: 30, labRefHigh: 100 };
     assert.equal(getStatus('VITAMIN_D', 60, { ...fields, labRefUnit: 'ng/mL' }), 'attention');
-    assert.equal(
-      scoreValue('VITAMIN_D', 60, { ...fields, labRefUnit: 'xyz' }).rangeSource,
-      'default',
-    );
+    const score = scoreValue('VITAMIN_D', 60, { ...fields, labRefUnit: 'xyz' });
+    assert.deepEqual([score.rangeSource, score.scoringFlags], ['default', ['unknown_range_unit']]);
   });
 
   it('does not round a value into the printed range', () => {
@@ -151,6 +149,13 @@ describe('scoreResult with a comparator', () => {
   it('flags an interval that spans statuses', () => {
     assert.deepEqual(scoreValue('HS_CRP', '<5').scoringFlags, ['spans_statuses']);
     assert.deepEqual(scoreValue('FOLATE', '>20').scoringFlags, []);
+  });
+
+  it('gives no direction that the comparator contradicts', () => {
+    assert.equal(scoreValue('HS_CRP', '<5').direction, null);
+    assert.equal(scoreValue('VITAMIN_D', '>20').direction, null);
+    assert.equal(scoreValue('HS_CRP', '>5').direction, 'high');
+    assert.equal(scoreValue('VITAMIN_D', '<25').direction, 'low');
   });
 
   it('does not refer for a high value on an upper limit, or a low value on a lower limit', () => {

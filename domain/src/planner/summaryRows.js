@@ -52,8 +52,9 @@ function buildRow(result, { sexAtBirth, results, cycleHistory }) {
       convertToPrintedUnit(result, referenceRange.high),
     ),
     isDefaultRange: result.rangeSource === 'default',
+    isPhaseUnknown,
     needsAttention: status === 'attention',
-    status: STATUS_LABELS[status] ?? DIRECTION_LABELS[direction],
+    status: STATUS_LABELS[status] ?? DIRECTION_LABELS[direction] ?? 'Unclear',
     date: formatDate(measuredOn),
     cycleDay: cycleHistory && getCycleTiming(cycleHistory, measuredOn).cycleDay,
     labName: result.labName,
@@ -61,10 +62,11 @@ function buildRow(result, { sexAtBirth, results, cycleHistory }) {
   };
 }
 
-/** One row per latest scored result: those that need attention first, the most urgent on top. */
+/** One row per latest scored result: those that need attention first, each group by urgency. */
 export function listResultRows(person) {
   const getPriority = ({ status, referral }) =>
-    status === 'attention' ? 2 + URGENCY_LEVELS.indexOf(referral?.urgency) : 0;
+    (status === 'attention' ? URGENCY_LEVELS.length + 1 : 0) +
+    URGENCY_LEVELS.indexOf(referral?.urgency);
   return getLatestResults(person.results)
     .sort((a, b) => getPriority(b) - getPriority(a))
     .map((result) => buildRow(result, person));

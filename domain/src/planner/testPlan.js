@@ -1,5 +1,5 @@
 import { arePredictionsPaused, getCycleStatistics } from '../cycle/index.js';
-import { getMarker, listCaveats } from '../markers/index.js';
+import { isHormoneMarker, listCaveats } from '../markers/index.js';
 import { isEvaluationDue } from '../protocol/index.js';
 import { isOnboarded } from '../schemas/account.js';
 import { TEST_PREPARATIONS, TEST_REASONS } from '../schemas/planner.js';
@@ -8,14 +8,11 @@ import { groupIntoVisits } from './visits.js';
 import { hasSummaryPage } from './visitSummary.js';
 
 const MAX_USUAL_CYCLE_LENGTH = 35;
-const HORMONE_CATEGORIES = ['hormone', 'reproductive'];
 
 function listPreparations({ kind, tests }, healthProfile) {
   const codes = new Set(tests.flatMap(({ preparations }) => preparations));
   if (kind !== 'semen' && healthProfile) {
-    const hasHormoneTest = tests.some(({ markerCode }) =>
-      HORMONE_CATEGORIES.includes(getMarker(markerCode).category),
-    );
+    const hasHormoneTest = tests.some(({ markerCode }) => isHormoneMarker(markerCode));
     if (hasHormoneTest && listCaveats(healthProfile).length > 0) codes.add('hormone_caveat');
     if (healthProfile.supplements.includes('biotin')) codes.add('biotin');
   }

@@ -1,5 +1,5 @@
 // When and how each marker is collected. docs/planner.md explains these rules.
-import { getMarker } from '../markers/index.js';
+import { getMarker, isAboveLimit, isBelowLimit } from '../markers/index.js';
 
 // The longest regular cycle, so that a test without urgency can join a cycle-timed visit.
 export const FLEXIBLE_WINDOW_DAYS = 45;
@@ -26,25 +26,18 @@ const createRule = (kind, preparations, retest) => ({
   getRetest: typeof retest === 'function' ? retest : () => retest,
 });
 
-/** Counts a censored value at the limit, such as "<5" for a limit of 5, as past it. */
-function isPastLimit({ valueCanonical, comparator }, operator, limit) {
-  if (valueCanonical === limit) return comparator === operator;
-  return operator === '<' ? valueCanonical < limit : valueCanonical > limit;
-}
-
 const THYROID_RULE = createRule('any_day', ['when_well', 'biotin'], (result, { isTrying }) =>
   isTrying ? FOUR_TO_EIGHT_WEEKS : THREE_TO_SIX_MONTHS,
 );
 const FASTING_RULE = createRule('any_day', ['fasting'], THREE_MONTHS);
 const DEFAULT_RULE = createRule('any_day', [], THREE_MONTHS);
 const SEMEN_RULE = createRule('semen', ['abstinence', 'prompt_delivery'], (result) =>
-  result.markerCode === 'SPERM_CONCENTRATION' &&
-  isPastLimit(result, '<', VERY_LOW_SPERM_CONCENTRATION)
+  result.markerCode === 'SPERM_CONCENTRATION' && isBelowLimit(result, VERY_LOW_SPERM_CONCENTRATION)
     ? AT_ONCE
     : TWO_TO_THREE_MONTHS,
 );
 const OVARIAN_PANEL_RULE = createRule('early_cycle', ['hormone_panel'], (result) =>
-  result.markerCode === 'FSH' && isPastLimit(result, '>', VERY_HIGH_FSH)
+  result.markerCode === 'FSH' && isAboveLimit(result, VERY_HIGH_FSH)
     ? FOUR_TO_SIX_WEEKS
     : NEXT_CYCLE,
 );

@@ -9,6 +9,7 @@ const NOTES = {
   source:
     'Values were member-confirmed from lab reports and are shown as printed. Please check the original reports before acting on them. Everything else is self-reported.',
   defaultRange: '† Seedleaf’s default range, where no laboratory range applies.',
+  unknownPhase: 'For a hormone drawn in an unknown phase, that range spans all phases.',
   trend:
     'Trends show up to six results, oldest first; cycle hormones only within one phase. Ranges and previous values are in the unit of the result.',
   caveat: 'Ranges may not apply in pregnancy, while breastfeeding or on hormonal medicine.',
@@ -37,6 +38,7 @@ function buildPage(person, leadingFacts, today) {
     notes: [
       listCaveats(healthProfile).length > 0 && NOTES.caveat,
       rows.some((row) => row.isDefaultRange) && NOTES.defaultRange,
+      rows.some((row) => row.isDefaultRange && row.isPhaseUnknown) && NOTES.unknownPhase,
       rows.some((row) => row.trend) && NOTES.trend,
       NOTES.source,
       NOTES.disclaimer,

@@ -1,16 +1,5 @@
 import { DomainError } from '../errors.js';
-import { getMarker } from '../markers/index.js';
-
-const READING_FIELDS = ['markerCode', 'value', 'comparator', 'unit'];
-const RANGE_FIELDS = ['labRefLow', 'labRefHigh', 'labRefUnit'];
-const PRINTED_RANGE_FIELDS = ['low', 'high', 'sex', 'cyclePhase', 'ageMin', 'ageMax'];
-
-const haveEqualFields = (a, b, fields) => fields.every((field) => a[field] === b[field]);
-
-/** True when `row` differs from `originalRow` in its marker, reading or laboratory range. */
-export function isRowEdited(row, originalRow) {
-  return !haveEqualFields(row, originalRow, [...READING_FIELDS, ...RANGE_FIELDS]);
-}
+import { getMarker, hasSamePrintedRanges, hasSameReading, isRowEdited } from '../markers/index.js';
 
 /** The codes of the markers that more than one of `rows` holds. */
 export function listDuplicateMarkerCodes(rows) {
@@ -29,7 +18,7 @@ function assertUniqueMarkers(rows) {
 const SOURCE_MATCHERS = [
   (row, { rowIndex }) => row.sourceRowIndex === rowIndex,
   (row, { fields }) => hasNoIndex(row) && hasSameName(row, fields) && !isRowEdited(row, fields),
-  (row, { fields }) => hasNoIndex(row) && haveEqualFields(row, fields, READING_FIELDS),
+  (row, { fields }) => hasNoIndex(row) && hasSameReading(row, fields),
   (row, { fields }) => hasNoIndex(row) && hasSameName(row, fields),
 ];
 
@@ -56,14 +45,9 @@ function matchSourceRows(rows, extractedRows) {
 
 /** Restores what a client that knows only the documented row fields could not have sent back. */
 function restoreOmittedFields(row, fields) {
-  const hasSameRanges =
-    row.printedRanges.length === fields.printedRanges.length &&
-    row.printedRanges.every((range, index) =>
-      haveEqualFields(range, fields.printedRanges[index], PRINTED_RANGE_FIELDS),
-    );
   return {
     ...row,
-    printedRanges: hasSameRanges ? fields.printedRanges : row.printedRanges,
+    printedRanges: hasSamePrintedRanges(row, fields) ? fields.printedRanges : row.printedRanges,
     statedCyclePhase: row.statedCyclePhase ?? fields.statedCyclePhase,
   };
 }

@@ -74,6 +74,17 @@ describe('visit summary PDF', () => {
     assert.ok(page.indexOf('Vitamin D') < page.indexOf('TSH'));
   });
 
+  it('does not call an upper limit high, and leads the in-range results with a referral', async () => {
+    const [page] = await renderPages({
+      rows: [
+        { markerCode: 'HS_CRP', value: '<5' },
+        { markerCode: 'TSH', value: 2 },
+        { markerCode: 'FERRITIN', value: 12, labRefLow: 10 },
+      ],
+    });
+    assert.match(page, /hs-CRP <5 mg\/L ≤ 3 † Unclear .* Within range \(2\) Ferritin 12/);
+  });
+
   for (const [sexAtBirth, paperSize] of [
     ['female', 'a4'],
     ['male', 'letter'],
@@ -120,7 +131,7 @@ describe('visit summary PDF', () => {
     }
     assert.equal(await renderPartnerPage({ shareProtocol: true }), undefined);
     const markersPage = await renderPartnerPage({ shareMarkers: true });
-    assert.match(markersPage, /FSH 6\.25/);
+    assert.match(markersPage, /spans all phases.*FSH 6\.25/);
     assert.doesNotMatch(markersPage, /cycle|period|pregnan|metformin|hCG/i);
     const cyclePage = await renderPartnerPage({ shareCycle: true });
     assert.match(cyclePage, /Mean 30 days/);

@@ -39,6 +39,12 @@ export function getMarker(markerCode) {
   return MARKERS_BY_CODE.get(markerCode) ?? null;
 }
 
+/** The reproductive category holds both hormones and semen values. */
+export function isHormoneMarker(markerCode) {
+  const { category, specimen } = getMarker(markerCode);
+  return category === 'hormone' || (category === 'reproductive' && specimen === 'blood');
+}
+
 export function isMarkerForSex(markerCode, sexAtBirth) {
   const marker = getMarker(markerCode);
   return marker !== null && (marker.sexSpecific === 'any' || marker.sexSpecific === sexAtBirth);

@@ -83,6 +83,26 @@ describe('MarkerDetail', () => {
     expect(await screen.findByText('Down 4 ng/mL since 1 Jun 2026')).toBeOnTheScreen();
   });
 
+  it("corrects a misread unit for the value and the lab's range alike", async () => {
+    const options = await createRetestedMember();
+    await saveResults(options.client, '2026-12-20', {
+      FREE_T4: { value: 18, unit: 'pmol/', labRefLow: 7.9, labRefHigh: 14.4 },
+    });
+    await renderScreen(MarkerDetail, { ...options, params: { markerCode: 'FREE_T4' } });
+    await pressButton(/^Edit the result of/);
+    fireEvent.changeText(screen.getByLabelText('Unit'), 'pmol/L');
+    await pressButton('Save');
+    expect(await screen.findByText(/This is above the reference range/)).toBeOnTheScreen();
+  });
+
+  it('does not call an upper limit high', async () => {
+    const options = await createRetestedMember();
+    await saveResults(options.client, '2026-12-20', { HS_CRP: '<5' });
+    await renderScreen(MarkerDetail, { ...options, params: { markerCode: 'HS_CRP' } });
+    expect(await screen.findByText(/This limit is not exact enough/)).toBeOnTheScreen();
+    expect(screen.queryByText('What a high result can mean')).toBeNull();
+  });
+
   it('shows what a reviewer corrected', async () => {
     const server = createFakeServer();
     const client = await server.createMember();
@@ -145,5 +165,17 @@ describe('privacy mode', () => {
     const privatePattern = /36\.1|\b(18|45|90)\b|100%|Needs attention/;
     expect(screen.queryAllByText(privatePattern)).toHaveLength(0);
     expect(screen.queryAllByLabelText(privatePattern)).toHaveLength(0);
+  });
+
+  it("hides a saved result's editor until privacy mode is turned off", async () => {
+    await renderScreen(MarkerDetail, {
+      ...(await createRetestedMember()),
+      preferences: PRIVACY_MODE,
+    });
+    await pressButton(/^Edit the result of 14 December/);
+    await screen.findByText('Edit Vitamin D');
+    expect(screen.queryByLabelText('Value')).toBeNull();
+    fireEvent.press(screen.getAllByRole('button', { name: 'Turn off privacy mode' }).at(-1));
+    expect(await screen.findByLabelText('Value')).toHaveDisplayValue('90');
   });
 });

@@ -17,7 +17,7 @@ function FocusGroup({ results }) {
   const getAdvice = ({ referral, status, direction }) =>
     referral
       ? t('insights.focusAdvice.referral')
-      : t(`insights.focusAdvice.${status}.${direction}`);
+      : t(`insights.focusAdvice.${status}.${direction ?? 'unclear'}`);
   return (
     <RowGroup title={t('insights.focus')} {...FOCUS_STYLE}>
       {results.length === 0 ? (

@@ -8,6 +8,7 @@ const CODES_RESOLVED_BY_EDITING = [
   'unknown_unit',
   'implausible_value',
   'range_unclear',
+  'unknown_range_unit',
   'unknown_phase',
 ];
 const WARNING_CODES = ['unknown_unit', 'implausible_value'];
