@@ -86,6 +86,34 @@ describeContract('protocol', (server) => {
     assert.equal(await findDraft(reviewer, report), undefined);
   });
 
+  for (const [taskKey, profile] of [
+    ['alcohol_limit', { conceptionStage: 'pregnant' }],
+    ['iron', { conceptionStage: 'paused', supplements: ['iron'] }],
+  ]) {
+    it(`suspends ${taskKey} when the profile becomes ${JSON.stringify(profile)}`, async () => {
+      await saveProfile({ conceptionStage: 'paused' });
+      assert.ok(findTask(await approveValues({ FERRITIN: 12 }), taskKey));
+      await saveProfile(profile);
+      assert.equal(await getTask(taskKey), undefined);
+    });
+  }
+
+  it('withdraws a next step that no longer applies, and restores it when that is undone', async () => {
+    await saveProfile({ conceptionStage: 'trying' });
+    const { nextSteps } = await approveValues({ TSH: 6 });
+    const listKeys = (steps) => steps.map(({ key }) => key);
+    assert.deepEqual(listKeys(nextSteps), ['thyroid_referral', 'preconception_visit', 'timing']);
+
+    await saveProfile({ conceptionStage: 'trying', medicines: ['retinoid'] });
+    await correctResult('TSH', 1.6);
+    assert.deepEqual(listKeys((await getTodayProtocol(member)).nextSteps), ['preconception_visit']);
+
+    await saveProfile({ conceptionStage: 'trying' });
+    await correctResult('TSH', 6);
+    const plan = await getTodayProtocol(member);
+    assert.deepEqual([plan.nextSteps, plan.isUpdateInReview], [nextSteps, false]);
+  });
+
   const ferritinChanges = {
     new: () => draftValues({ FERRITIN: 300 }, '2027-01-10'),
     corrected: () => correctResult('FERRITIN', 300),

@@ -1,4 +1,4 @@
-import { getDisplayValue, getMarker } from '../markers/index.js';
+import { getDisplayValue, getMarker, isAboveLimit, isBelowLimit } from '../markers/index.js';
 
 const dateFormat = new Intl.DateTimeFormat('en-GB', {
   day: 'numeric',
@@ -20,9 +20,10 @@ function getInlineName(markerCode) {
   return getMarker(markerCode).name.replace(/^[A-Z](?=[a-z]{2})/, (letter) => letter.toLowerCase());
 }
 
-function describePosition({ status, direction }) {
-  if (status === 'optimal') return 'in the optimal range';
-  if (!direction) return status === 'attention' ? 'outside the reference range' : 'in range';
+/** Null for a limit such as "<5", unless it shows on which side of a range the value lies. */
+function describePosition({ status, direction, comparator }) {
+  if (!direction && comparator) return null;
+  if (!direction) return status === 'optimal' ? 'in the optimal range' : 'in range';
   const rangeName = status === 'attention' ? 'reference' : 'optimal';
   return `${direction === 'low' ? 'below' : 'above'} the ${rangeName} range`;
 }
@@ -31,7 +32,8 @@ function describeResult(result, unitSystem) {
   const { value, comparator, unit } = getDisplayValue(result, unitSystem);
   const amount = `${COMPARATOR_PREFIXES[comparator] ?? ''}${value}${unit === '%' ? '' : ' '}${unit}`;
   const date = dateFormat.format(new Date(result.measuredOn));
-  return `Your ${getInlineName(result.markerCode)} was ${amount} on ${date}, ${describePosition(result)}.`;
+  const reading = `Your ${getInlineName(result.markerCode)} was ${amount} on ${date}`;
+  return `${[reading, describePosition(result)].filter(Boolean).join(', ')}.`;
 }
 
 /** The vocabulary in which the rule tables query `basis`. An untested marker matches nothing. */
@@ -51,6 +53,7 @@ export function createFacts(basis, unitSystem = 'conventional') {
     age: basis.age,
     stage: healthProfile.conceptionStage,
     isPregnant: basis.sexAtBirth === 'female' && healthProfile.conceptionStage === 'pregnant',
+    shouldAvoidAlcohol: basis.sexAtBirth === 'female' && healthProfile.conceptionStage !== 'paused',
     isBreastfeeding: healthProfile.isBreastfeeding,
     isEvaluationDue: basis.isEvaluationDue,
     diet: healthProfile.diet,
@@ -64,13 +67,12 @@ export function createFacts(basis, unitSystem = 'conventional') {
     needsClinician: createResultTest(
       ({ status, urgency }) => status === 'attention' || urgency !== null,
     ),
-    // `limit` is in the marker's canonical unit. "<30" is below 30, and ">20" is not.
-    isBelow: createResultTest(({ valueCanonical, comparator }, limit) =>
-      comparator ? comparator === '<' && valueCanonical <= limit : valueCanonical < limit,
+    isUrgent: createResultTest(({ urgency }) => urgency === 'urgent'),
+    isTimeSensitive: createResultTest(
+      ({ urgency }) => urgency === 'urgent' || urgency === 'prompt',
     ),
-    isAbove: createResultTest(({ valueCanonical, comparator }, limit) =>
-      comparator ? comparator === '>' && valueCanonical >= limit : valueCanonical > limit,
-    ),
+    isBelow: createResultTest(isBelowLimit),
+    isAbove: createResultTest(isAboveLimit),
     describeResult: (markerCode) => describeResult(resultsByCode.get(markerCode), unitSystem),
   };
 }

@@ -5,7 +5,7 @@ import { FOOD_RULES } from './rules/foodRules.js';
 import { LIFESTYLE_RULES } from './rules/lifestyleRules.js';
 import { MOVEMENT_RULES } from './rules/movementRules.js';
 import { PROFILE_STEP_RULES } from './rules/profileStepRules.js';
-import { REFERRAL_RULES } from './rules/referralRules.js';
+import { REFERRAL_RULES, URGENT_ADVICE } from './rules/referralRules.js';
 import { SUPPLEMENT_RULES } from './rules/supplementRules.js';
 import { listTaskContraindications } from './safety/taskAnalysis.js';
 
@@ -81,14 +81,20 @@ function selectTasks(candidates) {
   return PILLARS.flatMap((pillar) => tasks.filter((task) => task.pillar === pillar));
 }
 
+function applyReferralRule({ key, markerCodes, title, advice, getCaution, source }, facts) {
+  const linkedMarkerCodes = markerCodes.filter(facts.needsClinician);
+  if (linkedMarkerCodes.length === 0) return [];
+  const urgency = getHighestUrgency(linkedMarkerCodes.map(facts.getResult)) ?? 'routine';
+  const why = joinSentences([
+    ...linkedMarkerCodes.map(facts.describeResult),
+    urgency === 'urgent' ? URGENT_ADVICE : advice,
+    getCaution?.(facts),
+  ]);
+  return [{ key, title, why, urgency, linkedMarkerCodes, source }];
+}
+
 function listNextSteps(facts) {
-  const referralSteps = REFERRAL_RULES.flatMap(({ key, markerCodes, title, advice, source }) => {
-    const linkedMarkerCodes = markerCodes.filter(facts.needsClinician);
-    if (linkedMarkerCodes.length === 0) return [];
-    const why = joinSentences([...linkedMarkerCodes.map(facts.describeResult), advice]);
-    const urgency = getHighestUrgency(linkedMarkerCodes.map(facts.getResult)) ?? 'routine';
-    return { key, title, why, urgency, linkedMarkerCodes, source };
-  });
+  const referralSteps = REFERRAL_RULES.flatMap((rule) => applyReferralRule(rule, facts));
   const profileSteps = PROFILE_STEP_RULES.filter((rule) => rule.appliesTo(facts)).map((rule) => ({
     key: rule.key,
     title: rule.title,

@@ -38,7 +38,43 @@ describe('generateProtocol', () => {
     assert.equal(generatePlan({ values: { FERRITIN: 10 }, rows }).tasks.iron, undefined);
   });
 
+  it('withholds vitamin D while a newer result has an unknown unit', () => {
+    const rows = [{ markerCode: 'VITAMIN_D', value: 170, unit: 'xyz', measuredOn: '2027-01-10' }];
+    assert.equal(generatePlan({ values: { VITAMIN_D: 12 }, rows }).tasks.vitamin_d, undefined);
+  });
+
+  it('does not place a limit on a side of the range that it cannot show', () => {
+    const { why } = generatePlan({ values: { HS_CRP: '<5' } }).steps.inflammation_referral;
+    assert.match(why, /^Your hs-CRP was under 5 mg\/L on 14 December 2026\. /);
+  });
+
+  it('does not reassure about an urgent result', () => {
+    const getWhy = (value) =>
+      generatePlan({ values: { HS_CRP: value } }).steps.inflammation_referral.why;
+    assert.match(getWhy(12), /Even a cold/);
+    assert.match(getWhy(150), /range\. A result at this level should not wait/);
+  });
+
+  for (const [values, stepKey, expectedCaution] of [
+    [{ HBA1C: 10.1 }, 'blood_sugar_referral', /postponing pregnancy/],
+    [{ PROLACTIN: 120 }, 'hormone_referral', /vision/],
+    [{ VITAMIN_B12: 150 }, 'vitamin_referral', /folic acid/],
+  ]) {
+    it(`adds a caution to ${stepKey} for ${JSON.stringify(values)}`, () => {
+      assert.match(generatePlan({ values }).steps[stepKey].why, expectedCaution);
+    });
+  }
+
+  const lowNutrients = { FERRITIN: 10, VITAMIN_D: 15, VITAMIN_B12: 250, HBA1C: 5.5 };
   const taskCases = [
+    [{ values: lowNutrients, conceptionStage: 'pregnant' }, 'iodine', true],
+    [{ rows: [{ markerCode: 'VITAMIN_B12', value: 147.4, unit: 'pmol/L' }] }, 'vitamin_b12', true],
+    [{ values: { INSULIN_FASTING: '<20' } }, 'fibre', false],
+    [{ values: { INSULIN_FASTING: 30, GLUCOSE_FASTING: 50 } }, 'fibre', false],
+    [{ values: { HS_CRP: 150 } }, 'strength', false],
+    [{ values: { HS_CRP: 150 } }, 'gentle_movement', true],
+    [{}, 'alcohol_limit', false],
+    [{ sexAtBirth: 'male' }, 'alcohol_limit', true],
     [{ values: { FERRITIN: 29.9 } }, 'iron', true],
     [{ values: { FERRITIN: 30 } }, 'iron', false],
     [{ values: { FERRITIN: '<10' } }, 'iron', true],
@@ -82,6 +118,11 @@ describe('generateProtocol', () => {
     [{ values: { FERRITIN: 300 }, supplements: ['prenatal'] }, 'supplement_review', 'routine'],
     [{ conditions: ['diabetes'] }, 'prescribed_folic_acid', 'routine'],
     [{ conceptionStage: 'pregnant' }, 'antenatal_care', 'prompt'],
+    [{ values: { HBA1C: 6.5 } }, 'prescribed_folic_acid', 'routine'],
+    [{ values: { FERRITIN: 10 }, supplements: ['iron'] }, 'supplement_review', undefined],
+    [trying, 'timing', null],
+    [{ ...trying, medicines: ['retinoid'] }, 'timing', undefined],
+    [{ ...trying, values: { HBA1C: 11 } }, 'timing', undefined],
     [trying, 'fertility_evaluation', undefined],
     [{ ...trying, birthDate: '1990-01-01' }, 'fertility_evaluation', 'routine'],
   ];

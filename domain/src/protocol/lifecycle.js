@@ -31,7 +31,18 @@ function updateSuspensions(approved, basis, today) {
       ? { ...task, endsOn: task.endsOn ?? today, suspensionReason: contraindication.reason }
       : { ...task, endsOn: null, suspensionReason: null };
   };
-  return { ...approved, tasks: approved.tasks.map(updateTask) };
+  return approved.tasks.map(updateTask);
+}
+
+/** Withdraws each approved next step that `basis` no longer calls for, and restores the others. */
+function updateNextSteps(approved, basis, unitSystem) {
+  const findStep = (steps, { key, urgency }) =>
+    steps.find((step) => step.key === key && step.urgency === urgency);
+  const { nextSteps: currentSteps } = generateProtocol(basis);
+  const { nextSteps: approvedSteps } = generateProtocol(approved.basis, { unitSystem });
+  return approvedSteps
+    .filter((step) => findStep(currentSteps, step))
+    .map((step) => findStep(approved.nextSteps, step) ?? step);
 }
 
 /** True when `basis` would change the plan, or has changed in a way that only a person can judge. */
@@ -100,8 +111,12 @@ export function reconcileProtocols(state, { results, reportId, draftId }) {
   if (results.length === 0) return supersedeAll(state.approved, draft);
 
   const basis = buildProtocolBasis(user, results, today);
-  const approved = state.approved && updateSuspensions(state.approved, basis, today);
-  const updates = isSameJson(approved?.tasks, state.approved?.tasks) ? [] : [approved];
+  const approved = state.approved && {
+    ...state.approved,
+    tasks: updateSuspensions(state.approved, basis, today),
+    nextSteps: updateNextSteps(state.approved, basis, user.unitSystem),
+  };
+  const updates = isSameJson(approved, state.approved) ? [] : [approved];
   const knownReportId = [reportId, draft?.basedOnReportId, approved?.basedOnReportId].find((id) =>
     results.some((result) => result.reportId === id),
   );

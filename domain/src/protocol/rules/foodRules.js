@@ -1,6 +1,6 @@
 import { joinWords } from '../facts.js';
 import { findFoods, listContraindications } from '../safety/contraindications.js';
-import { BLOOD_SUGAR_MARKERS } from './markerGroups.js';
+import { findHighBloodSugarMarkers } from './markerGroups.js';
 import { SOURCES } from './sources.js';
 
 /** Joins those of `foods` that suit the member's diet, allergies and conditions. */
@@ -14,7 +14,7 @@ export const FOOD_RULES = [
     key: 'fibre',
     frequency: 'daily',
     priority: 86,
-    findMarkers: (facts) => BLOOD_SUGAR_MARKERS.filter(facts.isHigh),
+    findMarkers: findHighBloodSugarMarkers,
     title: 'Swap sugary drinks and white starch for fibre',
     why: (facts) => [
       `Aim for 25 to 30 g of fibre a day from ${suggestFoods(facts, ['vegetables', 'beans', 'wholemeal bread', 'brown rice'])}.`,

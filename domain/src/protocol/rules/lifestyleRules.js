@@ -1,14 +1,12 @@
 import { SEMEN_MARKERS } from './markerGroups.js';
 import { SOURCES } from './sources.js';
 
-const shouldAvoidAlcohol = (facts) => facts.isFemale && facts.stage !== 'paused';
-
 export const LIFESTYLE_RULES = [
   {
     key: 'smoke_free',
     frequency: 'daily',
     priority: 65,
-    appliesTo: shouldAvoidAlcohol,
+    appliesTo: (facts) => facts.shouldAvoidAlcohol,
     title: 'Keep today free of alcohol and smoke',
     why: () => [
       'Guidelines advise no alcohol while you are pregnant or could be.',
@@ -22,7 +20,7 @@ export const LIFESTYLE_RULES = [
     key: 'smoke_free',
     frequency: 'daily',
     priority: 65,
-    appliesTo: (facts) => !shouldAvoidAlcohol(facts),
+    appliesTo: (facts) => !facts.shouldAvoidAlcohol,
     title: 'Keep today smoke-free',
     why: () => [
       'There is strong evidence that smoking harms your reproductive health, and second-hand smoke affects those around you.',
@@ -35,7 +33,6 @@ export const LIFESTYLE_RULES = [
     key: 'alcohol_limit',
     frequency: 'weekly',
     priority: 44,
-    appliesTo: (facts) => !shouldAvoidAlcohol(facts),
     title: 'Keep alcohol to 14 units or fewer',
     why: () => [
       'Guidelines advise no more than 14 UK units a week, about six pints of beer or six medium glasses of wine.',

@@ -1,14 +1,17 @@
-import { BLOOD_SUGAR_MARKERS } from './markerGroups.js';
+import { MARKER_CODES } from '../../markers/index.js';
+import { findHighBloodSugarMarkers } from './markerGroups.js';
 import { SOURCES } from './sources.js';
 
-const canAddTraining = (facts) => !facts.hasCondition('underweight', 'absent_periods');
+const hasUrgentResult = (facts) => MARKER_CODES.some(facts.isUrgent);
+const canAddTraining = (facts) =>
+  !hasUrgentResult(facts) && !facts.hasCondition('underweight', 'absent_periods');
 
 export const MOVEMENT_RULES = [
   {
     key: 'walk_after_meals',
     frequency: 'daily',
     priority: 80,
-    findMarkers: (facts) => BLOOD_SUGAR_MARKERS.filter(facts.isHigh),
+    findMarkers: findHighBloodSugarMarkers,
     title: 'Walk for 10 to 15 minutes after meals',
     why: () => [
       'There is moderate evidence that an easy walk softens the rise in blood sugar after you eat.',
@@ -42,8 +45,10 @@ export const MOVEMENT_RULES = [
     priority: 60,
     appliesTo: (facts) => !canAddTraining(facts),
     title: 'Keep movement gentle today',
-    why: () => [
-      'You told us about low weight or absent periods, so this plan adds no training.',
+    why: (facts) => [
+      hasUrgentResult(facts)
+        ? 'One of your results needs a doctor first, so this plan adds no training.'
+        : 'You told us about low weight or absent periods, so this plan adds no training.',
       'An easy stroll or a stretch is plenty until you have talked to a doctor. This is a precaution, and the evidence is limited.',
     ],
     evidence: 'low',

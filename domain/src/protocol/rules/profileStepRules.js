@@ -1,7 +1,11 @@
+import { MARKER_CODES } from '../../markers/index.js';
 import { listContraindications } from '../safety/contraindications.js';
+import { findHighBloodSugarMarkers } from './markerGroups.js';
 import { SOURCES } from './sources.js';
 
 const isPlanning = (facts) => facts.stage !== 'pregnant' && facts.stage !== 'paused';
+const takesHighRiskMedicine = (facts) =>
+  facts.isFemale && facts.takesMedicine('retinoid', 'epilepsy', 'blood_thinner');
 
 /** Reasons against nutrients that the member already takes, alone or in a combined product. */
 function listSupplementConflicts(facts) {
@@ -11,7 +15,9 @@ function listSupplementConflicts(facts) {
       (facts.isFemale && facts.takesSupplement('prenatal', 'multivitamin')),
   );
   return [
-    ...listContraindications(facts, nutrients).map(({ reason }) => reason),
+    ...listContraindications(facts, nutrients)
+      .filter(({ code }) => code !== 'duplicate_iron')
+      .map(({ reason }) => reason),
     facts.isFemale &&
       facts.takesSupplement('vitamin_a') &&
       'Vitamin A as retinol, including cod liver oil, can harm a developing baby.',
@@ -36,8 +42,7 @@ export const PROFILE_STEP_RULES = [
   {
     key: 'high_risk_medicine',
     urgency: 'prompt',
-    appliesTo: (facts) =>
-      facts.isFemale && facts.takesMedicine('retinoid', 'epilepsy', 'blood_thinner'),
+    appliesTo: takesHighRiskMedicine,
     title: 'Talk to your prescriber about pregnancy',
     why: () => [
       'You listed a kind of medicine that needs careful planning around pregnancy.',
@@ -64,10 +69,11 @@ export const PROFILE_STEP_RULES = [
     appliesTo: (facts) =>
       facts.isFemale &&
       (facts.hasCondition('diabetes', 'epilepsy', 'neural_tube_history') ||
-        facts.takesMedicine('diabetes', 'epilepsy')),
+        facts.takesMedicine('diabetes', 'epilepsy') ||
+        findHighBloodSugarMarkers(facts).some(facts.isTimeSensitive)),
     title: 'Ask a doctor whether you need more folic acid',
     why: () => [
-      'With diabetes, epilepsy medicine or a neural tube defect in either family, doctors often prescribe a higher dose.',
+      'With high blood sugar or diabetes, epilepsy medicine or a neural tube defect in either family, doctors often prescribe a higher dose.',
       'Keep to the amount in your plan until you have asked.',
     ],
     source: SOURCES.nhsVitamins,
@@ -135,7 +141,12 @@ export const PROFILE_STEP_RULES = [
   },
   {
     key: 'timing',
-    appliesTo: (facts) => facts.stage === 'trying',
+    // Encouragement to try would contradict a step that asks to see a doctor first.
+    appliesTo: (facts) =>
+      facts.stage === 'trying' &&
+      !takesHighRiskMedicine(facts) &&
+      !facts.takesMedicine('testosterone') &&
+      !MARKER_CODES.some(facts.isTimeSensitive),
     title: 'Keep timing simple',
     why: () => [
       'If you are trying through sex, every 2 to 3 days is enough, with no need to plan around ovulation.',

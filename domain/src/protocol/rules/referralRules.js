@@ -1,9 +1,13 @@
 import { BLOOD_SUGAR_MARKERS, SEMEN_MARKERS } from './markerGroups.js';
 import { SOURCES } from './sources.js';
 
+/** Replaces a rule's `advice`, which reassures, when a result is urgent. */
+export const URGENT_ADVICE =
+  'A result at this level should not wait for a repeat test. If it is recent and no doctor has seen it, contact one today.';
+
 /**
  * Next steps for results that need attention or pass a referral threshold. Every marker is in
- * exactly one rule.
+ * exactly one rule. `getCaution(facts)` may add a sentence to the advice.
  */
 export const REFERRAL_RULES = [
   {
@@ -28,6 +32,9 @@ export const REFERRAL_RULES = [
     title: 'Talk to a doctor about your hormone results',
     advice:
       'Hormones shift with timing, illness and medicines, so one result says little alone. This is one for a clinician, not a supplement.',
+    getCaution: (facts) =>
+      facts.isTimeSensitive('PROLACTIN') &&
+      'Get care today if you notice any change in your vision.',
     source: SOURCES.referenceRanges,
   },
   {
@@ -51,6 +58,11 @@ export const REFERRAL_RULES = [
     markerCodes: BLOOD_SUGAR_MARKERS,
     title: 'Talk to a doctor about your blood sugar',
     advice: 'A doctor can confirm the result and explain what it means for your plans.',
+    getCaution: (facts) =>
+      facts.isFemale &&
+      !facts.isPregnant &&
+      facts.isUrgent('HBA1C') &&
+      'With an HbA1c this high, guidelines advise postponing pregnancy until it has come down.',
     source: SOURCES.referenceRanges,
   },
   {
@@ -65,6 +77,9 @@ export const REFERRAL_RULES = [
     markerCodes: ['VITAMIN_D', 'VITAMIN_B12', 'FOLATE', 'HOMOCYSTEINE'],
     title: 'Ask a doctor about your vitamin levels',
     advice: 'A doctor can look for the reason and go through any supplements with you.',
+    getCaution: (facts) =>
+      facts.isBelow('VITAMIN_B12', 200) &&
+      'Tell them about any folic acid you take, because a high dose can hide the signs of low B12.',
     source: SOURCES.referenceRanges,
   },
   {

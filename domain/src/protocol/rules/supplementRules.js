@@ -69,8 +69,7 @@ export const SUPPLEMENT_RULES = [
     key: 'iron',
     frequency: 'daily',
     priority: 88,
-    appliesTo: (facts) =>
-      facts.isFemale && facts.isBelow('FERRITIN', 30) && !facts.takesSupplement('iron'),
+    appliesTo: (facts) => facts.isFemale && facts.isBelow('FERRITIN', 30),
     findMarkers: () => ['FERRITIN'],
     title: 'Take 18 mg of iron, alone or in a prenatal',
     why: (facts) => [
@@ -103,7 +102,7 @@ export const SUPPLEMENT_RULES = [
   {
     key: 'iodine',
     frequency: 'daily',
-    priority: 70,
+    priority: (facts) => (facts.isPregnant || facts.isBreastfeeding ? 82 : 70),
     appliesTo: (facts) =>
       facts.isFemale &&
       !facts.takesSupplement('prenatal') &&

@@ -1,9 +1,10 @@
 const IRON_SOURCES = ['iron', 'iron_rich_food'];
 const ALLERGENS = ['fish', 'shellfish', 'nuts', 'eggs', 'dairy', 'gluten', 'legumes', 'iodine'];
 
-/** The words by which a task's text is taken to recommend a food. */
+/** The words by which a task's text is taken to recommend a food or drink. */
 const FOOD_PATTERNS = {
   iron_rich_food: /\biron-rich\b/i,
+  alcohol: /\balcohol\b[^.]{0,40}\bunits?\b|\bunits? of alcohol\b/i,
   meat: /\b(meat|beef|lamb|pork|chicken|poultry)\b/i,
   fish: /\b(fish|salmon|sardines?|trout|mackerel|tuna|seafood)\b/i,
   shellfish: /\b(shellfish|prawns?|shrimps?|mussels?|oysters?|seafood)\b/i,
@@ -39,6 +40,12 @@ const CONTRAINDICATIONS = [
     substances: IRON_SOURCES,
     appliesTo: (facts) => facts.hasCondition('haemochromatosis', 'thalassaemia'),
     reason: 'Extra iron can build up with haemochromatosis or thalassaemia.',
+  },
+  {
+    code: 'duplicate_iron',
+    substances: ['iron'],
+    appliesTo: (facts) => facts.takesSupplement('iron'),
+    reason: 'The health profile already lists iron, and a second dose could be too much.',
   },
   {
     code: 'antibiotic',
@@ -79,6 +86,13 @@ const CONTRAINDICATIONS = [
     reason: 'Extra vitamin D is not advised when the level is already above the optimal range.',
   },
   {
+    code: 'unscored_vitamin_d',
+    substances: ['vitamin_d'],
+    markerCodes: ['VITAMIN_D'],
+    appliesTo: (facts) => facts.getResult('VITAMIN_D')?.hasUnscoredRetest,
+    reason: 'Extra vitamin D is not advised until the newest result can be scored.',
+  },
+  {
     code: 'calcium_risk',
     substances: ['vitamin_d'],
     appliesTo: (facts) => facts.hasCondition('high_calcium', 'kidney', 'sarcoidosis'),
@@ -96,6 +110,12 @@ const CONTRAINDICATIONS = [
     substances: ['unknown_supplement'],
     appliesTo: (facts) => facts.isPregnant,
     reason: 'In pregnancy, this supplement needs a doctor’s advice first.',
+  },
+  {
+    code: 'alcohol',
+    substances: ['alcohol'],
+    appliesTo: (facts) => facts.shouldAvoidAlcohol,
+    reason: 'Guidelines advise no alcohol for anyone who is pregnant or could be.',
   },
   ...ALLERGENS.map((allergen) => ({
     code: `${allergen}_allergy`,
