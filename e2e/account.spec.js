@@ -1,6 +1,6 @@
 import { addDays } from '@seedleaf/domain';
 import { linkPartners } from '../backend/testing/partners.js';
-import { saveValues } from '../backend/testing/protocols.js';
+import { saveResults } from '../backend/testing/results.js';
 import {
   expect,
   expectAccessible,
@@ -120,7 +120,7 @@ test('settings are saved and accessible in the dark theme', async ({ page, serve
 
 test('privacy mode masks values and labels, also after a restart', async ({ page, server }) => {
   const member = await server.createMember();
-  await saveValues(member, { FERRITIN: 87.3 });
+  await saveResults(member, '2025-12-14', { FERRITIN: 87.3 });
   await signIn(page, member);
   await openTab(page, 'Markers');
   await expect(getVisibleText(page, '87.3')).toBeVisible();

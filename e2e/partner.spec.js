@@ -1,6 +1,6 @@
 import { addDays } from '@seedleaf/domain';
 import { HOUR_MS } from '../backend/src/infrastructure/clock.js';
-import { saveValues } from '../backend/testing/protocols.js';
+import { saveResults } from '../backend/testing/results.js';
 import {
   expect,
   expectAccessible,
@@ -35,8 +35,8 @@ test('acceptance check 7: shared markers appear side by side and the cycle stays
   server,
 }) => {
   const { woman, man } = await createCouple(server);
-  await saveValues(woman, { FERRITIN: 30 });
-  await saveValues(man, { FERRITIN: 100 });
+  await saveResults(woman, '2025-12-14', { FERRITIN: 30 });
+  await saveResults(man, '2025-12-14', { FERRITIN: 100 });
   await expectSuccess(woman.put('/me/share-settings', { shareMarkers: true }));
   const { inviteCode } = await expectSuccess(woman.post('/partner/invite', {}));
 

@@ -1,4 +1,5 @@
-import { approvePlan, saveValues } from '../backend/testing/protocols.js';
+import { approvePlan } from '../backend/testing/protocols.js';
+import { saveResults } from '../backend/testing/results.js';
 import {
   expect,
   expectAccessible,
@@ -37,7 +38,7 @@ test('acceptance check 4: an approved draft shows its tasks, each with a why', a
   await expect(getVisibleText(page, 'Your plan starts with a report')).toBeVisible();
   await expectAccessible(page);
 
-  await saveValues(member, { VITAMIN_D: 18, TSH: 6 });
+  await saveResults(member, '2025-12-14', { VITAMIN_D: 18, TSH: 6 });
   await reopenProtocolTab(page);
   await expect(getVisibleText(page, 'Your plan is being reviewed')).toBeVisible();
   await expectAccessible(page);
@@ -62,7 +63,7 @@ test('acceptance check 5: approving version 2 supersedes version 1', async ({ pa
   await openTab(page, 'Protocol');
   await getTask(page, FOLIC_ACID).check();
 
-  await saveValues(member, { FERRITIN: 70, HBA1C: 5.8 }, server.today);
+  await saveResults(member, server.today, { FERRITIN: 70, HBA1C: 5.8 });
   await reopenProtocolTab(page);
   await expect(getVisibleText(page, /An update to your plan is being reviewed/)).toBeVisible();
   await expect(getTask(page, '18 mg of iron')).toBeVisible();

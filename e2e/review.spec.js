@@ -1,4 +1,5 @@
-import { getTodayProtocol, saveValues } from '../backend/testing/protocols.js';
+import { getTodayProtocol } from '../backend/testing/protocols.js';
+import { saveResults } from '../backend/testing/results.js';
 import {
   expect,
   expectAccessible,
@@ -13,7 +14,7 @@ test('a reviewer edits, rejects, regenerates and approves a draft on a phone', a
   server,
 }) => {
   const member = await server.createMember();
-  await saveValues(member, { VITAMIN_D: 18, FERRITIN: 300 });
+  await saveResults(member, '2025-12-14', { VITAMIN_D: 18, FERRITIN: 300 });
   await signIn(page, await server.createStaff('reviewer'));
   const queueItem = page.getByRole('button', { name: /^Draft plan/ });
   await expect(queueItem).toBeVisible();

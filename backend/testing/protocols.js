@@ -18,14 +18,10 @@ export async function findDraft(reviewer, report) {
   return { ...(await expectSuccess(reviewer.get(url))), url, report };
 }
 
-/** `saveResults` on a default date. Returns the report's `{ id }`. */
-export async function saveValues(member, values, collectedOn = '2025-12-14') {
+/** Saves `values` as `saveResults` does, and returns the draft that they prompt. */
+export async function openDraft({ member, reviewer }, values, collectedOn = '2025-12-14') {
   const [{ reportId }] = Object.values(await saveResults(member, collectedOn, values));
-  return { id: reportId };
-}
-
-export async function openDraft({ member, reviewer }, values, collectedOn) {
-  return findDraft(reviewer, await saveValues(member, values, collectedOn));
+  return findDraft(reviewer, { id: reportId });
 }
 
 /** Returns the member's `GET /protocol/today` body, with the `report` behind it. */

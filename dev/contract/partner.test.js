@@ -3,7 +3,8 @@ import { it } from 'node:test';
 import { DEFAULT_SHARE_SETTINGS } from '@seedleaf/domain';
 import { expectSuccess } from '../../backend/testing/apiClient.js';
 import { linkPartners, SHARE_EVERYTHING } from '../../backend/testing/partners.js';
-import { approvePlan, createCheck, saveValues } from '../../backend/testing/protocols.js';
+import { approvePlan, createCheck } from '../../backend/testing/protocols.js';
+import { saveResults } from '../../backend/testing/results.js';
 import { describeContract } from './harness.js';
 
 const getSummary = (member) => expectSuccess(member.get('/partner/summary'));
@@ -93,7 +94,7 @@ describeContract('partner', (server) => {
 
   it('keeps settings chosen before linking', async () => {
     const { woman, man } = await createCouple();
-    await saveValues(woman, { FERRITIN: 10 });
+    await saveResults(woman, '2025-12-14', { FERRITIN: 10 });
     await saveSettings(woman, { shareMarkers: true });
     await saveSettings(man, { shareProtocol: true });
     await createInvite(woman);
@@ -139,7 +140,7 @@ describeContract('partner', (server) => {
 
   it("does not reveal a hidden cycle through a hormone's status", async () => {
     const { woman, man } = await createLinkedCouple({ shareMarkers: true });
-    await saveValues(woman, { PROGESTERONE: 12, FSH: 16 }, '2026-12-12');
+    await saveResults(woman, '2026-12-12', { PROGESTERONE: 12, FSH: 16 });
     const [{ self }, { partner }] = [await getSummary(woman), await getSummary(man)];
 
     const [entry] = (await woman.get('/cycle')).body.entries;

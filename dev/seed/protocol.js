@@ -5,8 +5,8 @@ import {
   createCheck,
   getTodayProtocol,
   listQueueItems,
-  saveValues,
 } from '../../backend/testing/protocols.js';
+import { saveResults } from '../../backend/testing/results.js';
 
 const MAX_CHECKED_DAY_COUNT = 28;
 const TODAY_CHECK_COUNT = 3;
@@ -89,7 +89,7 @@ async function seedWaitingMember({ server, reviewer, today, runDaysAgo }, fields
       approvePlan({ member, reviewer }, approvedValues, addDays(today, -103)),
     );
   }
-  await runDaysAgo(daysAgo, () => saveValues(member, values, addDays(today, -daysAgo - 3)));
+  await runDaysAgo(daysAgo, () => saveResults(member, addDays(today, -daysAgo - 3), values));
 }
 
 export async function seedProtocol(seed) {

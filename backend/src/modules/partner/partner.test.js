@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { calculateCompletionRate } from '@seedleaf/domain';
 import { expectSuccess } from '../../../testing/apiClient.js';
-import { linkPartners } from '../../../testing/partners.js';
-import { saveValues } from '../../../testing/protocols.js';
+import { linkPartners, SHARE_EVERYTHING } from '../../../testing/partners.js';
+import { approvePlan, createCheck, getTodayProtocol } from '../../../testing/protocols.js';
+import { saveResults } from '../../../testing/results.js';
 import { useTestServer } from '../../../testing/testServer.js';
+import { DAY_MS } from '../../infrastructure/clock.js';
 import { isUniqueViolation } from '../../infrastructure/database.js';
 import { RATE_LIMITS } from '../../infrastructure/http/rateLimits.js';
 import { activateLink, findInvite, insertInvite } from './linkRepository.js';
@@ -88,8 +91,8 @@ it('refuses even a valid code after too many wrong ones', async () => {
 it("gives later modules the partner's result history without a hidden cycle", async () => {
   const woman = await server.createMember({ lastPeriodStart: '2026-12-10' });
   const man = await server.createMember({ sexAtBirth: 'male' });
-  await saveValues(woman, { FSH: 6 }, '2026-06-01');
-  await saveValues(woman, { FSH: 7 }, '2026-12-12');
+  await saveResults(woman, '2026-06-01', { FSH: 6 });
+  await saveResults(woman, '2026-12-12', { FSH: 7 });
   assert.equal(await getSharedPartnerData(server.context, man.user), null);
 
   await linkPartners(woman, man, { inviterSettings: { shareMarkers: true } });
@@ -99,4 +102,30 @@ it("gives later modules the partner's result history without a hidden cycle", as
     results.map(({ value, cycleDay, cyclePhase }) => ({ value, cycleDay, cyclePhase })),
     [7, 6].map((value) => ({ value, cycleDay: null, cyclePhase: null })),
   );
+});
+
+it("counts the partner's own last seven days when their date differs from the member's", async () => {
+  const reviewer = await server.createStaff('reviewer');
+  const timeZones = ['Pacific/Kiritimati', 'Pacific/Pago_Pago'];
+  const couple = await Promise.all(timeZones.map((timeZone) => server.createMember({ timeZone })));
+  await linkPartners(...couple, {
+    inviterSettings: SHARE_EVERYTHING,
+    joinerSettings: SHARE_EVERYTHING,
+  });
+  for (const member of couple) {
+    const plan = await approvePlan({ member, reviewer }, { FERRITIN: 30 });
+    await expectSuccess(member.put('/task-checks', createCheck(plan, 'folic_acid')));
+  }
+
+  for (const [dayCount, isCheckCounted] of [
+    [6, true],
+    [1, false],
+  ]) {
+    server.clock.advance(dayCount * DAY_MS);
+    for (const [member, partner] of [couple, couple.toReversed()]) {
+      const expected = calculateCompletionRate(await getTodayProtocol(partner));
+      assert.equal(expected > 0, isCheckCounted);
+      assert.equal((await member.get('/partner/summary')).body.partner.completionRate, expected);
+    }
+  }
 });

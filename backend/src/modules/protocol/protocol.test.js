@@ -7,8 +7,8 @@ import {
   findTask,
   getTodayProtocol,
   openDraft,
-  saveValues,
 } from '../../../testing/protocols.js';
+import { saveResults } from '../../../testing/results.js';
 import { useTestServer } from '../../../testing/testServer.js';
 import { queryRows } from '../../infrastructure/database.js';
 import { listProtocolRecords } from './service.js';
@@ -23,7 +23,7 @@ const listMemberRows = (member, sql) => queryRows(server.context.database, sql, 
 
 it('refuses a check for the task of a draft', async () => {
   const member = await server.createMember();
-  await saveValues(member, { TSH: 2 });
+  await saveResults(member, '2025-12-14', { TSH: 2 });
   const tasks = await listMemberRows(member, 'select id, key from tasks where user_id = $1');
   const check = createCheck({ tasks, date: '2027-01-15' }, 'folic_acid');
   assert.equal((await member.put('/task-checks', check)).status, 404);
@@ -32,7 +32,7 @@ it('refuses a check for the task of a draft', async () => {
 it('keeps one open draft, with every result, when reports are confirmed concurrently', async () => {
   const member = await server.createMember();
   const reports = [{ VITAMIN_D: 12 }, { FERRITIN: 12 }, { HBA1C: 6 }];
-  await Promise.all(reports.map((values) => saveValues(member, values)));
+  await Promise.all(reports.map((values) => saveResults(member, '2025-12-14', values)));
   const drafts = await listMemberRows(
     member,
     `select basis from protocols where user_id = $1 and status = 'in_review'`,
@@ -47,7 +47,7 @@ it('leaves no iron task active when an approval races a high ferritin result', a
   const clients = await createClients();
   const { url } = await openDraft(clients, { FERRITIN: 12 });
   await Promise.all([
-    saveValues(clients.member, { FERRITIN: 500 }, '2027-01-10'),
+    saveResults(clients.member, '2027-01-10', { FERRITIN: 500 }),
     clients.reviewer.post(`${url}/approve`, {}),
   ]);
   assert.equal(findTask(await getTodayProtocol(clients.member), 'iron'), undefined);

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { approvePlan, saveValues } from '../../../../backend/testing/protocols';
+import { approvePlan } from '../../../../backend/testing/protocols';
+import { saveResults } from '../../../../backend/testing/results';
 import { createFakeServer, pressButton, renderScreen } from '../../../testing';
 import { getDayPeriod } from './getDayPeriod';
 import { HomeScreen } from './screens/HomeScreen';
@@ -28,7 +29,7 @@ it('offers the first upload and the shortcuts to a new member', async () => {
   const { navigatedRoutes } = await renderScreen(HomeScreen);
   for (const name of [
     'Upload your first lab report',
-    'Type results in instead',
+    'No file? Type the results in',
     'Partner',
     'Enter code',
   ]) {
@@ -48,7 +49,7 @@ it('offers the first upload and the shortcuts to a new member', async () => {
 it('shows an error rather than the empty state when results fail to load', async () => {
   const server = createFakeServer();
   const member = await server.createMember();
-  await saveValues(member, { TSH: 2 });
+  await saveResults(member, '2025-12-14', { TSH: 2 });
   server.switches.errorStatus = 500;
   await renderScreen(HomeScreen, { server, client: member });
   await screen.findByText("We couldn't load this");

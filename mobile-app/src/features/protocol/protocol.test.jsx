@@ -1,10 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import {
-  approvePlan,
-  findTask,
-  getTodayProtocol,
-  saveValues,
-} from '../../../../backend/testing/protocols';
+import { approvePlan, findTask, getTodayProtocol } from '../../../../backend/testing/protocols';
+import { saveResults } from '../../../../backend/testing/results';
 import {
   createFakeServer,
   fillField,
@@ -35,7 +31,7 @@ describe('Protocol tab', () => {
   it('shows no task before approval', async () => {
     const server = createFakeServer();
     const client = await server.createMember();
-    await saveValues(client, { TSH: 2 });
+    await saveResults(client, '2025-12-14', { TSH: 2 });
     await renderScreen(protocolScreens.Protocol, { server, client });
     await screen.findByText('Your plan is being reviewed');
     expect(screen.queryByRole('checkbox')).toBeNull();

@@ -1,10 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import {
-  findTask,
-  getTodayProtocol,
-  openDraft,
-  saveValues,
-} from '../../../../backend/testing/protocols';
+import { findTask, getTodayProtocol, openDraft } from '../../../../backend/testing/protocols';
+import { saveResults } from '../../../../backend/testing/results';
 import { uploadAndExtract } from '../../../../backend/testing/reportUploads';
 import {
   createFakeServer,
@@ -68,7 +64,7 @@ describe('Review console', () => {
     const { member } = await renderDraft();
     await pressButton('Reject');
     await fillField('What needs to change', 'Too many tasks.');
-    await saveValues(member, { TSH: 2 });
+    await saveResults(member, '2025-12-14', { TSH: 2 });
     await pressButton('Reject plan');
     await screen.findByText(/already been decided, or replaced/);
     expect(screen.getByDisplayValue('Too many tasks.')).toBeOnTheScreen();

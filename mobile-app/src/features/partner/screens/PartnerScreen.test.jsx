@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { linkPartners, SHARE_EVERYTHING } from '../../../../../backend/testing/partners';
-import { saveValues } from '../../../../../backend/testing/protocols';
+import { saveResults } from '../../../../../backend/testing/results';
 import { createFakeServer, renderScreen } from '../../../../testing';
 import { fillField, pressButton, pressControl } from '../../../../testing/interactions';
 import { NewPartnerNotice } from '../components/NewPartnerNotice';
@@ -11,8 +11,8 @@ async function createCouple(inviterSettings) {
   const server = createFakeServer();
   const woman = await server.createMember({ displayName: 'Ada', lastPeriodStart: '2027-01-05' });
   const client = await server.createMember({ displayName: 'Ben', sexAtBirth: 'male' });
-  await saveValues(woman, { FERRITIN: 10 });
-  await saveValues(client, { FERRITIN: 100 });
+  await saveResults(woman, '2025-12-14', { FERRITIN: 10 });
+  await saveResults(client, '2025-12-14', { FERRITIN: 100 });
   if (inviterSettings) await linkPartners(woman, client, { inviterSettings });
   return { server, woman, client };
 }
