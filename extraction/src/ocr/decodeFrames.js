@@ -13,7 +13,7 @@ const EQUIVALENT_CHARACTERS = {
   '】': ']',
 };
 // These are far more frequent in lab reports than in the recogniser's training data.
-const PRIOR_WEIGHTS = { '≥': 40, '≤': 20, μ: 4 };
+const PRIOR_WEIGHTS = { '≥': 40, '≤': 20, μ: 4, '/': 2 };
 const BLANK = '';
 
 /**

@@ -8,8 +8,8 @@ const MAX_DETECTION_PIXEL_COUNT = 3_000_000;
 const MIN_DETECTION_SIDE = 480;
 const MAX_DETECTION_SCALE = 2;
 // Line heights at detection scale. Below the minimum, the detector misses single digits.
-const MIN_LINE_HEIGHT = 11.5;
-const PREFERRED_LINE_HEIGHT = 15;
+const MIN_LINE_HEIGHT = 10;
+const PREFERRED_LINE_HEIGHT = 13;
 // The detector breaks up lines that are further than this from the horizontal.
 const MAX_SKEW_ANGLE = (12 * Math.PI) / 180;
 // Far above any printed page; bounds the work on a photo of a texture.

@@ -7,7 +7,7 @@ const roundToBlocks = (length) => Math.max(2, Math.round(length / BLOCK_SIZE)) *
 async function detectTiles(image, engine) {
   const probabilities = new Float32Array(image.data.length);
 
-  async function detectTile({ left, top, right, bottom, ownTop, ownBottom }) {
+  async function detectTile({ left, top, right, bottom, validTop, validBottom }) {
     const [width, height] = [right - left, bottom - top];
     const data = new Uint8Array(width * height);
     for (let row = top; row < bottom; row++) {
@@ -15,9 +15,11 @@ async function detectTiles(image, engine) {
       data.set(image.data.subarray(start, start + width), (row - top) * width);
     }
     const output = await engine.detectText({ data, width, height });
-    for (let row = ownTop; row < ownBottom; row++) {
-      const start = (row - top) * width;
-      probabilities.set(output.subarray(start, start + width), row * image.width + left);
+    for (let row = validTop; row < validBottom; row++) {
+      for (let column = 0; column < width; column++) {
+        const index = row * image.width + left + column;
+        probabilities[index] = Math.max(probabilities[index], output[(row - top) * width + column]);
+      }
     }
   }
 

@@ -1,5 +1,5 @@
 const CAREFUL_READING_BONUS = 0.25;
-const CHARACTER_BONUS = 0.4;
+const CHARACTER_BONUS = 0.6;
 
 export const getText = (characters) => characters.map(({ text }) => text).join('');
 

@@ -4,8 +4,11 @@ import { clampValue } from '../statistics.js';
 /** The detector takes images whose sides are multiples of this. */
 export const BLOCK_SIZE = 32;
 // Bounds the detector's memory.
-const MAX_TILE_PIXEL_COUNT = 220_000;
-const CONTENT_MARGIN = 12;
+const MAX_TILE_PIXEL_COUNT = 280_000;
+// The detector misses text within about 24 pixels of an edge, so neighbouring tiles overlap.
+const OVERLAP = 2 * BLOCK_SIZE;
+const SEAM_MARGIN = 20;
+const CONTENT_MARGIN = 24;
 const STROKE_RADIUS = 4;
 const MIN_STROKE_CONTRAST = 10;
 
@@ -48,26 +51,26 @@ function shrinkToContent({ data, width }, box) {
 
 /**
  * Covers the marked parts of a greyscale `image` with boxes for `threadCount` detectors, largest
- * first. Neighbours overlap by one block; a tile's output counts from `ownTop` to `ownBottom`.
+ * first. A tile's output counts from `validTop` to `validBottom`.
  */
 export function planTiles(image, threadCount) {
   const content = shrinkToContent(image, getPageBox(image));
   if (!content) return [];
-  const stepCount = (content.bottom - content.top) / BLOCK_SIZE - 1;
+  const stepCount = (content.bottom - content.top - OVERLAP) / BLOCK_SIZE;
   const roundCount = Math.ceil(getBoxArea(content) / MAX_TILE_PIXEL_COUNT / threadCount);
-  const tileCount = Math.min(stepCount, roundCount * threadCount);
+  const tileCount = clampValue(Math.floor(stepCount / 2), 1, roundCount * threadCount);
   const getTop = (index) => content.top + Math.round((stepCount * index) / tileCount) * BLOCK_SIZE;
 
   return Array.from({ length: tileCount }, (_, index) => {
-    const [top, bottom] = [getTop(index), getTop(index + 1) + BLOCK_SIZE];
+    const [top, bottom] = [getTop(index), getTop(index + 1) + OVERLAP];
     const box = shrinkToContent(image, { ...content, top, bottom });
     if (!box) return null;
-    const ownTop = index === 0 ? top : top + BLOCK_SIZE / 2;
-    const ownBottom = index === tileCount - 1 ? bottom : bottom - BLOCK_SIZE / 2;
+    const validTop = index === 0 ? top : top + SEAM_MARGIN;
+    const validBottom = index === tileCount - 1 ? bottom : bottom - SEAM_MARGIN;
     return {
       ...box,
-      ownTop: Math.max(box.top, ownTop),
-      ownBottom: Math.min(box.bottom, ownBottom),
+      validTop: Math.max(box.top, validTop),
+      validBottom: Math.min(box.bottom, validBottom),
     };
   })
     .filter(Boolean)

@@ -17,15 +17,17 @@ const LABEL_PATTERN = /\d{5}|\d:\d\d|\d([./-])\w+\1\d\d|^(?:19|20)\d\d\W*$/;
 const QUANTITY_PATTERN = /(?<![a-z\d])\d|\d[.,]\d|[<>≤≥]/i;
 const INTEGER_PATTERN = /(?<![\d.,])\d{2,}(?![.,]?\d)/;
 const NARROW_LETTER_PATTERN = /[filt]{3}|[Mm]il|mol?\//;
+// A unit that has lost its slash or its denominator, such as "mUL" or "nmol/".
+const INCOMPLETE_UNIT_PATTERN = /^\W?[a-zμ]{1,3}(?:u|g|mol?)(?:[dm]?l|\/[dm]?)[^\w/]{0,2}$/i;
 const UNIT_PATTERN = /^\W*[a-zμ]{1,4}\/[a-z]{0,2}\W*$|mol/i;
 
 function needsSecondReading({ characters, runs }, wordCount) {
   const [text, confidence] = [getText(characters), getConfidence(characters)];
+  if (INCOMPLETE_UNIT_PATTERN.test(text)) return true;
   const isQuantity = QUANTITY_PATTERN.test(text) && !LABEL_PATTERN.test(text);
   if (isQuantity || UNIT_PATTERN.test(text)) {
     // A lost decimal point or comparator leaves every other character certain.
-    const mayHaveOmission =
-      INTEGER_PATTERN.test(text) || runs.length > characters.length || text.endsWith('/');
+    const mayHaveOmission = INTEGER_PATTERN.test(text) || runs.length > characters.length;
     return mayHaveOmission || confidence < CERTAIN_QUANTITY_CONFIDENCE;
   }
   if (characters.length === 1 && runs.length > 1) return true;

@@ -3,7 +3,7 @@ import { ExtractionError } from '../ExtractionError.js';
 import { MAX_PROCESS_BYTES } from '../limits.js';
 
 // WebAssembly memory never shrinks, so a process that has grown is replaced between jobs.
-const MAX_IDLE_BYTES = 0.75 * MAX_PROCESS_BYTES;
+const MAX_IDLE_BYTES = 0.85 * MAX_PROCESS_BYTES;
 
 const FORK_OPTIONS = {
   // The process parses untrusted files, so it inherits none of the server's settings.
