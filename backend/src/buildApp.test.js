@@ -23,6 +23,16 @@ describe('routes', () => {
     await assert.rejects(buildSecondApp().ready(), /GET \/undeclared must declare config.roles/);
   });
 
+  it('answer 503 when a lock wait times out', async (test) => {
+    const member = await server.createMember();
+    const { database, jobQueue } = server.context;
+    assert.equal((await database.query('show lock_timeout')).rows[0].lock_timeout, '10s');
+    test.mock.method(jobQueue, 'send', () =>
+      database.query('do $$ begin raise lock_not_available; end $$'),
+    );
+    assert.equal((await member.post('/auth/verification-code')).status, 503);
+  });
+
   it('answer a malformed request with a code and a message', async () => {
     const postSignIn = (body, type) =>
       server.app.inject({

@@ -6,6 +6,7 @@ import { describe, it } from 'node:test';
 import pino from 'pino';
 import { expectSuccess } from '../testing/apiClient.js';
 import { startPartialUpload } from '../testing/partialUpload.js';
+import { approvePlan, createCheck } from '../testing/protocols.js';
 import { createPdfBytes, createUploadForm } from '../testing/reportUploads.js';
 import { useTestServer } from '../testing/testServer.js';
 import { waitUntil } from '../testing/waitUntil.js';
@@ -84,6 +85,19 @@ describe('report quotas', () => {
       await expectSuccess(createReport(member));
     });
   }
+});
+
+describe('task checks', () => {
+  it('cannot fill the calendar of past decades', async () => {
+    const clients = {
+      member: await server.createMember(),
+      reviewer: await server.createStaff('reviewer'),
+    };
+    const check = createCheck(await approvePlan(clients, { TSH: 2 }), 'folic_acid', {
+      date: '2021-12-31',
+    });
+    assert.equal((await clients.member.put('/task-checks', check)).body.code, 'date_too_old');
+  });
 });
 
 describe('per-account rate limits', () => {

@@ -5,7 +5,6 @@ import { createReadStream } from 'node:fs';
 import { access, constants, mkdir, open, opendir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 
 const ALGORITHM = 'aes-256-gcm';
 const MAGIC = Buffer.from('SLF1');
@@ -90,7 +89,7 @@ export async function openFileStore({ directory, encryptionKey }) {
   return {
     openReadStream,
 
-    readFile: async (filePath) => buffer(await openReadStream(filePath)),
+    readFile: async (filePath) => Buffer.concat(await (await openReadStream(filePath)).toArray()),
 
     /** Resolves once `source`, a Buffer or a stream, would survive a power failure. */
     async writeFile(filePath, source) {

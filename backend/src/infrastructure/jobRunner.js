@@ -6,8 +6,28 @@ import {
   renewLease,
   settleLeasedJob,
 } from './jobLeases.js';
+import { enqueueJob } from './jobQueue.js';
 import { serializeError } from './logger.js';
 import { isAccountClosedError } from './memberTransaction.js';
+
+const REPETITION_DELAY_SECONDS = 10;
+
+/** Resolves to the failure that pg-boss should count against the job's `retryLimit`, if any. */
+async function runAttempt(context, job, data, logger) {
+  const startTime = performance.now();
+  try {
+    logger.debug('job started');
+    await job.handle(context, data);
+    logger.debug({ durationMs: Math.round(performance.now() - startTime) }, 'job completed');
+  } catch (error) {
+    if (isAccountClosedError(error)) return null;
+    logger.error({ err: error }, 'job failed');
+    if (!job.repeatsUntilSuccess) return serializeError(error);
+    // pg-boss retries a dead letter without delay, so one fault could use up all its attempts.
+    await enqueueJob(context, job.name, data, { startAfter: REPETITION_DELAY_SECONDS });
+  }
+  return null;
+}
 
 /** Runs the next queued instance of `job`. Returns false when its queue is empty. */
 export async function runNextJob(context, job, logger) {
@@ -15,25 +35,14 @@ export async function runNextJob(context, job, logger) {
   if (!lease) return false;
   const { leaseId, jobId, data } = lease;
   const jobLogger = logger.child({ job: job.name, jobId });
-  const startTime = performance.now();
   const renewalTimer = setInterval(() => {
     renewLease(context, leaseId).catch((err) => jobLogger.warn({ err }, 'job lease not renewed'));
   }, LEASE_RENEWAL_INTERVAL_MS);
-
-  let failure;
   try {
-    jobLogger.debug('job started');
-    await job.handle(context, data);
-    jobLogger.debug({ durationMs: Math.round(performance.now() - startTime) }, 'job completed');
-  } catch (error) {
-    if (!isAccountClosedError(error)) {
-      jobLogger.error({ err: error }, 'job failed');
-      failure = serializeError(error);
-    }
+    await settleLeasedJob(context, leaseId, await runAttempt(context, job, data, jobLogger));
   } finally {
     clearInterval(renewalTimer);
   }
-  await settleLeasedJob(context, leaseId, failure);
   return true;
 }
 

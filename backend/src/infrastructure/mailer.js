@@ -5,6 +5,8 @@ import { isLoopbackHost } from './network.js';
 export function createSmtpMailer({ smtpUrl, mailFrom }) {
   const url = new URL(smtpUrl);
   if (!isLoopbackHost(url.hostname)) url.searchParams.set('requireTLS', 'true');
+  // The default of 10 minutes would outlast the mail job's expiry.
+  url.searchParams.set('socketTimeout', '30000');
   const transport = nodemailer.createTransport(url.href);
   return {
     sendMail: ({ to, subject, text }) =>

@@ -47,6 +47,7 @@ async function buildExport(context, jobData) {
 /** Runs after the last attempt, also when that attempt's worker was killed. */
 const exportFailureJob = {
   name: 'fail-export',
+  repeatsUntilSuccess: true,
   handle: ({ database }, jobData) => repository.settleExportJob(database, jobData, 'failed'),
 };
 

@@ -49,13 +49,14 @@ function saveOutcome(outerContext, jobData, { reportChanges, rows }) {
 /** Runs after the last attempt, also when that attempt's worker was killed. */
 const extractionFailureJob = {
   name: 'fail-report-extraction',
+  repeatsUntilSuccess: true,
   handle: (context, jobData) => advanceReport(context, jobData, buildFailedOutcome().reportChanges),
 };
 
 const extractionJob = {
   name: 'extract-report',
   pollingIntervalSeconds: 0.5,
-  // Above the extractor's own timeout, so that only the job of a dead worker expires.
+  // Above the extractor's own timeout, so that only a job that hangs expires.
   expireInSeconds: 135,
   retryLimit: 2,
   retryDelay: 1,

@@ -3,10 +3,12 @@ import { describe, it } from 'node:test';
 import pino from 'pino';
 import { useTestServer } from '../../testing/testServer.js';
 import { waitUntil } from '../../testing/waitUntil.js';
+import { jobs } from '../moduleRegistry.js';
 import { failAbandonedJobs, leaseNextJob, settleLeasedJob } from './jobLeases.js';
 import { runNextJob } from './jobRunner.js';
 
 const server = useTestServer();
+const logger = pino({ enabled: false });
 
 const runSql = (sql) => server.context.database.query(sql);
 const expireLeases = () => runSql(`update job_leases set expires_at = '-infinity'`);
@@ -44,7 +46,23 @@ describe('job leases', () => {
       await waitUntil(async () => (await runSql(sql)).rowCount);
       await failAbandonedJobs(context);
     }
-    await runNextJob(server.context, { name: 'long', handle }, pino({ enabled: false }));
+    await runNextJob(server.context, { name: 'long', handle }, logger);
     assert.equal(await getState(), 'completed');
   });
+});
+
+describe('dead letters', () => {
+  for (const { deadLetter: name } of jobs.filter((job) => job.deadLetter)) {
+    it(`${name} is queued again after its last attempt fails`, async () => {
+      const { jobQueue } = server.context;
+      const handle = () => Promise.reject(new Error('lock timeout'));
+      await jobQueue.send(name, {}, { retryLimit: 0 });
+      await runNextJob(
+        server.context,
+        { ...jobs.find((job) => job.name === name), handle },
+        logger,
+      );
+      assert.equal(await jobQueue.getQueueSize(name), 1);
+    });
+  }
 });
