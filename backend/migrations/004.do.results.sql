@@ -53,7 +53,11 @@ create table results (
 create index results_user_id_index on results (user_id, measured_on desc, sequence_number desc);
 create index results_report_id_index on results (report_id);
 create index results_review_queue_index on results (urgency_rank, created_at, id)
-  where needs_review;
+  include (user_id) where needs_review;
+-- Lets the partner summary read latest_results in order and without the table.
+create index results_latest_index
+  on results (user_id, marker_code, measured_on desc, sequence_number desc)
+  include (status, value, comparator, unit) where status is not null;
 
 -- The rows that rings count. Filter it by user_id.
 create view latest_results as

@@ -51,9 +51,17 @@ create table tasks (
   starts_on date,
   ends_on date,
   suspension_reason text,
+  -- The task is in each schedule that starts before this date. Null for a draft's.
+  listed_until date generated always as (
+    case
+      when starts_on is null then null
+      when ends_on is null or suspension_reason is not null then 'infinity'
+      else ends_on
+    end
+  ) stored,
   unique (protocol_id, key)
 );
-create index on tasks (user_id, ends_on);
+create index on tasks (user_id, listed_until);
 
 create table task_checks (
   user_id uuid not null references users on delete cascade,
@@ -64,6 +72,36 @@ create table task_checks (
   checked_at timestamptz not null,
   -- The client ids of the latest writes, newest first, by which a replay is recognised.
   write_ids uuid[] not null default '{}',
-  primary key (user_id, date, task_key)
-);
+  -- A week's checks lie on as many pages as there are checks, so they are read from this index
+  -- alone. That needs recent pages to be vacuumed.
+  primary key (user_id, date, task_key) include (done)
+) with (autovacuum_vacuum_insert_scale_factor = 0.002);
 create index on task_checks (task_id);
+
+-- A member's schedule since start_date as one row, without drafts. The planner inlines this
+-- function and computes only the selected columns. task_timings is tasks without their text.
+create function get_schedule(member_id uuid, start_date date) returns table (
+  version integer, approved_at timestamptz, next_steps jsonb, has_open_draft boolean,
+  tasks json, task_timings json, checks json
+) language sql stable as $$
+  with listed_tasks as not materialized (
+    select * from tasks where user_id = member_id and listed_until > start_date
+  )
+  select version, approved_at, next_steps,
+    exists (select from protocols where user_id = member_id and status in ('draft', 'in_review')),
+    (select coalesce(json_agg(task), '[]') from (
+      select id, key, pillar, title, why, frequency, linked_marker_codes as "linkedMarkerCodes",
+        evidence, source, starts_on as "startsOn", ends_on as "endsOn",
+        suspension_reason as "suspensionReason"
+      from listed_tasks order by position
+    ) task),
+    (select coalesce(json_agg(timing), '[]') from (
+      select key, frequency, starts_on as "startsOn", ends_on as "endsOn" from listed_tasks
+    ) timing),
+    (select coalesce(json_agg(task_check), '[]') from (
+      select task_key as "taskKey", date
+      from task_checks where user_id = member_id and date >= start_date and done
+    ) task_check)
+  from (select) member
+  left join protocols on user_id = member_id and status = 'approved'
+$$;

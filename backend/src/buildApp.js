@@ -10,7 +10,7 @@ import { setResponseHeaders } from './infrastructure/http/responseHeaders.js';
 import { registerOpenApi, registerSystemRoutes } from './infrastructure/http/systemRoutes.js';
 import { registerValidation } from './infrastructure/http/validation.js';
 import { createContext, modules } from './moduleRegistry.js';
-import { authenticateToken } from './modules/auth/service.js';
+import { createAuthenticator } from './modules/auth/service.js';
 
 /** Builds the API without listening. `config` may hold `tls`, `proxyAddresses` and `corsOrigins`. */
 export function buildApp({ databasePool, jobQueue, fileStore, clock, config, logger }) {
@@ -46,7 +46,7 @@ export function buildApp({ databasePool, jobQueue, fileStore, clock, config, log
   }
 
   app.register(async (api) => {
-    registerAuthorization(api, (token) => authenticateToken(context, token));
+    registerAuthorization(api, createAuthenticator(context));
     registerRateLimits(api, context);
     registerSystemRoutes(api, context);
     for (const { registerRoutes } of modules) {

@@ -2,7 +2,15 @@
 // where every day has 24 hours: no result depends on the process's time zone.
 const MILLISECONDS_PER_DAY = 86_400_000;
 
-const formatUtcDate = (timestamp) => new Date(timestamp).toISOString().slice(0, 10);
+const padNumber = (number, length) => String(number).padStart(length, '0');
+
+// Several times faster than `toISOString`.
+function formatUtcDate(timestamp) {
+  const date = new Date(timestamp);
+  if (Number.isNaN(date.getTime())) throw new RangeError(`Invalid timestamp: ${timestamp}`);
+  const year = padNumber(date.getUTCFullYear(), 4);
+  return `${year}-${padNumber(date.getUTCMonth() + 1, 2)}-${padNumber(date.getUTCDate(), 2)}`;
+}
 
 export function addDays(date, dayCount) {
   return formatUtcDate(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY);
@@ -37,15 +45,26 @@ export function getAge(birthDate, date) {
   return date.slice(5) < birthDate.slice(5) ? yearCount - 1 : yearCount;
 }
 
-// Constructing a DateTimeFormat costs far more than using one.
+/** Returns `(now) => date` for `timeZone`. Intl is slow, so it is asked once for each second. */
+function createFormatter(timeZone) {
+  const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' };
+  const dateTimeFormat = new Intl.DateTimeFormat('en-US', options);
+  let latest = {};
+  return (now) => {
+    const epochSecond = Math.floor(now / 1000);
+    if (epochSecond !== latest.epochSecond) {
+      const [month, day, year] = dateTimeFormat.format(now).split('/');
+      latest = { epochSecond, date: `${year}-${month}-${day}` };
+    }
+    return latest.date;
+  };
+}
+
 const formattersByTimeZone = new Map();
 
 function getFormatter(timeZone) {
   const key = timeZone.toLowerCase();
-  if (!formattersByTimeZone.has(key)) {
-    const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' };
-    formattersByTimeZone.set(key, new Intl.DateTimeFormat('en-US', options));
-  }
+  if (!formattersByTimeZone.has(key)) formattersByTimeZone.set(key, createFormatter(timeZone));
   return formattersByTimeZone.get(key);
 }
 
@@ -60,6 +79,5 @@ export function isTimeZone(timeZone) {
 
 /** The calendar date at the instant `now` (a Date) in the IANA `timeZone`. */
 export function getToday(now, timeZone) {
-  const [month, day, year] = getFormatter(timeZone).format(now).split('/');
-  return `${year}-${month}-${day}`;
+  return getFormatter(timeZone)(now);
 }

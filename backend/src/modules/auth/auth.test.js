@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { useTestServer } from '../../../testing/testServer.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../infrastructure/clock.js';
-import { disableStaffAccount } from './service.js';
+import { createAuthenticator, disableStaffAccount } from './service.js';
 
 const server = useTestServer();
 const NEW_PASSWORD = 'violet kettle harbour';
@@ -177,5 +177,28 @@ describe('password change', () => {
     assert.equal((await changePassword(member.password)).status, 200);
     assert.deepEqual([await getStatus(member), await getStatus(otherDevice)], [200, 401]);
     assert.equal((await resetPassword(member, code)).body.code, 'invalid_code');
+  });
+});
+
+describe('tokens that share one lookup', () => {
+  it('each resolve to their own user, among unknown, revoked and repeated tokens', async () => {
+    const [first, second, revoked] = await Promise.all([
+      server.createMember(),
+      server.createStaff('reviewer'),
+      server.createMember(),
+    ]);
+    const authenticateToken = createAuthenticator(server.context);
+    assert.equal((await authenticateToken(revoked.token)).id, revoked.user.id);
+    await revoked.post('/auth/signout');
+
+    const tokens = ['unknown', second.token, revoked.token, first.token, second.token];
+    const users = await Promise.all(tokens.map(authenticateToken));
+    assert.deepEqual(JSON.parse(JSON.stringify(users)), [
+      null,
+      second.user,
+      null,
+      first.user,
+      second.user,
+    ]);
   });
 });

@@ -1,5 +1,5 @@
 import { queryRow, queryRows } from '../../infrastructure/database.js';
-import { queryUser, USER_COLUMNS } from '../../infrastructure/userRows.js';
+import { queryUser, queryUsers, USER_COLUMNS } from '../../infrastructure/userRows.js';
 
 /** Returns null when `email` is taken. */
 export function insertUser(database, { email, passwordHash, role, displayName, verifiedAt, now }) {
@@ -53,15 +53,23 @@ export function insertSession(database, { tokenHash, userId, createdAt, expiresA
   );
 }
 
-/** The session's user, with `sessionCreatedAt` set only if the session expires before `renewBefore`. */
-export function findSessionUser(database, tokenHash, now, renewBefore) {
-  return queryUser(
+/**
+ * The user of each valid session, with its `tokenIndex` in `tokenHashes`. `sessionCreatedAt` is set
+ * only if the session expires before `renewBefore`.
+ */
+export function listSessionUsers(database, tokenHashes, now, renewBefore) {
+  // The subquery hides the array's length, for which PostgreSQL would plan every call anew.
+  return queryUsers(
     database,
-    `select ${USER_COLUMNS},
-       case when sessions.expires_at < $3 then sessions.created_at end as session_created_at
-     from sessions join users on users.id = sessions.user_id
-     where token_hash = $1 and sessions.expires_at > $2`,
-    [tokenHash, now, renewBefore],
+    `select ordinality - 1 as token_index, token_user.*
+     from unnest((select $1::bytea[])) with ordinality as tokens (token_hash), lateral (
+       select ${USER_COLUMNS},
+         case when sessions.expires_at < $3 then sessions.created_at end as session_created_at
+       from sessions join users on users.id = sessions.user_id
+       where sessions.token_hash = tokens.token_hash and sessions.expires_at > $2
+       limit 1
+     ) as token_user`,
+    [tokenHashes, now, renewBefore],
   );
 }
 

@@ -1,2 +1,2 @@
 export { createStaffAccount, disableStaffAccount } from './registrationService.js';
-export { authenticateToken, revokeSessions } from './sessionService.js';
+export { createAuthenticator, revokeSessions } from './sessionService.js';

@@ -1,4 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
+import DataLoader from 'dataloader';
 import { DAY_MS, getTimeAfter, HOUR_MS } from '../../infrastructure/clock.js';
 import * as repository from './repository.js';
 
@@ -20,20 +21,42 @@ export async function createSession(context, user) {
   return { token, user };
 }
 
-/** Returns the user of `token`, or null. Use restarts a member's idle timeout, once a day. */
-export async function authenticateToken(context, token) {
+/** One row, or null, for each of `tokenHashes`. */
+async function findSessionRows(context, tokenHashes) {
   const { database, clock } = context;
-  const tokenHash = hashToken(token);
   const renewBefore = getTimeAfter(context, IDLE_TIMEOUT_MS - RENEWAL_INTERVAL_MS);
-  const row = await repository.findSessionUser(database, tokenHash, clock.now(), renewBefore);
-  if (!row) return null;
-  const { sessionCreatedAt, ...user } = row;
-  if (sessionCreatedAt && user.role === 'member') {
-    const remainingLifetimeMs = MEMBER_LIFETIME_MS - (clock.now() - sessionCreatedAt);
-    const expiresAt = getTimeAfter(context, Math.min(IDLE_TIMEOUT_MS, remainingLifetimeMs));
-    await repository.extendSession(database, tokenHash, expiresAt);
-  }
-  return user;
+  const rows = await repository.listSessionUsers(database, tokenHashes, clock.now(), renewBefore);
+  const rowsByTokenIndex = tokenHashes.map(() => null);
+  for (const row of rows) rowsByTokenIndex[row.tokenIndex] = row;
+  return rowsByTokenIndex;
+}
+
+function renewSession(context, tokenHash, createdAt) {
+  const remainingLifetimeMs = MEMBER_LIFETIME_MS - (context.clock.now() - createdAt);
+  const expiresAt = getTimeAfter(context, Math.min(IDLE_TIMEOUT_MS, remainingLifetimeMs));
+  return repository.extendSession(context.database, tokenHash, expiresAt);
+}
+
+/**
+ * Returns a function that resolves to the user of a token, or null. Use restarts a member's idle
+ * timeout, once a day. Tokens that arrive in one turn of the event loop share one statement.
+ * Nothing is cached, so a revoked token fails at once.
+ */
+export function createAuthenticator(context) {
+  const sessionLoader = new DataLoader((tokenHashes) => findSessionRows(context, tokenHashes), {
+    cache: false,
+    batchScheduleFn: (dispatchBatch) => setImmediate(dispatchBatch),
+  });
+  return async function authenticateToken(token) {
+    const tokenHash = hashToken(token);
+    const row = await sessionLoader.load(tokenHash);
+    if (!row) return null;
+    const { tokenIndex, sessionCreatedAt, ...user } = row;
+    if (sessionCreatedAt && user.role === 'member') {
+      await renewSession(context, tokenHash, sessionCreatedAt);
+    }
+    return user;
+  };
 }
 
 export async function signOut({ database }, token) {

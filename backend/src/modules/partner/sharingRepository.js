@@ -31,7 +31,7 @@ export function deleteShareSettings(database, userIds) {
  * One unfiltered row for the member and one for an actively linked partner. A single statement
  * reads the link, the share settings and the data from the same snapshot.
  */
-export function listCoupleRows(database, userId) {
+export function listCoupleRows(database, userId, scheduleStart) {
   return queryRows(
     database,
     `select users.id, display_name, sex_at_birth, birth_date, time_zone, typical_cycle_length,
@@ -40,6 +40,7 @@ export function listCoupleRows(database, userId) {
        share_protocol is true as share_protocol,
        link.status, link.invite_code, link.expires_at, link.linked_at,
        cycle_log.entries, cycle_log.ovulation_tests,
+       schedule.version, schedule.task_timings, schedule.checks,
        (select coalesce(json_agg(result), '[]') from (
           select marker_code as "markerCode", status, value, comparator, unit,
             measured_on as "measuredOn"
@@ -47,6 +48,7 @@ export function listCoupleRows(database, userId) {
         ) result) as results
      from users
      cross join get_cycle_log(users.id) cycle_log
+     cross join get_schedule(users.id, $2) schedule
      left join share_settings on share_settings.user_id = users.id
      left join partner_link_members membership on membership.user_id = users.id
      left join partner_links link on link.id = membership.link_id
@@ -55,6 +57,6 @@ export function listCoupleRows(database, userId) {
        join partner_link_members other using (link_id)
        where own.user_id = $1 and other.user_id <> $1
      ))`,
-    [userId],
+    [userId, scheduleStart],
   );
 }

@@ -1,6 +1,15 @@
-import { buildPartnerSummary, DEFAULT_SHARE_SETTINGS, selectSharedData } from '@seedleaf/domain';
+import {
+  addDays,
+  buildPartnerSummary,
+  buildTodayProtocol,
+  calculateCompletionRate,
+  DEFAULT_SHARE_SETTINGS,
+  getHistoryStart,
+  getToday,
+  selectSharedData,
+} from '@seedleaf/domain';
+import { getMemberToday } from '../../infrastructure/clock.js';
 import { listResults } from '../markers/service.js';
-import { getCompletionRate } from '../protocol/service.js';
 import * as repository from './sharingRepository.js';
 
 export async function getShareSettings({ database }, user) {
@@ -11,23 +20,27 @@ export function updateShareSettings({ database }, user, changes) {
   return repository.upsertShareSettings(database, user.id, changes);
 }
 
-async function loadMemberData(context, row) {
+function buildMemberData(context, row) {
   const { displayName, sexAtBirth, birthDate, results } = row;
   const { entries, ovulationTests, typicalCycleLength } = row;
   const { shareMarkers, shareCycle, shareProtocol } = row;
+  const schedule = { version: row.version, tasks: row.taskTimings, checks: row.checks };
+  const todayProtocol = buildTodayProtocol(schedule, getMemberToday(context, row));
   return {
     displayName,
     sexAtBirth,
     birthDate,
     results,
     cycleHistory: { entries, ovulationTests, typicalCycleLength },
-    completionRate: await getCompletionRate(context, row),
+    completionRate: calculateCompletionRate(todayProtocol),
     shareSettings: { shareMarkers, shareCycle, shareProtocol },
   };
 }
 
-async function findCoupleRows({ database }, userId) {
-  const rows = await repository.listCoupleRows(database, userId);
+async function findCoupleRows({ database, clock }, userId) {
+  // The partner's time zone is not known yet, and their date can be one day behind UTC.
+  const scheduleStart = getHistoryStart(addDays(getToday(clock.now(), 'UTC'), -1));
+  const rows = await repository.listCoupleRows(database, userId, scheduleStart);
   return {
     selfRow: rows.find((row) => row.id === userId),
     partnerRow: rows.find((row) => row.id !== userId) ?? null,
@@ -36,10 +49,8 @@ async function findCoupleRows({ database }, userId) {
 
 export async function getPartnerSummary(context, user) {
   const { selfRow, partnerRow } = await findCoupleRows(context, user.id);
-  const [self, partner] = await Promise.all([
-    loadMemberData(context, selfRow),
-    partnerRow && loadMemberData(context, partnerRow),
-  ]);
+  const self = buildMemberData(context, selfRow);
+  const partner = partnerRow && buildMemberData(context, partnerRow);
   const { status, inviteCode, expiresAt, linkedAt } = selfRow;
   const link = { status, inviteCode, expiresAt, linkedAt };
   return buildPartnerSummary({ user, self, partner, link, now: context.clock.now() });
@@ -49,7 +60,7 @@ export async function getPartnerSummary(context, user) {
 export async function getSharedPartnerData(context, user) {
   const { partnerRow } = await findCoupleRows(context, user.id);
   if (!partnerRow) return null;
-  const partner = await loadMemberData(context, partnerRow);
+  const partner = buildMemberData(context, partnerRow);
   const results = await listResults(context, partnerRow.id);
   return selectSharedData({ ...partner, results }, partner.shareSettings);
 }

@@ -8,29 +8,8 @@ const REMEMBERED_WRITE_COUNT = 100;
 export function getSchedule(database, userId, startDate) {
   return queryRow(
     database,
-    `select version, approved_at, next_steps,
-       exists (
-         select from protocols where user_id = $1 and status in ('draft', 'in_review')
-       ) as has_open_draft,
-       array_to_json(array(
-         select task from (
-           select id, key, pillar, title, why, frequency, linked_marker_codes as "linkedMarkerCodes",
-             evidence, source, starts_on as "startsOn", ends_on as "endsOn",
-             suspension_reason as "suspensionReason"
-           from tasks
-           where user_id = $1 and starts_on is not null
-             and (ends_on is null or ends_on > $2 or suspension_reason is not null)
-           order by position
-         ) as task
-       )) as tasks,
-       array_to_json(array(
-         select task_check from (
-           select task_key as "taskKey", date
-           from task_checks where user_id = $1 and date >= $2 and done
-         ) as task_check
-       )) as checks
-     from (select) as member
-     left join protocols on user_id = $1 and status = 'approved'`,
+    `select version, approved_at, next_steps, has_open_draft, tasks, checks
+     from get_schedule($1, $2)`,
     [userId, startDate],
   );
 }

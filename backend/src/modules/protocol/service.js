@@ -1,6 +1,5 @@
 import {
   buildTodayProtocol,
-  calculateCompletionRate,
   createNotFoundError,
   getHistoryStart,
   resolveTaskCheck,
@@ -14,11 +13,6 @@ export async function getTodayProtocol(context, user) {
   const today = getMemberToday(context, user);
   const schedule = await repository.getSchedule(context.database, user.id, getHistoryStart(today));
   return buildTodayProtocol(schedule, today);
-}
-
-/** `user` needs only `id` and `timeZone`. */
-export async function getCompletionRate(context, user) {
-  return calculateCompletionRate(await getTodayProtocol(context, user));
 }
 
 export async function saveTaskCheck({ database, clock }, user, body) {
