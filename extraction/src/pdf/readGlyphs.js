@@ -1,3 +1,4 @@
+import { correctFontSizes } from './correctFontSizes.js';
 import { createViewport } from './viewport.js';
 
 export const UNKNOWN_CHARACTER = '\uFFFD';
@@ -54,7 +55,8 @@ function readStyle(pdfium, textPage, charIndex, textObject) {
   const direction = Math.atan2(b, a) / (Math.PI / 2);
   if (Math.abs(direction - Math.round(direction)) > MAX_TILT_QUARTER_TURNS) return null;
   const size = Math.abs(a * d - b * c) / Math.hypot(a, b);
-  return size > 0 ? { size, quarterTurns: (Math.round(direction) + 4) % 4 } : null;
+  const font = pdfium.FPDFTextObj_GetFont(textObject);
+  return size > 0 ? { font, size, quarterTurns: (Math.round(direction) + 4) % 4 } : null;
 }
 
 function collectGlyphs(pdfium, textPage, viewports) {
@@ -88,6 +90,7 @@ function collectGlyphs(pdfium, textPage, viewports) {
       left: origin.x,
       right: Math.max(firstX, secondX),
       baseline: origin.y,
+      font: style.font,
       size: style.size,
       followsSpace,
     });
@@ -109,6 +112,7 @@ export function readGlyphs(pdfium, pageHandle) {
       (best, glyphs, index) => (glyphs.length > glyphsByDirection[best].length ? index : best),
       pdfium.FPDFPage_GetRotation(pageHandle),
     );
+    correctFontSizes(glyphsByDirection[quarterTurns]);
     return { glyphs: glyphsByDirection[quarterTurns], viewport: viewports[quarterTurns] };
   } finally {
     pdfium.FPDFText_ClosePage(textPage);
