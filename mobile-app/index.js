@@ -1,8 +1,14 @@
 import { registerRootComponent } from 'expo';
 import { createApp } from './src/createApp';
-import { parseApiUrl } from './src/device/apiUrl';
+import { findApiUrlError } from './src/device/apiUrl';
 import { createDeviceServices } from './src/device/deviceServices';
+import { createConfigurationErrorApp } from './src/runtime/ErrorScreen';
 
-const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+const apiUrl = process.env.EXPO_PUBLIC_API_URL?.trim();
+const apiUrlError = findApiUrlError(apiUrl);
 
-registerRootComponent(createApp({ services: createDeviceServices({ apiUrl }) }));
+registerRootComponent(
+  apiUrlError
+    ? createConfigurationErrorApp(apiUrlError)
+    : createApp({ services: createDeviceServices({ apiUrl }) }),
+);

@@ -15,6 +15,7 @@ const secureStorage = {
 
 const localization = {
   getLocale: () => new Intl.DateTimeFormat().resolvedOptions().locale,
+  getRegion: () => new Intl.Locale(localization.getLocale()).maximize().region ?? null,
   getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
   getFirstWeekday() {
     // Intl numbers the days from Monday, and the service from Sunday.

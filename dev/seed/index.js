@@ -1,5 +1,7 @@
 import { addMonths, getToday } from '@seedleaf/domain';
 import { DAY_MS } from '../../backend/src/infrastructure/clock.js';
+import { expectSuccess } from '../../backend/testing/apiClient.js';
+import { waitUntil } from '../../backend/testing/waitUntil.js';
 import { seedCycle } from './cycle.js';
 import { seedPartner } from './partner.js';
 import { seedProtocol } from './protocol.js';
@@ -9,10 +11,18 @@ import { TEST_LOGINS, TEST_PASSWORD } from './testLogins.js';
 
 const ACCOUNT_AGE_DAYS = 240;
 
+async function verifyEmail(server, member) {
+  await server.runJobs();
+  const { text } = await waitUntil(() => server.sentMail.find(({ to }) => to === member.email));
+  const [code] = text.match(/\d+/);
+  member.user = await expectSuccess(member.post('/auth/verify-email', { code }));
+  return member;
+}
+
 async function createAccounts(server, timeZone, today) {
   const getLogin = (name) => ({ ...TEST_LOGINS[name], password: TEST_PASSWORD });
-  const createMember = (name, profile) =>
-    server.createMember({ ...getLogin(name), timeZone, ...profile });
+  const createMember = async (name, profile) =>
+    verifyEmail(server, await server.createMember({ ...getLogin(name), timeZone, ...profile }));
   return {
     woman: await createMember('woman', {
       sexAtBirth: 'female',

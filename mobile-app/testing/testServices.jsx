@@ -98,6 +98,7 @@ export function createTestServices(server) {
     network: createNetwork(),
     localization: {
       getLocale: jest.fn(() => 'en-GB'),
+      getRegion: jest.fn(() => 'GB'),
       getTimeZone: jest.fn(() => 'UTC'),
       getFirstWeekday: jest.fn(() => 2),
     },

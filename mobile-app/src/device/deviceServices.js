@@ -25,6 +25,8 @@ const secureStorage = {
 
 const localization = {
   getLocale: () => getLocales()[0].languageTag,
+  /** An ISO 3166-1 alpha-2 code, or null. */
+  getRegion: () => getLocales()[0].regionCode,
   getTimeZone: () => getCalendars()[0].timeZone,
   /** 1 is Sunday and 7 is Saturday. */
   getFirstWeekday: () => getCalendars()[0].firstWeekday ?? MONDAY,

@@ -7,7 +7,6 @@ import { Platform } from 'react-native';
 import { createBrowserServices } from '../../../dev/browser/browserServices';
 import { createFakeServer } from '../../../dev/fake-server';
 import { createTestServices } from '../../testing/testServices';
-import { parseApiUrl } from './apiUrl';
 import { createDeviceServices } from './deviceServices';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -61,20 +60,6 @@ test('the device and the browser provide every function that the tests rely on',
   for (const implementation of [services, createBrowserServices({ apiUrl: '/api' })]) {
     for (const path of paths) expect(implementation).toHaveProperty(path, expect.any(Function));
   }
-});
-
-describe('parseApiUrl', () => {
-  test('accepts an HTTPS address', () => {
-    expect(parseApiUrl(' https://example.com:8443/api ')).toBe('https://example.com:8443/api');
-  });
-
-  test.each([undefined, ' '])('refuses %p as missing', (value) => {
-    expect(() => parseApiUrl(value)).toThrow('EXPO_PUBLIC_API_URL is not set');
-  });
-
-  test.each(['http://example.com', '/api', 'example.com', 'https://'])('refuses %p', (value) => {
-    expect(() => parseApiUrl(value)).toThrow('must be an https:// address');
-  });
 });
 
 describe('filePicker', () => {

@@ -4,7 +4,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Heart from 'lucide-react-native/icons/heart';
 import Menu from 'lucide-react-native/icons/menu';
 import Settings from 'lucide-react-native/icons/settings';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Section, Sheet, Stack, useDisclosure } from '../shared/components';
@@ -13,7 +13,7 @@ import { DestinationRow } from './DestinationRow';
 const DESTINATIONS_BY_SECTION = {
   health: [
     { name: 'Reports', icon: FileText, tone: 'primary' },
-    { name: 'Insights', icon: Sparkles, tone: 'warning' },
+    { name: 'Insights', icon: Lightbulb, tone: 'warning' },
     { name: 'Partner', icon: Heart, tone: 'rose' },
   ],
   care: [

@@ -1,15 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { EmptyState } from '../shared/components';
-import { spacing, useTheme } from '../shared/theme';
+import { ErrorScreen } from './ErrorScreen';
 import { useHideSplashScreen } from './useHideSplashScreen';
 
 function CrashScreen({ onRetry }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const queryClient = useQueryClient();
   useHideSplashScreen();
 
@@ -20,18 +16,11 @@ function CrashScreen({ onRetry }) {
   }
 
   return (
-    <ScrollView
-      style={{ backgroundColor: colors.background }}
-      contentContainerStyle={styles.content}
-    >
-      <EmptyState
-        icon={TriangleAlert}
-        tone="warning"
-        title={t('system.crash.title')}
-        message={t('system.crash.message')}
-        action={{ label: t('common.retry'), onPress: retryWithoutCache }}
-      />
-    </ScrollView>
+    <ErrorScreen
+      title={t('system.crash.title')}
+      message={t('system.crash.message')}
+      action={{ label: t('common.retry'), onPress: retryWithoutCache }}
+    />
   );
 }
 
@@ -48,7 +37,3 @@ export class ErrorBoundary extends Component {
     return <CrashScreen onRetry={() => this.setState({ hasError: false })} />;
   }
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
-});

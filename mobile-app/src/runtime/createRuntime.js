@@ -1,5 +1,6 @@
 import { createConnectivity } from '../shared/api';
 import { createPreferences } from '../shared/preferences';
+import { createSystemDialogTracker } from '../shared/services';
 import { createSession } from '../shared/session';
 
 /** Builds the app's state from the injected `services`. `onWriteError` receives text to show. */
@@ -12,6 +13,7 @@ export function createRuntime({ services, onWriteError }) {
     connectivity,
     preferences,
     session,
+    systemDialogs: createSystemDialogTracker(),
     restore: () => Promise.all([preferences.restore(), session.restore()]),
   };
 }

@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
-import { useAppStateChange, useServices } from '../../shared/services';
+import { useAppStateChange, useRuntime, useServices } from '../../shared/services';
 
 /** While `isNeeded`, tracks the notification permission, which can change in system settings. */
 export function useReminderPermission(isNeeded) {
   const { reminders } = useServices();
+  const { trackDialog } = useRuntime().systemDialogs;
   const [isGranted, setIsGranted] = useState(true);
 
   useEffect(() => {
@@ -15,6 +16,6 @@ export function useReminderPermission(isNeeded) {
 
   return {
     isDenied: isNeeded && !isGranted,
-    requestPermission: () => reminders.requestPermission().then(setIsGranted),
+    requestPermission: () => trackDialog(reminders.requestPermission).then(setIsGranted),
   };
 }

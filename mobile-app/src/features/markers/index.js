@@ -11,6 +11,7 @@ export { ReferralNotices } from './components/ReferralNotices';
 export { getResultFormValues, ResultFields } from './components/ResultFields';
 export { ResultRow } from './components/ResultRow';
 export { RowGroup } from './components/RowGroup';
+export { UploadPrompt } from './components/UploadPrompt';
 export { useResultEditor } from './components/useResultEditor';
 export { useResults } from './queries';
 export { useMarkerFormat } from './useMarkerFormat';

@@ -106,7 +106,7 @@ test('hides values and crops in privacy mode until asked', async () => {
   await screen.findByLabelText('Ferritin');
   expect(screen.queryByText('30 ng/mL')).toBeNull();
   expect(countCropRequests(view)).toBe(0);
-  await pressButton('Show values');
+  await pressButton('Turn off privacy mode');
   await screen.findByRole('button', { name: 'From the report: Ferritin' });
   expect(screen.getByText('30 ng/mL')).toBeVisible();
 });

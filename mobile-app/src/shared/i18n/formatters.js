@@ -27,10 +27,15 @@ export function createFormatters({ locale, clock, t }) {
     return intlFormatters.get(key);
   }
 
+  // Month grids and monthly insights are Gregorian, whichever calendar the locale defaults to.
+  function formatInstant(isoText, options) {
+    const formatter = getIntlFormatter(Intl.DateTimeFormat, { ...options, calendar: 'gregory' });
+    return formatter.format(new Date(isoText));
+  }
+
   // Zoneless values are parsed and printed in UTC, so the device's time zone cannot shift them.
   function formatUtc(isoText, style) {
-    const options = { ...FORMAT_OPTIONS[style], timeZone: 'UTC' };
-    return getIntlFormatter(Intl.DateTimeFormat, options).format(new Date(isoText));
+    return formatInstant(isoText, { ...FORMAT_OPTIONS[style], timeZone: 'UTC' });
   }
 
   function formatDate(date, style = 'medium') {
@@ -63,7 +68,6 @@ export function createFormatters({ locale, clock, t }) {
   }
 
   return {
-    locale,
     formatDate,
     formatNumber,
     formatMonth: (month) => formatDate(`${month}-01`, 'month'),
@@ -78,8 +82,7 @@ export function createFormatters({ locale, clock, t }) {
     },
 
     formatTimestamp(timestamp) {
-      const options = { ...FORMAT_OPTIONS.medium, ...FORMAT_OPTIONS.time };
-      return getIntlFormatter(Intl.DateTimeFormat, options).format(new Date(timestamp));
+      return formatInstant(timestamp, { ...FORMAT_OPTIONS.medium, ...FORMAT_OPTIONS.time });
     },
 
     formatRelativeTime(timestamp) {

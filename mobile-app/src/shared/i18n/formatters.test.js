@@ -17,6 +17,10 @@ it.each([
   expect(formatTime('20:05').replace(/\s/, ' ')).toBe(expectedTime);
 });
 
+it('keeps the Gregorian calendar where the locale defaults to another', () => {
+  expect(createLocaleFormatters('th-TH').formatMonth('2026-12')).toContain('2026');
+});
+
 it.each([
   ['Pacific/Kiritimati', /^1 Jan 2027.+14:30$/],
   ['Pacific/Pago_Pago', /^31 Dec 2026.+13:30$/],

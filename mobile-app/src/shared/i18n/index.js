@@ -1,2 +1,3 @@
 export * from './i18n';
 export * from './I18nProvider';
+export * from './regionDefaults';

@@ -1,2 +1,3 @@
 export { RuntimeContext, useRuntime, useServices } from './runtimeContext';
+export { createSystemDialogTracker } from './systemDialogs';
 export { useAppStateChange } from './useAppStateChange';

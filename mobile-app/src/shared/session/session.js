@@ -61,6 +61,8 @@ export function createSession(environment) {
 
   /** Reopens the stored session from the device alone, so a cold start works offline. */
   async function restore() {
+    // Picked reports and exports are not encrypted, and a member may never sign out.
+    services.clearTemporaryFiles().catch((error) => console.warn('Clearing files failed.', error));
     const credentials = JSON.parse(await secureStorage.getItem(CREDENTIALS_KEY));
     if (!credentials || store.getState().user) return;
     const account = await openExpiringAccount(credentials);

@@ -23,6 +23,7 @@ async function fillDevice() {
   device.logPeriod('2027-01-10');
   await jest.advanceTimersByTimeAsync(0);
   device.server.switches.isOffline = false;
+  device.services.clearTemporaryFiles.mockClear();
 }
 
 function expectErasedDevice() {
@@ -49,6 +50,12 @@ test('restores the user, cache, values and preferences without the server', asyn
   });
   expect(account.valueStore.getState()).toEqual({ seenPlanVersion: 3 });
   expect(device.getRuntime().preferences.store.getState().isBiometricLockEnabled).toBe(true);
+});
+
+test('deletes picked files and exports at the next launch', async () => {
+  await fillDevice();
+  await device.launch();
+  expect(device.services.clearTemporaryFiles).toHaveBeenCalledTimes(1);
 });
 
 test('persists only the queries that ask for it', async () => {

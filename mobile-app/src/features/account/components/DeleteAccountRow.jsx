@@ -1,5 +1,5 @@
 import { accountDeletionSchema, DELETION_CONFIRMATION_TEXT } from '@seedleaf/domain';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet, ListRow, TextField, useDisclosure } from '../../../shared/components';
@@ -22,7 +22,7 @@ export function DeleteAccountRow() {
     <>
       <ListRow
         isDestructive
-        icon={Trash}
+        icon={Trash2}
         title={t('account.deletion.action')}
         hasChevron={false}
         onPress={openSheet}
@@ -32,7 +32,7 @@ export function DeleteAccountRow() {
         onClose={sheet.close}
         onConfirm={() => deleteAccount(data)}
         isConfirmDisabled={Boolean(error)}
-        icon={Trash}
+        icon={Trash2}
         title={t('account.deletion.title')}
         message={t('account.deletion.message')}
         confirmLabel={t('account.deletion.confirm')}

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Avatar, Card, Row, Stack, StatusChip, Text } from '../../../shared/components';
 import { useUser } from '../../../shared/session';
 import { useIsCompactLayout } from '../../../shared/theme';
@@ -12,7 +11,7 @@ export function ProfileCard() {
     <Card>
       <Row gap="md">
         <Avatar name={displayName} size={isCompact ? 48 : 72} />
-        <Stack gap="xs" style={styles.details}>
+        <Stack gap="xs" isFlexible>
           {displayName && <Text variant="h3">{displayName}</Text>}
           <Text variant="small" color="textSecondary">
             {email}
@@ -23,5 +22,3 @@ export function ProfileCard() {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ details: { flex: 1 } });

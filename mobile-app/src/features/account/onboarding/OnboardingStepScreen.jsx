@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
@@ -8,6 +8,7 @@ import {
   useFormSubmit,
   useSchemaForm,
 } from '../../../shared/components';
+import { getRegionDefaults } from '../../../shared/i18n';
 import { useServices } from '../../../shared/services';
 import { useSessionActions, useToday, useUser } from '../../../shared/session';
 import { DisclaimerConsent, disclaimerConsentShape } from '../../auth';
@@ -32,6 +33,13 @@ export function OnboardingStepScreen({ navigation, route, stepIndex, draft, onDr
     Object.fromEntries(Object.keys(shape).map((field) => [field, draft[field]])),
   );
   const { control, subscribe } = form;
+  const { submitCount, isSubmitSuccessful } = form.formState;
+  const scrollRef = useRef(null);
+
+  // On a small phone the introduction pushes a refused field out of view.
+  useEffect(() => {
+    if (submitCount > 0 && !isSubmitSuccessful) scrollRef.current.scrollToEnd();
+  }, [submitCount, isSubmitSuccessful]);
 
   useEffect(
     () =>
@@ -48,12 +56,14 @@ export function OnboardingStepScreen({ navigation, route, stepIndex, draft, onDr
       navigation.navigate(ONBOARDING_STEPS[stepIndex + 1].name, changes);
       return;
     }
-    await updateProfile({ ...changes, timeZone: localization.getTimeZone() });
+    const { unitSystem } = getRegionDefaults(localization.getRegion());
+    await updateProfile({ ...changes, unitSystem, timeZone: localization.getTimeZone() });
     haptics.playSuccess();
   });
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<OnboardingHeader stepIndex={stepIndex} stepCount={stepCount} />}
       footer={
         <FormFooter

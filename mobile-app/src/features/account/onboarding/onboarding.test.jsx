@@ -4,10 +4,11 @@ import { createFakeServer, fillField, pressButton, renderApp } from '../../../..
 const CREDENTIALS = { email: 'new@example.com', password: 'violet kettle meadow' };
 
 /** Renders the second step for a member who has not accepted the disclaimer. */
-async function renderBirthStep() {
+async function renderBirthStep({ region = 'GB' } = {}) {
   const server = createFakeServer();
   await server.anonymous.post('/auth/signup', CREDENTIALS);
-  await renderApp({ server, client: CREDENTIALS });
+  const { services } = await renderApp({ server, client: CREDENTIALS });
+  services.localization.getRegion.mockReturnValue(region);
   await fillField('Your name', '  Zoë ');
   await pressButton('Continue');
   return { getSavedProfile: () => server.requests.findLast(({ method }) => method === 'PUT').body };
@@ -43,13 +44,14 @@ it('saves a female profile, keeping the input of a step that was left', async ()
     birthDate: '1994-03-02',
     lastPeriodStart: '2027-01-05',
     typicalCycleLength: 31,
+    unitSystem: 'si',
     disclaimerAccepted: true,
     timeZone: 'UTC',
   });
 });
 
 it('sends no cycle data after the sex is changed to male', async () => {
-  const { getSavedProfile } = await renderBirthStep();
+  const { getSavedProfile } = await renderBirthStep({ region: 'US' });
   await fillBirthStep('Female', '1990-06-01');
   await pressButton('Continue');
   await fillField('First day of your last period', '2027-01-05');
@@ -65,6 +67,7 @@ it('sends no cycle data after the sex is changed to male', async () => {
     displayName: 'Zoë',
     sexAtBirth: 'male',
     birthDate: '1990-06-01',
+    unitSystem: 'conventional',
     disclaimerAccepted: true,
     timeZone: 'UTC',
   });

@@ -1,12 +1,15 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { Coverable } from '../../../shared/components';
 import { usePreference } from '../../../shared/preferences';
-import { useAppStateChange, useServices } from '../../../shared/services';
+import { useAppStateChange, useRuntime, useServices } from '../../../shared/services';
 import { useUser } from '../../../shared/session';
 import { LockScreen } from '../screens/LockScreen';
 import { useBiometricPrompt } from '../useBiometricPrompt';
 import { BrandLayout } from './BrandLayout';
+
+// How long a picker that the app opened may stay in front on Android before the app locks.
+const SYSTEM_DIALOG_TIMEOUT_MS = 120_000;
 
 /**
  * With the biometric lock enabled, locks `children` at launch and whenever the app enters the
@@ -14,7 +17,8 @@ import { BrandLayout } from './BrandLayout';
  */
 export function AppLock({ children }) {
   const user = useUser();
-  const { setScreenCaptureBlocked } = useServices();
+  const { clock, setScreenCaptureBlocked } = useServices();
+  const { systemDialogs } = useRuntime();
   const [isPreferenceEnabled] = usePreference('isBiometricLockEnabled');
   const isEnabled = isPreferenceEnabled && user !== null;
   const showPrompt = useBiometricPrompt();
@@ -22,6 +26,14 @@ export function AppLock({ children }) {
   const [isActive, setIsActive] = useState(true);
   const isPromptOpenRef = useRef(false);
   const isPromptDueRef = useRef(isEnabled);
+  const dialogOpenedAtRef = useRef(null);
+
+  function lockApp() {
+    Keyboard.dismiss();
+    setIsLocked(true);
+    // On Android the prompt itself can background the app, and must not trigger another.
+    isPromptDueRef.current = !isPromptOpenRef.current;
+  }
 
   async function unlockWithBiometrics() {
     if (isPromptOpenRef.current) return;
@@ -49,15 +61,25 @@ export function AppLock({ children }) {
     return () => void setScreenCaptureBlocked(false);
   }, [isEnabled, setScreenCaptureBlocked]);
 
+  function handleBackground() {
+    if (Platform.OS === 'android' && systemDialogs.hasOpenDialog()) {
+      dialogOpenedAtRef.current ??= clock.now();
+    } else {
+      lockApp();
+    }
+  }
+
+  function handleResume() {
+    const elapsedMs = dialogOpenedAtRef.current ? clock.now() - dialogOpenedAtRef.current : 0;
+    dialogOpenedAtRef.current = null;
+    if (elapsedMs < 0 || elapsedMs > SYSTEM_DIALOG_TIMEOUT_MS) lockApp();
+    showDuePrompt();
+  }
+
   useAppStateChange((appState) => {
     setIsActive(appState === 'active');
-    if (appState === 'active') showDuePrompt();
-    if (appState === 'background' && isEnabled) {
-      Keyboard.dismiss();
-      setIsLocked(true);
-      // On Android the prompt itself can background the app, and must not trigger another.
-      isPromptDueRef.current = !isPromptOpenRef.current;
-    }
+    if (appState === 'active') handleResume();
+    if (appState === 'background' && isEnabled) handleBackground();
   });
 
   let cover = null;

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import {
   createFakeServer,
   createTestServices,
@@ -9,6 +10,7 @@ import {
   setAppState,
 } from '../../../../testing';
 import { Button, Sheet, Text, TextField, useDisclosure } from '../../../shared/components';
+import { useRuntime, useServices } from '../../../shared/services';
 import { AppLock } from './AppLock';
 
 const LOCK_TITLE = 'Seedleaf is locked';
@@ -20,10 +22,13 @@ function NoteField() {
 
 function ProtectedScreen() {
   const sheet = useDisclosure();
+  const { filePicker } = useServices();
+  const { trackDialog } = useRuntime().systemDialogs;
   return (
     <AppLock>
       <Text>Ferritin 12</Text>
       <Button title="Open sheet" onPress={sheet.open} />
+      <Button title="Open camera" onPress={() => trackDialog(filePicker.takePhoto)} />
       <Sheet title="Edit" isVisible={sheet.isVisible} onClose={sheet.close}>
         <NoteField />
       </Sheet>
@@ -73,6 +78,22 @@ it('covers the content while inactive without locking', async () => {
   await setAppState('active');
   expect(screen.getByText('Ferritin 12')).toBeVisible();
   expect(authenticate).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  [60_000, Platform.OS === 'ios'],
+  [180_000, true],
+  [-60_000, true],
+])('after %d ms in the background with the camera open, locks: %s', async (elapsedMs, isLocked) => {
+  const { authenticate, server, services } = await renderLock({ isAuthenticated: true });
+  services.filePicker.takePhoto.mockReturnValue(new Promise(() => {}));
+  await pressButton('Open camera');
+  authenticate.mockResolvedValue(false);
+  await setAppState('background');
+  expect(screen.queryByText('Ferritin 12')).toBeNull();
+  server.clock.advance(elapsedMs);
+  await setAppState('active');
+  expect(screen.getByText(isLocked ? LOCK_TITLE : 'Ferritin 12')).toBeVisible();
 });
 
 it('locks on resume above an open sheet, whose text survives', async () => {

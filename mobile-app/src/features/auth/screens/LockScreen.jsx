@@ -1,7 +1,8 @@
 import { signInSchema } from '@seedleaf/domain';
 import ScanFace from 'lucide-react-native/icons/scan-face';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
 import {
   Button,
   FormFooter,
@@ -58,9 +59,22 @@ function SignOutOption() {
   );
 }
 
+/** Android's back button would otherwise navigate the screens behind the lock. */
+function useExitOnHardwareBack() {
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+}
+
 export function LockScreen({ onRequestBiometrics, onUnlock }) {
   const { t } = useTranslation();
   const [isUsingPassword, setIsUsingPassword] = useState(false);
+  useExitOnHardwareBack();
   return (
     <BrandLayout>
       <Stack gap="xs">

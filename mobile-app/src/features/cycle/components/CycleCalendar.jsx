@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Button,
   Card,
@@ -16,11 +16,14 @@ import {
 import { useFormatters } from '../../../shared/i18n';
 import { useServices } from '../../../shared/services';
 import { useToday } from '../../../shared/session';
-import { spacing } from '../../../shared/theme';
+import { MIN_TOUCH_SIZE, spacing } from '../../../shared/theme';
 import { listMonthWeeks } from '../calendarGrid';
 import { getMarkLabel, listMarkKinds, selectMarks } from '../calendarMarks';
 import { CalendarDay } from './CalendarDay';
 import { MarkedCell } from './MarkedCell';
+
+// Seven touch targets, padding and border. On a narrow phone the card extends into the margins.
+const MIN_CARD_WIDTH = 7 * MIN_TOUCH_SIZE + 2 * (spacing.xs + 1);
 
 function CalendarLegend({ marks }) {
   const { t } = useTranslation();
@@ -47,6 +50,7 @@ export const CycleCalendar = memo(function CycleCalendar({ marks, onSelectDate }
   const { formatDate, formatMonth } = useFormatters();
   const { localization } = useServices();
   const { isMasked } = usePrivacyMask();
+  const minWidth = Math.min(MIN_CARD_WIDTH, useWindowDimensions().width);
   const today = useToday();
   const [monthOffset, setMonthOffset] = useState(0);
   const month = getMonth(addMonths(today, monthOffset));
@@ -54,7 +58,7 @@ export const CycleCalendar = memo(function CycleCalendar({ marks, onSelectDate }
   const visibleMarks = isMasked ? [] : marks;
 
   return (
-    <Card padding="sm">
+    <Card padding="xs" style={[styles.card, { minWidth }]}>
       <Row style={styles.header}>
         <IconButton
           isPlain
@@ -122,9 +126,10 @@ export const CycleCalendar = memo(function CycleCalendar({ marks, onSelectDate }
 });
 
 const styles = StyleSheet.create({
-  header: { paddingTop: spacing.xs },
+  card: { alignSelf: 'center', width: '100%' },
+  header: { paddingTop: spacing.sm },
   column: { flex: 1 },
-  legend: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  legend: { paddingHorizontal: spacing.ms, paddingBottom: spacing.ms },
   legendItem: { flexBasis: 125, flexGrow: 1 },
   swatch: { width: 22, height: 22, borderRadius: 7 },
 });

@@ -1,7 +1,7 @@
 import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
 import DropletOff from 'lucide-react-native/icons/droplet-off';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import {
   ActionRow,
@@ -83,7 +83,7 @@ export function DayActions({ date, cycle, onEditPeriod, onDone }) {
       )}
       <ActionRow
         hasChevron={false}
-        icon={test ? Trash : MARK_KINDS.ovulationTest.icon}
+        icon={test ? Trash2 : MARK_KINDS.ovulationTest.icon}
         tone="info"
         title={test ? t('cycle.test.remove') : t('cycle.test.title')}
         onPress={test ? removalSheet.open : saveTest}
@@ -92,7 +92,7 @@ export function DayActions({ date, cycle, onEditPeriod, onDone }) {
         isVisible={removalSheet.isVisible}
         onClose={removalSheet.close}
         onConfirm={removeTest}
-        icon={Trash}
+        icon={Trash2}
         title={t('cycle.test.removeTitle')}
         message={t('cycle.test.removeMessage')}
         confirmLabel={t('common.remove')}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { IconTile, ListGroup, PrivateText, Row, Text } from '../../../shared/components';
+import { StyleSheet } from 'react-native';
+import { IconTile, ListGroup, PrivateText, Row, Stack, Text } from '../../../shared/components';
 import { useFormatters } from '../../../shared/i18n';
 import { spacing } from '../../../shared/theme';
 import { MARK_KINDS } from '../calendarMarks';
@@ -9,7 +9,7 @@ function EstimateRow({ kind, title, value, detail }) {
   return (
     <Row gap="ms" style={styles.row}>
       <IconTile icon={MARK_KINDS[kind].icon} tone={MARK_KINDS[kind].tone} />
-      <View style={styles.texts}>
+      <Stack gap="none" isFlexible>
         <Text variant="caption" color="textSecondary">
           {title}
         </Text>
@@ -17,7 +17,7 @@ function EstimateRow({ kind, title, value, detail }) {
         <PrivateText variant="small" color="textSecondary">
           {detail}
         </PrivateText>
-      </View>
+      </Stack>
     </Row>
   );
 }
@@ -51,4 +51,4 @@ export function Estimates({ prediction, basis }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { padding: spacing.md }, texts: { flex: 1 } });
+const styles = StyleSheet.create({ row: { padding: spacing.md } });

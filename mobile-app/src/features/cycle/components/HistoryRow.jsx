@@ -36,7 +36,7 @@ export function HistoryRow({ cycle, barLength, scaleLength, onPress }) {
       onPress={onPress}
       style={styles.row}
     >
-      <Stack gap="xs" style={styles.content}>
+      <Stack gap="xs" isFlexible>
         <Row justify="space-between" isWrapping>
           <Text variant="label">{maskText(title)}</Text>
           <Text variant="label" isTabular>
@@ -62,7 +62,6 @@ export function HistoryRow({ cycle, barLength, scaleLength, onPress }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms, padding: spacing.md },
-  content: { flex: 1 },
   track: { height: 8, marginVertical: 2 },
   bar: { position: 'absolute', height: 8, minWidth: 8, borderRadius: radii.pill },
 });

@@ -1,15 +1,15 @@
 import { addDays, periodDatesSchema } from '@seedleaf/domain';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { Fragment } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
   ConfirmationSheet,
   FormDateField,
-  FormFooter,
-  Sheet,
+  FormSheet,
+  PrivacyGate,
   useDisclosure,
-  useFormSubmit,
   useSchemaForm,
   useToast,
 } from '../../../shared/components';
@@ -27,16 +27,13 @@ export function PeriodSheet({ entry, isVisible, onClose }) {
   const { id, periodStart = today, periodEnd = null } = entry;
   const form = useSchemaForm(periodDatesSchema, { periodStart, periodEnd });
   const chosenStart = useWatch({ control: form.control, name: 'periodStart' }) ?? undefined;
-  const shortcuts = [
-    { label: t('common.today'), value: today },
-    { label: t('common.yesterday'), value: addDays(today, -1) },
-  ];
+  const FieldContainer = id ? PrivacyGate : Fragment;
 
-  const submitForm = useFormSubmit(form, (dates) => {
+  function submitForm(dates) {
     savePeriod({ id, ...dates });
     toast.showSuccess(t('cycle.period.saved'));
     onClose();
-  });
+  }
 
   function handleDelete() {
     deletePeriod(id);
@@ -46,35 +43,38 @@ export function PeriodSheet({ entry, isVisible, onClose }) {
   }
 
   return (
-    <Sheet
+    <FormSheet
       isVisible={isVisible}
       onClose={onClose}
       title={id ? t('cycle.period.editTitle') : t('cycle.logPeriod')}
-      hasUnsavedChanges={form.formState.isDirty}
-      footer={<FormFooter control={form.control} title={t('common.save')} onSubmit={submitForm} />}
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={submitForm}
     >
-      <FormDateField
-        control={form.control}
-        name="periodStart"
-        label={t('cycle.period.firstDay')}
-        maxDate={today}
-        shortcuts={id ? [] : shortcuts}
-      />
-      <FormDateField
-        control={form.control}
-        name="periodEnd"
-        label={t('cycle.period.lastDay')}
-        hint={t('cycle.period.lastDayHint')}
-        minDate={chosenStart}
-        maxDate={today}
-        initialDate={chosenStart}
-        shortcuts={id && chosenStart >= addDays(today, -SAME_PERIOD_DAYS) ? shortcuts : []}
-        isClearable
-      />
+      <FieldContainer>
+        <FormDateField
+          control={form.control}
+          name="periodStart"
+          label={t('cycle.period.firstDay')}
+          maxDate={today}
+          hasShortcuts={!id}
+        />
+        <FormDateField
+          control={form.control}
+          name="periodEnd"
+          label={t('cycle.period.lastDay')}
+          hint={t('cycle.period.lastDayHint')}
+          minDate={chosenStart}
+          maxDate={today}
+          initialDate={chosenStart}
+          hasShortcuts={Boolean(id) && chosenStart >= addDays(today, -SAME_PERIOD_DAYS)}
+          isClearable
+        />
+      </FieldContainer>
       {id && (
         <Button
-          variant="text"
-          icon={Trash}
+          variant="secondary"
+          icon={Trash2}
           title={t('cycle.period.delete')}
           onPress={deletionSheet.open}
         />
@@ -83,11 +83,11 @@ export function PeriodSheet({ entry, isVisible, onClose }) {
         isVisible={deletionSheet.isVisible}
         onClose={deletionSheet.close}
         onConfirm={handleDelete}
-        icon={Trash}
+        icon={Trash2}
         title={t('cycle.period.deleteTitle')}
         message={t('cycle.period.deleteMessage')}
         confirmLabel={t('common.delete')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,8 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Avatar, IconButton, Row, ScreenHeader, Text } from '../../../shared/components';
+import { Avatar, IconButton, Row, ScreenHeader, Stack, Text } from '../../../shared/components';
 import { usePreference } from '../../../shared/preferences';
 import { useAppStateChange, useServices } from '../../../shared/services';
 import { useUser } from '../../../shared/session';
@@ -38,17 +37,15 @@ export function HomeHeader() {
     <ScreenHeader right={<PrivacyModeButton />}>
       <Row gap="ms">
         {!isCompact && <Avatar name={displayName} size={40} />}
-        <View style={styles.greeting}>
+        <Stack gap="none" isFlexible>
           <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
             {t(`home.greetings.${getDayPeriod(hour)}`)}
           </Text>
           <Text variant="h2" numberOfLines={1} isHeading aria-level={1}>
             {displayName ?? t('home.defaultName')}
           </Text>
-        </View>
+        </Stack>
       </Row>
     </ScreenHeader>
   );
 }
-
-const styles = StyleSheet.create({ greeting: { flex: 1 } });

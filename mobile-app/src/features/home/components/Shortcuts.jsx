@@ -1,23 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import Heart from 'lucide-react-native/icons/heart';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card, IconTile, Pressable, Row, Section, Text } from '../../../shared/components';
 import { spacing } from '../../../shared/theme';
 
+const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
 const SHORTCUTS = [
   { routeName: 'Reports', icon: FileText, tone: 'primary' },
   { routeName: 'Partner', icon: Heart, tone: 'rose' },
-  { routeName: 'Insights', icon: Sparkles, tone: 'warning' },
+  { routeName: 'Insights', icon: Lightbulb, tone: 'warning' },
   { routeName: 'Questions', icon: Stethoscope, tone: 'info' },
 ];
 
 export function Shortcuts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const minWidth = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE ? '49%' : '24%';
   return (
     <Section title={t('home.shortcuts.title')}>
       <Card padding="ms">
@@ -27,7 +29,7 @@ export function Shortcuts() {
               key={routeName}
               label={t(`home.shortcuts.${routeName}`)}
               onPress={() => navigation.navigate(routeName)}
-              style={styles.shortcut}
+              style={[styles.shortcut, { minWidth }]}
             >
               <IconTile icon={icon} tone={tone} />
               <Text variant="caption" color="textSecondary">
@@ -46,7 +48,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
-    minWidth: '24%',
     padding: spacing.xs,
   },
 });

@@ -1,18 +1,23 @@
 import { compareResultLists } from '@seedleaf/domain';
-import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
   DisclaimerBanner,
-  EmptyState,
   ListGroup,
   ListRow,
   QueryState,
   Screen,
 } from '../../../shared/components';
 import { useUser } from '../../../shared/session';
-import { ComparisonGroups, formatTrendCounts, ResultRow, useResults } from '../../markers';
+import {
+  ComparisonGroups,
+  formatTrendCounts,
+  ResultRow,
+  UploadPrompt,
+  useResults,
+} from '../../markers';
 import { ReportSelector } from '../components/ReportSelector';
 import { listComparableReports, listUnmatchedResults, selectReportPair } from '../reportSelection';
 
@@ -51,7 +56,7 @@ function ReportComparison({ reports, initialReportId }) {
       </ListGroup>
       <Card padding="none">
         <ListRow
-          icon={GitCompareArrows}
+          icon={ArrowLeftRight}
           title={t('insights.compare.sharedCount', { count: comparisons.length })}
           titleVariant="bodyStrong"
           subtitle={formatTrendCounts(t, comparisons) || t('insights.compare.nothingShared')}
@@ -71,7 +76,7 @@ function ReportComparison({ reports, initialReportId }) {
   );
 }
 
-export function CompareReportsScreen({ navigation, route }) {
+export function CompareReportsScreen({ route }) {
   const { t } = useTranslation();
   const query = useResults();
   const reports = listComparableReports(query.data?.results ?? []);
@@ -81,14 +86,10 @@ export function CompareReportsScreen({ navigation, route }) {
         query={query}
         isEmpty={() => reports.length < 2}
         empty={
-          <EmptyState
-            icon={GitCompareArrows}
+          <UploadPrompt
+            icon={ArrowLeftRight}
             title={t('insights.compare.emptyTitle')}
             message={t('insights.compare.emptyMessage')}
-            action={{
-              label: t('markers.empty.upload'),
-              onPress: () => navigation.navigate('UploadReport'),
-            }}
           />
         }
       >

@@ -1,10 +1,9 @@
 import { addMonths, getMonth } from '@seedleaf/domain';
-import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useTranslation } from 'react-i18next';
 import {
   DisclaimerBanner,
-  EmptyState,
   FadeIn,
   IconButton,
   QueryState,
@@ -13,6 +12,7 @@ import {
 } from '../../../shared/components';
 import { useFormatters } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session';
+import { UploadPrompt } from '../../markers';
 import { InsightCard } from '../components/InsightCard';
 import { useInsights } from '../queries';
 
@@ -44,7 +44,7 @@ export function InsightsScreen({ navigation }) {
       onRefresh={query.refetch}
       headerRight={
         <IconButton
-          icon={GitCompareArrows}
+          icon={ArrowLeftRight}
           label={t('insights.compare.title')}
           onPress={() => navigation.navigate('CompareReports')}
         />
@@ -55,14 +55,10 @@ export function InsightsScreen({ navigation }) {
         query={query}
         isEmpty={({ insights }) => insights.length === 0}
         empty={
-          <EmptyState
+          <UploadPrompt
             icon={Lightbulb}
             title={t('insights.empty.title')}
             message={t('insights.empty.message', { date })}
-            action={{
-              label: t('markers.empty.upload'),
-              onPress: () => navigation.navigate('UploadReport'),
-            }}
           />
         }
       >

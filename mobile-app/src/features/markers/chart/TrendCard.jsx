@@ -2,7 +2,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Row, Stack, Text, usePrivacyMask } from '../../../shared/components';
+import { Card, PrivacyGate, Row, Stack, Text } from '../../../shared/components';
 import { useFormatters } from '../../../shared/i18n';
 import { useTheme } from '../../../shared/theme';
 import { useMarkerFormat } from '../useMarkerFormat';
@@ -66,7 +66,6 @@ function RangeLegend({ result }) {
 /** `results` are one marker's scored results, newest first. */
 export function TrendCard({ results }) {
   const { t } = useTranslation();
-  const { isMasked } = usePrivacyMask();
   const [latest] = results;
   const distinctRanges = new Set(
     results.map(({ referenceRange, optimalRange }) =>
@@ -80,13 +79,9 @@ export function TrendCard({ results }) {
   ];
   return (
     <Card title={t('markers.chart.title')} icon={ChartLine}>
-      {isMasked ? (
-        <Text variant="small" color="textSecondary">
-          {t('markers.chart.masked')}
-        </Text>
-      ) : (
+      <PrivacyGate>
         <Chart results={results} />
-      )}
+      </PrivacyGate>
       <RangeLegend result={latest} />
       <Text variant="caption" color="textSecondary">
         {captions.filter(Boolean).join(' ')}

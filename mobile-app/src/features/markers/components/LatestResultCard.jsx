@@ -2,13 +2,14 @@ import { compareWithPreviousTests } from '@seedleaf/domain';
 import ArrowDownRight from 'lucide-react-native/icons/arrow-down-right';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import {
   Card,
   Divider,
   IconTile,
   PrivateText,
   Row,
+  Stack,
   Text,
   usePrivacyMask,
 } from '../../../shared/components';
@@ -31,7 +32,7 @@ function ChangeSummary({ comparison }) {
   return (
     <Row gap="ms">
       <IconTile icon={MOVEMENT_ICONS[movement] ?? icon} tone={tone} size={36} isRound />
-      <View style={styles.texts}>
+      <Stack gap="none" isFlexible>
         <Text variant="label">
           {t(`markers.comparison.headlines.${headlineKey}`, {
             context: change ? undefined : 'inexact',
@@ -45,7 +46,7 @@ function ChangeSummary({ comparison }) {
             {t(`markers.comparison.reasons.${reason}`)}
           </Text>
         )}
-      </View>
+      </Stack>
     </Row>
   );
 }
@@ -90,5 +91,3 @@ export function LatestResultCard({ result, results }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ texts: { flex: 1 } });

@@ -1,4 +1,4 @@
-import { getMarker, listMarkersForSex, MARKER_CATEGORIES } from '@seedleaf/domain';
+import { listMarkersForSex, MARKER_CATEGORIES } from '@seedleaf/domain';
 import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
@@ -7,13 +7,12 @@ import { Icon, ListGroup, Sheet, Text, TextField } from '../../../shared/compone
 import { useUser } from '../../../shared/session';
 import { MarkerNameRow } from './MarkerNameRow';
 
-function MarkerOptions({ markerCodes, selectedCodes = [], onSelect }) {
+function MarkerOptions({ selectedCodes, onSelect }) {
   const { t } = useTranslation();
   const { sexAtBirth } = useUser();
   const [searchText, setSearchText] = useState('');
-  const markers = (markerCodes?.map(getMarker) ?? listMarkersForSex(sexAtBirth)).filter(
-    ({ name, fullName }) =>
-      `${name} ${fullName}`.toLowerCase().includes(searchText.trim().toLowerCase()),
+  const markers = listMarkersForSex(sexAtBirth).filter(({ name, fullName }) =>
+    `${name} ${fullName}`.toLowerCase().includes(searchText.trim().toLowerCase()),
   );
   const listMarkers = (category) => markers.filter((marker) => marker.category === category);
 
@@ -49,18 +48,17 @@ function MarkerOptions({ markerCodes, selectedCodes = [], onSelect }) {
   );
 }
 
-/** `children` follow the list. The caller closes the sheet after `onSelect`. */
-export function MarkerPickerSheet({ isVisible, onClose, title, footer, children, ...optionProps }) {
+/** The caller closes the sheet after `onSelect`. */
+export function MarkerPickerSheet({ isVisible, onClose, footer, ...optionProps }) {
   const { t } = useTranslation();
   return (
     <Sheet
       isVisible={isVisible}
       onClose={onClose}
-      title={title ?? t('markers.picker.title')}
+      title={t('markers.picker.title')}
       footer={footer}
     >
       <MarkerOptions {...optionProps} />
-      {children}
     </Sheet>
   );
 }

@@ -3,8 +3,8 @@ import { listReferrals } from '@seedleaf/domain';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Icon, Notice, Pressable, Text, usePrivacyMask } from '../../../shared/components';
+import { StyleSheet } from 'react-native';
+import { Icon, Notice, Pressable, Stack, Text, usePrivacyMask } from '../../../shared/components';
 import { useFormatters } from '../../../shared/i18n';
 import { useAccountValue } from '../../../shared/session';
 import { MIN_TOUCH_SIZE, spacing } from '../../../shared/theme';
@@ -47,12 +47,12 @@ function ReferralLink({ result }) {
       onPress={() => navigation.navigate('MarkerDetail', { markerCode })}
       style={styles.link}
     >
-      <View style={styles.texts}>
+      <Stack gap="none" isFlexible>
         <Text variant="label">{label}</Text>
         <Text variant="caption" color="textSecondary">
           {date}
         </Text>
-      </View>
+      </Stack>
       <Icon icon={ChevronRight} size={18} />
     </Pressable>
   );
@@ -88,5 +88,4 @@ export function ReferralNotices({ isPersistent }) {
 
 const styles = StyleSheet.create({
   link: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: MIN_TOUCH_SIZE },
-  texts: { flex: 1 },
 });

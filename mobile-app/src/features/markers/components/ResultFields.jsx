@@ -1,10 +1,15 @@
 import { findUnit, getMarker, listUnits, SCORING_PHASES } from '@seedleaf/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { FormChoiceChips, FormTextField, Row, Section } from '../../../shared/components';
 import { useUser } from '../../../shared/session';
 
+// The iOS decimal pad has only the region's separator, but "1,125" has to be retyped as "1.125".
+const NUMBER_INPUT_PROPS = Platform.select({
+  ios: { keyboardType: 'numbers-and-punctuation', autoCorrect: false },
+  default: { inputMode: 'decimal' },
+});
 const UNIT_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false };
 
 /** The default values of the fields that ResultFields binds. */
@@ -13,13 +18,15 @@ export function getResultFormValues(row = {}) {
     String(figure ?? ''),
   );
   const hasLabRange = labRefLow !== '' || labRefHigh !== '' || row.printedRanges?.length > 0;
+  // A unit that was misread for the value was misread for its range, so one correction fixes both.
+  const sharesUnknownUnit = row.labRefUnit === row.unit && !findUnit(row.markerCode, row.unit);
   return {
     value,
     comparator: row.comparator ?? null,
     unit: row.unit ?? '',
     labRefLow,
     labRefHigh,
-    labRefUnit: (hasLabRange && row.labRefUnit) || '',
+    labRefUnit: (hasLabRange && !sharesUnknownUnit && row.labRefUnit) || '',
     statedCyclePhase: row.statedCyclePhase ?? null,
   };
 }
@@ -44,7 +51,7 @@ function LabRangeFields({ control, markerCode }) {
             control={control}
             name={name}
             label={t(`markers.fields.${name}`)}
-            inputMode="decimal"
+            {...NUMBER_INPUT_PROPS}
             style={styles.column}
           />
         ))}
@@ -74,7 +81,7 @@ export function ResultFields({ control, markerCode }) {
           control={control}
           name="value"
           label={t('markers.fields.value')}
-          inputMode="decimal"
+          {...NUMBER_INPUT_PROPS}
           style={styles.column}
         />
         <FormTextField

@@ -34,7 +34,7 @@ export function ResultRow({ result, notes = [], graphic, accessory, ...overrides
       onPress={onPress}
       style={styles.row}
     >
-      <Stack gap="xs" style={styles.content}>
+      <Stack gap="xs" isFlexible>
         <Row justify="flex-end" isWrapping>
           <Row style={styles.summary}>
             <View style={styles.titles}>
@@ -73,7 +73,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.ms,
   },
-  content: { flex: 1 },
   summary: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
   titles: { flex: 1, gap: 2 },
   reading: { alignItems: 'flex-end', maxWidth: '100%' },

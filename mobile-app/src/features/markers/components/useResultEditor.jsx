@@ -5,11 +5,9 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   ConfirmationSheet,
-  FormError,
-  Sheet,
-  Text,
+  FormSheet,
+  PrivacyGate,
   useDisclosure,
-  useFormSubmit,
   useSchemaForm,
   useToast,
 } from '../../../shared/components';
@@ -26,14 +24,14 @@ function EditResultSheet({ result, form, isVisible, onClose }) {
   const editResult = useEditResult();
   const deleteResult = useDeleteResult();
   const deletionSheet = useDisclosure();
-  const { isDirty, isSubmitting } = form.formState;
+  const { isSubmitting } = form.formState;
   const description = { name: getName(result), date: formatDate(result.measuredOn, 'long') };
 
-  const submitChanges = useFormSubmit(form, async (changes) => {
+  async function submitChanges(changes) {
     await editResult.mutateAsync({ id: result.id, changes });
     toast.showSuccess(t('markers.edit.saved'));
     onClose();
-  });
+  }
 
   async function handleDelete() {
     await deleteResult.mutateAsync({ id: result.id });
@@ -43,22 +41,18 @@ function EditResultSheet({ result, form, isVisible, onClose }) {
   }
 
   return (
-    <Sheet
+    <FormSheet
       isVisible={isVisible}
       onClose={onClose}
       title={t('markers.edit.title', description)}
-      hasUnsavedChanges={isDirty}
-      footer={
-        <>
-          <FormError control={form.control} />
-          <Button title={t('common.save')} isBusy={isSubmitting} onPress={submitChanges} />
-        </>
-      }
+      description={t('markers.edit.introduction', description)}
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={submitChanges}
     >
-      <Text variant="small" color="textSecondary">
-        {t('markers.edit.introduction', description)}
-      </Text>
-      <ResultFields control={form.control} markerCode={result.markerCode} />
+      <PrivacyGate>
+        <ResultFields control={form.control} markerCode={result.markerCode} />
+      </PrivacyGate>
       <Button
         variant="secondary"
         icon={Trash2}
@@ -74,7 +68,7 @@ function EditResultSheet({ result, form, isVisible, onClose }) {
         message={t('markers.edit.deleteMessage', description)}
         confirmLabel={t('markers.edit.deleteConfirm')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 

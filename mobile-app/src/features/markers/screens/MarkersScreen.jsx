@@ -1,13 +1,13 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
-import Upload from 'lucide-react-native/icons/upload';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, IconButton, QueryState, Screen } from '../../../shared/components';
+import { IconButton, QueryState, Screen } from '../../../shared/components';
 import { CaveatNotice } from '../components/CaveatNotice';
 import { MarkerList } from '../components/MarkerList';
 import { ReferralNotices } from '../components/ReferralNotices';
 import { RetestCard } from '../components/RetestCard';
+import { UploadPrompt } from '../components/UploadPrompt';
 import { useResultEditor } from '../components/useResultEditor';
 import { useResults } from '../queries';
 
@@ -26,28 +26,17 @@ export function MarkersScreen({ navigation, route }) {
 
   const compareButton = reportCount > 1 && (
     <IconButton
-      icon={GitCompareArrows}
+      icon={ArrowLeftRight}
       label={t('markers.list.compare')}
       onPress={() => navigation.navigate('CompareReports')}
     />
   );
   const emptyState = (
-    <EmptyState
+    <UploadPrompt
       icon={FlaskConical}
       title={t('markers.empty.title')}
       message={t('markers.empty.message')}
-      action={{
-        label: t('markers.empty.upload'),
-        icon: Upload,
-        onPress: () => navigation.navigate('UploadReport'),
-      }}
-    >
-      <Button
-        variant="text"
-        title={t('markers.empty.typeIn')}
-        onPress={() => navigation.navigate('ManualEntry')}
-      />
-    </EmptyState>
+    />
   );
 
   return (

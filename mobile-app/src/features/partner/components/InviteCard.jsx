@@ -1,5 +1,5 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import Share2 from 'lucide-react-native/icons/share-2';
+import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Row, Stack, Text, useToast } from '../../../shared/components';
@@ -45,7 +45,7 @@ export function InviteCard({ invite: { inviteCode, expiresAt }, onCancel }) {
         {t('partner.pending.expiry', { time: formatTimestamp(expiresAt) })}
       </Text>
       <Stack gap="xs">
-        <Button icon={Share2} title={t('partner.pending.share')} onPress={shareCode} />
+        <Button icon={Share} title={t('partner.pending.share')} onPress={shareCode} />
         <Button variant="text" title={t('partner.cancel.action')} onPress={onCancel} />
       </Stack>
     </Card>

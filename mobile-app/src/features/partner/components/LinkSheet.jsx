@@ -1,15 +1,7 @@
 import { INVITE_CODE_LENGTH, inviteRequestSchema, joinRequestSchema } from '@seedleaf/domain';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  FormCodeField,
-  FormFooter,
-  Sheet,
-  Text,
-  useFormSubmit,
-  useSchemaForm,
-  useToast,
-} from '../../../shared/components';
+import { FormCodeField, FormSheet, useSchemaForm, useToast } from '../../../shared/components';
 import { useCreateInvite, useJoinPartner } from '../queries';
 import { ShareSwitches } from './ShareSwitches';
 
@@ -25,29 +17,23 @@ export function LinkSheet({ mode, shareSettings, isVisible, onClose }) {
   });
   const { field } = useController({ control: form.control, name: 'shareSettings' });
 
-  const submitForm = useFormSubmit(form, async (body) => {
+  async function submitForm(body) {
     await mutations[mode].mutateAsync(body);
     toast.showSuccess(t(`partner.${mode}.success`));
     onClose();
-  });
+  }
 
   return (
-    <Sheet
+    <FormSheet
       isVisible={isVisible}
       onClose={onClose}
       title={t(`partner.${mode}.title`)}
       hasUnsavedChanges={form.formState.dirtyFields.inviteCode}
-      footer={
-        <FormFooter
-          control={form.control}
-          title={t(`partner.${mode}.submit`)}
-          onSubmit={submitForm}
-        />
-      }
+      description={t(`partner.${mode}.explanation`)}
+      form={form}
+      submitLabel={t(`partner.${mode}.submit`)}
+      onSubmit={submitForm}
     >
-      <Text variant="small" color="textSecondary">
-        {t(`partner.${mode}.explanation`)}
-      </Text>
       {isJoining && (
         <FormCodeField
           control={form.control}
@@ -62,6 +48,6 @@ export function LinkSheet({ mode, shareSettings, isVisible, onClose }) {
         settings={field.value}
         onChange={(changes) => field.onChange({ ...field.value, ...changes })}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,7 +2,7 @@ import { getMarker } from '@seedleaf/domain';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Stack, Text, usePrivacyMask } from '../../../shared/components';
+import { Stack, Text } from '../../../shared/components';
 import { radii, spacing, useTheme } from '../../../shared/theme';
 import { MarkerStatusChip, useMarkerFormat } from '../../markers';
 import { buildMarkerRows } from '../markerRows';
@@ -10,13 +10,12 @@ import { ComparisonCard, ComparisonRow, EmptyCell } from './ComparisonCard';
 
 function MarkerCell({ marker, ownerName }) {
   const { colors } = useTheme();
-  const { maskLabel } = usePrivacyMask();
   const { getName, getStatusLabel } = useMarkerFormat();
   return (
     <Stack
       accessible
       role="group"
-      aria-label={[ownerName, getName(marker), maskLabel(getStatusLabel(marker.status))].join(', ')}
+      aria-label={[ownerName, getName(marker), getStatusLabel(marker.status)].join(', ')}
       gap="xs"
       style={[styles.cell, { borderColor: colors.border }]}
     >

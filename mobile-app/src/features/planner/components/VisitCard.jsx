@@ -1,13 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import { CYCLE_VISIT_KINDS } from '@seedleaf/domain';
 import Check from 'lucide-react-native/icons/check';
+import Droplet from 'lucide-react-native/icons/droplet';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
+  Button,
   Card,
   Divider,
   Icon,
   IconButton,
+  navigateToTab,
   Notice,
   Row,
   Stack,
@@ -43,12 +47,12 @@ function ReasonRow({ group, isDismissible }) {
   const dismissMutation = useSelectionMutation('dismiss', t('planner.dismissedToast'));
   return (
     <Row align="flex-start">
-      <View style={styles.texts}>
+      <Stack gap="none" isFlexible>
         <Text variant="bodyStrong">{names}</Text>
         <Text variant="small" color="textSecondary">
           {group.reason}
         </Text>
-      </View>
+      </Stack>
       {isDismissible && (
         <IconButton
           isPlain
@@ -66,6 +70,7 @@ function ReasonRow({ group, isDismissible }) {
 
 function VisitDetails({ item }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatNames, listReasons } = useVisitFormat();
   const isOwn = item.owner === 'self';
   const referredCodes = item.tests
@@ -79,6 +84,15 @@ function VisitDetails({ item }) {
             ? t('planner.window.estimated')
             : t('planner.window.undatedOwn')}
         </Text>
+      )}
+      {isOwn && !item.collectionWindowStart && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon={Droplet}
+          title={t('cycle.logPeriod')}
+          onPress={() => navigateToTab(navigation, 'Cycle', { openLog: true })}
+        />
       )}
       <Divider />
       {listReasons(item).map((group) => (
@@ -107,6 +121,5 @@ export function VisitCard({ item }) {
 
 const styles = StyleSheet.create({
   preparations: { padding: spacing.ms, borderRadius: radii.md },
-  texts: { flex: 1 },
   dismissButton: { marginTop: -spacing.sm, marginRight: -spacing.ms },
 });

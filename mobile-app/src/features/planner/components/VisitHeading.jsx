@@ -2,8 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Microscope from 'lucide-react-native/icons/microscope';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { IconTile, PrivateText, Row, usePrivacyMask } from '../../../shared/components';
+import { IconTile, PrivateText, Row, Stack, usePrivacyMask } from '../../../shared/components';
 import { useVisitFormat } from '../useVisitFormat';
 
 const KIND_STYLES = {
@@ -20,14 +19,12 @@ export function VisitHeading({ item }) {
   return (
     <Row gap="ms">
       <IconTile {...KIND_STYLES[isMasked ? 'any_day' : item.kind]} />
-      <View style={styles.texts}>
+      <Stack gap="none" isFlexible>
         <PrivateText variant="h3">{formatWindow(item)}</PrivateText>
         <PrivateText variant="small" color="textSecondary">
           {t(`planner.kinds.${item.kind}`)}
         </PrivateText>
-      </View>
+      </Stack>
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ texts: { flex: 1 } });

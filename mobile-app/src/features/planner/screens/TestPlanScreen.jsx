@@ -10,6 +10,7 @@ import {
   EmptyState,
   FadeIn,
   Notice,
+  PrivacyGate,
   QueryState,
   Screen,
   Section,
@@ -43,6 +44,7 @@ function ActivePlan({ plan }) {
   const ownItems = selectItems(plan, 'self');
   return (
     <>
+      <PrivacyGate />
       {plan.evaluationReason && !isMasked && (
         <Notice
           icon={Stethoscope}
@@ -51,7 +53,7 @@ function ActivePlan({ plan }) {
         />
       )}
       {ownItems.length > 0 ? (
-        <Text color="textSecondary">{isMasked ? t('planner.masked') : t('planner.intro')}</Text>
+        <Text color="textSecondary">{t('planner.intro')}</Text>
       ) : (
         <EmptyState
           icon={CalendarCheck}

@@ -17,17 +17,16 @@ import {
   SwitchRow,
   useToast,
 } from '../../../shared/components';
-import { useFormatters } from '../../../shared/i18n';
+import { getRegionDefaults } from '../../../shared/i18n';
+import { useServices } from '../../../shared/services';
 import { useShareVisitSummary, useTestPlan } from '../queries';
-
-const LETTER_PAPER_LOCALE = /-(US|CA|MX|PH|CL|CO|VE|PR)\b/;
 
 export function VisitSummaryScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
-  const { locale } = useFormatters();
-  const [paperSize, setPaperSize] = useState(LETTER_PAPER_LOCALE.test(locale) ? 'letter' : 'a4');
+  const { localization } = useServices();
+  const [paperSize, setPaperSize] = useState(getRegionDefaults(localization.getRegion()).paperSize);
   const [isPartnerSelected, setIsPartnerSelected] = useState(true);
   const { data: plan, isLoading } = useTestPlan({ staleTime: 0 });
   const shareMutation = useShareVisitSummary();

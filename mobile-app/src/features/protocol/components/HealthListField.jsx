@@ -9,12 +9,7 @@ import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import WheatOff from 'lucide-react-native/icons/wheat-off';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  Collapsible,
-  FormChoiceChips,
-  FormTextField,
-  usePrivacyMask,
-} from '../../../shared/components';
+import { Collapsible, FormChoiceChips, FormTextField } from '../../../shared/components';
 
 const LIST_ICONS = {
   medicines: PillBottle,
@@ -26,7 +21,6 @@ const LIST_ICONS = {
 /** One list of the health profile: chips for the codes that pass `isOffered`, then free text. */
 export function HealthListField({ control, listName, isOffered }) {
   const { t } = useTranslation();
-  const { isMasked } = usePrivacyMask();
   const { labels, textField } = HEALTH_PROFILE_LISTS[listName];
   const [codes, text] = useWatch({ control, name: [listName, textField] });
   // The summary repeats an error, which would otherwise be hidden while the list is collapsed.
@@ -38,11 +32,7 @@ export function HealthListField({ control, listName, isOffered }) {
   const summary = t('protocol.profile.entryCount', { count: entries.length });
   const title = t(`protocol.profile.lists.${listName}`);
   return (
-    <Collapsible
-      icon={LIST_ICONS[listName]}
-      title={title}
-      subtitle={errorMessage ?? (isMasked ? undefined : summary)}
-    >
+    <Collapsible icon={LIST_ICONS[listName]} title={title} subtitle={errorMessage ?? summary}>
       <FormChoiceChips
         control={control}
         name={listName}

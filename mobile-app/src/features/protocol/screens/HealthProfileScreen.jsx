@@ -13,6 +13,7 @@ import {
   FormFooter,
   ListGroup,
   Notice,
+  PrivacyGate,
   Screen,
   Section,
   SwitchRow,
@@ -88,30 +89,32 @@ export function HealthProfileScreen({ navigation }) {
       footer={<FormFooter control={control} title={t('common.save')} onSubmit={submitProfile} />}
     >
       <Notice tone="primary" icon={LockKeyhole} message={t('protocol.profile.introduction')} />
-      <StageFields
-        control={control}
-        isOffered={isOffered}
-        hasBreastfeedingSwitch={isFemale || healthProfile.isBreastfeeding}
-      />
-      <Section title={t('protocol.profile.health')}>
-        {Object.keys(HEALTH_PROFILE_LISTS).map((listName) => (
-          <HealthListField
-            key={listName}
-            control={control}
-            listName={listName}
-            isOffered={isOffered}
-          />
-        ))}
-      </Section>
-      <Section title={t('protocol.profile.diet')}>
-        <FormChoiceChips
+      <PrivacyGate>
+        <StageFields
           control={control}
-          name="diet"
-          label={t('protocol.profile.diet')}
-          isLabelHidden
-          options={DIETS.map((value) => ({ value, label: t(`protocol.profile.diets.${value}`) }))}
+          isOffered={isOffered}
+          hasBreastfeedingSwitch={isFemale || healthProfile.isBreastfeeding}
         />
-      </Section>
+        <Section title={t('protocol.profile.health')}>
+          {Object.keys(HEALTH_PROFILE_LISTS).map((listName) => (
+            <HealthListField
+              key={listName}
+              control={control}
+              listName={listName}
+              isOffered={isOffered}
+            />
+          ))}
+        </Section>
+        <Section title={t('protocol.profile.diet')}>
+          <FormChoiceChips
+            control={control}
+            name="diet"
+            label={t('protocol.profile.diet')}
+            isLabelHidden
+            options={DIETS.map((value) => ({ value, label: t(`protocol.profile.diets.${value}`) }))}
+          />
+        </Section>
+      </PrivacyGate>
       {discardSheet}
     </Screen>
   );

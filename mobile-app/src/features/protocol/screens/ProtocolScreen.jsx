@@ -1,5 +1,4 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import FileUp from 'lucide-react-native/icons/file-up';
+import { useFocusEffect } from '@react-navigation/native';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -12,23 +11,17 @@ import {
   QueryState,
   Screen,
 } from '../../../shared/components';
-import { ReferralNotices } from '../../markers';
+import { ReferralNotices, UploadPrompt } from '../../markers';
 import { ActivePlan } from '../components/ActivePlan';
 import { useRefreshProtocol, useTodayProtocol } from '../queries';
 
 function NoPlan() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
-    <EmptyState
+    <UploadPrompt
       icon={ListChecks}
       title={t('protocol.empty.title')}
       message={t('protocol.empty.message')}
-      action={{
-        label: t('protocol.empty.action'),
-        icon: FileUp,
-        onPress: () => navigation.navigate('UploadReport'),
-      }}
     />
   );
 }

@@ -2,7 +2,7 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconTile, PrivateText, Row, Stack, Text } from '../../../shared/components';
+import { IconTile, PrivacyGate, PrivateText, Row, Stack, Text } from '../../../shared/components';
 import { useFormatters } from '../../../shared/i18n';
 import { radii, spacing, useTheme } from '../../../shared/theme';
 import { QuestionStatusChip } from './QuestionStatusChip';
@@ -39,6 +39,7 @@ export function Thread({ question, isOwn }) {
   const specialistName = isOwn ? t('questions.thread.specialist') : t('questions.thread.colleague');
   return (
     <>
+      <PrivacyGate />
       <Row justify="center">
         <QuestionStatusChip status={question.status} />
       </Row>

@@ -1,4 +1,4 @@
-import { addDays, getCollectionDateMessage, reportDetailsSchema } from '@seedleaf/domain';
+import { getCollectionDateMessage, reportDetailsSchema } from '@seedleaf/domain';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useTranslation } from 'react-i18next';
 import { FormDateField, FormTextField, useSchemaForm } from '../../../shared/components';
@@ -25,13 +25,7 @@ export function hasDetailsError(form) {
 export function ReportDetailsFields({ control, isNewReport }) {
   const { t } = useTranslation();
   const today = useToday();
-  const newReportProps = isNewReport && {
-    hint: t('reports.fields.collectedOnHint'),
-    shortcuts: [
-      { label: t('common.today'), value: today },
-      { label: t('common.yesterday'), value: addDays(today, -1) },
-    ],
-  };
+
   return (
     <>
       <FormDateField
@@ -39,7 +33,8 @@ export function ReportDetailsFields({ control, isNewReport }) {
         name="collectedOn"
         label={t('reports.fields.collectedOn')}
         maxDate={today}
-        {...newReportProps}
+        hint={isNewReport ? t('reports.fields.collectedOnHint') : undefined}
+        hasShortcuts={isNewReport}
       />
       <FormTextField
         control={control}

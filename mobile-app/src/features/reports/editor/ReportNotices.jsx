@@ -1,12 +1,10 @@
 import { getCollectionDateMessage } from '@seedleaf/domain';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Copy from 'lucide-react-native/icons/copy';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../shared/components';
+import { Notice, PrivacyGate } from '../../../shared/components';
 import { useFormatters } from '../../../shared/i18n';
-import { usePreference } from '../../../shared/preferences';
 import { useToday, useUser } from '../../../shared/session';
 
 /** What the member should know before confirming `report`, whose details `form` edits. */
@@ -15,7 +13,6 @@ export function ReportNotices({ report, form }) {
   const { formatDate } = useFormatters();
   const user = useUser();
   const today = useToday();
-  const [isMasked, setIsMasked] = usePreference('isPrivacyModeEnabled');
   const collectedOn = useWatch({ control: form.control, name: 'collectedOn' });
   const { printedCollectedOn = null, duplicateOf = null } = report ?? {};
   const offersPrintedDate =
@@ -47,13 +44,7 @@ export function ReportNotices({ report, form }) {
           })}
         />
       )}
-      {isMasked && (
-        <Notice
-          icon={EyeOff}
-          message={t('reports.notices.masked')}
-          action={{ label: t('reports.notices.unmask'), onPress: () => setIsMasked(false) }}
-        />
-      )}
+      <PrivacyGate />
     </>
   );
 }

@@ -4,11 +4,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   ActionRow,
-  FormFooter,
+  FormSheet,
   FormTextField,
-  Sheet,
+  PrivacyGate,
   useDisclosure,
-  useFormSubmit,
   useSchemaForm,
 } from '../../../shared/components';
 import { getResultFormValues, ResultFields } from '../../markers';
@@ -34,8 +33,8 @@ export function RowSheet({
   });
   const { control } = form;
   const markerCode = useWatch({ control, name: 'markerCode' });
-  const submitRow = useFormSubmit(form, onSave);
   const isNew = key === undefined;
+  const fields = <ResultFields control={control} markerCode={markerCode} />;
 
   function selectMarker(selectedCode) {
     form.setValue('markerCode', selectedCode, { shouldDirty: true });
@@ -44,12 +43,13 @@ export function RowSheet({
   }
 
   return (
-    <Sheet
+    <FormSheet
       isVisible={isVisible}
       onClose={onClose}
       title={isNew ? t('reports.editor.add') : t('reports.editor.edit')}
-      hasUnsavedChanges={form.formState.isDirty}
-      footer={<FormFooter control={control} title={t('common.done')} onSubmit={submitRow} />}
+      form={form}
+      submitLabel={t('common.done')}
+      onSubmit={onSave}
     >
       {originalRow?.hasCrop && (
         <RowCrop url={getCropUrl(reportId, originalRow)} name={originalRow.printedName} />
@@ -63,12 +63,12 @@ export function RowSheet({
       {markerCode === null && (
         <FormTextField control={control} name="printedName" label={t('reports.editor.testName')} />
       )}
-      <ResultFields control={control} markerCode={markerCode} />
+      {isNew ? fields : <PrivacyGate>{fields}</PrivacyGate>}
       <TestPickerSheet
         disclosure={testPicker}
         selectedCodes={[markerCode]}
         onSelect={selectMarker}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

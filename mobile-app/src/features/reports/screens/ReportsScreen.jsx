@@ -1,7 +1,8 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, IconButton, QueryState, Screen } from '../../../shared/components';
+import { IconButton, QueryState, Screen } from '../../../shared/components';
+import { UploadPrompt } from '../../markers';
 import { PendingReportsCard } from '../components/PendingReportsCard';
 import { ReportGroup } from '../components/ReportGroup';
 import { useReports } from '../queries';
@@ -28,18 +29,11 @@ export function ReportsScreen({ navigation }) {
     onPress: () => navigation.navigate('UploadReport'),
   };
   const emptyState = (
-    <EmptyState
+    <UploadPrompt
       icon={FileText}
       title={t('reports.list.emptyTitle')}
       message={t('reports.list.emptyMessage')}
-      action={uploadAction}
-    >
-      <Button
-        variant="text"
-        title={t('reports.upload.typeInstead')}
-        onPress={() => navigation.navigate('ManualEntry')}
-      />
-    </EmptyState>
+    />
   );
   return (
     <Screen

@@ -2,10 +2,17 @@ import Check from 'lucide-react-native/icons/check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ScanText from 'lucide-react-native/icons/scan-text';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ActivityIndicator } from 'react-native';
-import { Card, IconTile, Intro, ProgressBar, Row, Text } from '../../../shared/components';
+import { ActivityIndicator } from 'react-native';
+import {
+  Card,
+  IconTile,
+  Intro,
+  ProgressBar,
+  Row,
+  Text,
+  useAnnouncement,
+} from '../../../shared/components';
 import { useFormatters } from '../../../shared/i18n';
 import { useTheme } from '../../../shared/theme';
 
@@ -45,9 +52,7 @@ export function ProgressSteps({ step, percent = 0, rowCount }) {
   const { colors } = useTheme();
   const { formatPercent } = useFormatters();
   const title = t(`reports.steps.${step}.title`, { count: rowCount });
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <>

@@ -1,12 +1,13 @@
 import { assertReportFiles, MAX_REPORT_PAGE_COUNT } from '@seedleaf/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../../shared/services';
+import { useRuntime, useServices } from '../../../shared/services';
 
 /** The files chosen for one report. A choice that breaks a limit is refused; earlier ones stay. */
 export function useFileSelection() {
   const { t } = useTranslation();
   const { filePicker } = useServices();
+  const { trackDialog } = useRuntime().systemDialogs;
   const [files, setFiles] = useState([]);
   const [errorMessage, setErrorMessage] = useState(null);
   const [isPicking, setIsPicking] = useState(false);
@@ -27,7 +28,7 @@ export function useFileSelection() {
   async function addFiles(openPicker) {
     setIsPicking(true);
     try {
-      const { status, files: pickedFiles } = await openPicker();
+      const { status, files: pickedFiles } = await trackDialog(openPicker);
       const nextFiles = [...files, ...pickedFiles];
       if (status === 'picked' && validateFiles(nextFiles)) setFiles(nextFiles);
     } catch {

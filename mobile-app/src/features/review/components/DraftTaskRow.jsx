@@ -2,15 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  Collapsible,
-  IconButton,
-  PrivateText,
-  Row,
-  Stack,
-  StatusChip,
-  Text,
-} from '../../../shared/components';
+import { Collapsible, IconButton, Row, Stack, StatusChip, Text } from '../../../shared/components';
 import { spacing } from '../../../shared/theme';
 import { Rationale } from '../../protocol';
 import { SafetyWarnings } from './SafetyWarnings';
@@ -59,9 +51,9 @@ export function DraftTaskRow({ task, warnings, onEdit, onRemove }) {
           <Text variant="small">
             {`${approvedContent.title} · ${t(`review.task.frequencies.${approvedContent.frequency}`)}`}
           </Text>
-          <PrivateText variant="small" color="textSecondary">
+          <Text variant="small" color="textSecondary">
             {approvedContent.why}
-          </PrivateText>
+          </Text>
         </Collapsible>
       )}
     </Stack>

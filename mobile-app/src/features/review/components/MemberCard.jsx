@@ -2,7 +2,7 @@ import { HEALTH_PROFILE_LISTS, listCaveats, listHealthProfileEntries } from '@se
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Notice, PrivateText, Row, Text } from '../../../shared/components';
+import { Card, Notice, Row, Text } from '../../../shared/components';
 import { useFormatters } from '../../../shared/i18n';
 import { describeMember } from '../../questions';
 
@@ -34,7 +34,7 @@ export function MemberCard({ basis }) {
               <Text variant="caption" color="textSecondary">
                 {label}
               </Text>
-              <PrivateText>{answer}</PrivateText>
+              <Text>{answer}</Text>
             </View>
           ))}
         </Row>

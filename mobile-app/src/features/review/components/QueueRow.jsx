@@ -2,7 +2,6 @@ import { getMarker } from '@seedleaf/domain';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Card, IconTile, Row, Stack, StatusChip, Text } from '../../../shared/components';
 import { useFormatters } from '../../../shared/i18n';
 import { UrgencyChip } from '../../protocol';
@@ -29,7 +28,7 @@ export function QueueRow({ item, isSelected, onPress }) {
     >
       <Row gap="ms">
         <IconTile icon={isDraft ? ListChecks : ScanText} tone={isDraft ? 'primary' : 'info'} />
-        <Stack gap="xs" style={styles.texts}>
+        <Stack gap="xs" isFlexible>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="small" color="textSecondary">
             {subtitle}
@@ -41,5 +40,3 @@ export function QueueRow({ item, isSelected, onPress }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ texts: { flex: 1 } });

@@ -5,11 +5,8 @@ import {
   Button,
   ButtonRow,
   ConfirmationSheet,
-  FormFooter,
-  Sheet,
-  Text,
+  FormSheet,
   useDisclosure,
-  useFormSubmit,
   useSchemaForm,
   useSheetRequest,
   useToast,
@@ -21,27 +18,19 @@ import { ReadingCrop } from './ReadingDetails';
 function CorrectionSheet({ reading, isVisible, onClose, onSave }) {
   const { t } = useTranslation();
   const form = useSchemaForm(resultChangesSchema, getResultFormValues(reading.result));
-  const submitCorrection = useFormSubmit(form, onSave);
   return (
-    <Sheet
+    <FormSheet
       isVisible={isVisible}
       onClose={onClose}
       title={t('review.reading.correctionTitle')}
-      hasUnsavedChanges={form.formState.isDirty}
-      footer={
-        <FormFooter
-          control={form.control}
-          title={t('review.reading.save')}
-          onSubmit={submitCorrection}
-        />
-      }
+      description={t('review.reading.correctionMessage')}
+      form={form}
+      submitLabel={t('review.reading.save')}
+      onSubmit={onSave}
     >
-      <Text variant="small" color="textSecondary">
-        {t('review.reading.correctionMessage')}
-      </Text>
       <ReadingCrop {...reading} />
       <ResultFields control={form.control} markerCode={reading.result.markerCode} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

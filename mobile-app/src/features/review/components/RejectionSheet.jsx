@@ -1,14 +1,6 @@
 import { draftRejectionSchema, MAX_REVIEW_NOTE_LENGTH } from '@seedleaf/domain';
 import { useTranslation } from 'react-i18next';
-import {
-  FormFooter,
-  FormTextField,
-  Sheet,
-  Text,
-  useFormSubmit,
-  useSchemaForm,
-  useToast,
-} from '../../../shared/components';
+import { FormSheet, FormTextField, useSchemaForm, useToast } from '../../../shared/components';
 import { useDraftAction } from '../queries';
 
 export function RejectionSheet({ draft, isVisible, onClose }) {
@@ -18,29 +10,22 @@ export function RejectionSheet({ draft, isVisible, onClose }) {
   // A new note replaces the last one, so it starts from that text.
   const form = useSchemaForm(draftRejectionSchema, { note: draft.reviewNote ?? '' });
 
-  const submitRejection = useFormSubmit(form, async ({ note }) => {
+  async function submitRejection({ note }) {
     await draftAction.mutateAsync({ actionName: 'reject', note });
     toast.showSuccess(t('review.rejection.rejected'));
     onClose();
-  });
+  }
 
   return (
-    <Sheet
+    <FormSheet
       isVisible={isVisible}
       onClose={onClose}
       title={t('review.rejection.title')}
-      hasUnsavedChanges={form.formState.isDirty}
-      footer={
-        <FormFooter
-          control={form.control}
-          title={t('review.rejection.confirm')}
-          onSubmit={submitRejection}
-        />
-      }
+      description={t('review.rejection.message')}
+      form={form}
+      submitLabel={t('review.rejection.confirm')}
+      onSubmit={submitRejection}
     >
-      <Text variant="small" color="textSecondary">
-        {t('review.rejection.message')}
-      </Text>
       <FormTextField
         control={form.control}
         name="note"
@@ -48,6 +33,6 @@ export function RejectionSheet({ draft, isVisible, onClose }) {
         isMultiline
         counterLimit={MAX_REVIEW_NOTE_LENGTH}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

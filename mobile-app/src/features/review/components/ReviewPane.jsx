@@ -1,6 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Divider, Notice, QueryState, useScreenContentStyle } from '../../../shared/components';
+import {
+  Divider,
+  Notice,
+  PrivacyGate,
+  QueryState,
+  usePrivacyMask,
+  useScreenContentStyle,
+} from '../../../shared/components';
 import { spacing } from '../../../shared/theme';
 import { useReviewItem } from '../queries';
 import { DraftDecision } from './DraftDecision';
@@ -16,6 +23,7 @@ const COMPONENTS_BY_KIND = {
 /** One queue `item` above its pinned decision buttons. `onClose` runs once it has left the queue. */
 export function ReviewPane({ item, onClose }) {
   const { t } = useTranslation();
+  const { isMasked } = usePrivacyMask();
   const query = useReviewItem(item);
   const { paddingBottom, ...contentStyle } = useScreenContentStyle();
   const { Details, Decision } = COMPONENTS_BY_KIND[item.kind];
@@ -40,12 +48,14 @@ export function ReviewPane({ item, onClose }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[contentStyle, styles.content]}
       >
-        <Details data={query.data} />
+        <PrivacyGate>
+          <Details data={query.data} />
+        </PrivacyGate>
       </ScrollView>
       <Divider />
       <View style={[contentStyle, styles.footer, { paddingBottom: paddingBottom - spacing.ms }]}>
         {closedNotice}
-        <Decision data={query.data} isDisabled={hasLeftQueue} onDecided={onClose} />
+        <Decision data={query.data} isDisabled={hasLeftQueue || isMasked} onDecided={onClose} />
       </View>
     </View>
   );

@@ -13,10 +13,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   FormChoiceChips,
-  FormFooter,
+  FormSheet,
   FormTextField,
-  Sheet,
-  useFormSubmit,
   useSchemaForm,
   useToast,
 } from '../../../shared/components';
@@ -42,21 +40,20 @@ export function TaskEditorSheet({ draft, task, isVisible, onClose }) {
   const testedCodes = draft.basis.results.map(({ markerCode }) => markerCode);
   const markers = [...new Set([...task.linkedMarkerCodes, ...testedCodes])].map(getMarker);
 
-  const submitTask = useFormSubmit(form, async (content) => {
+  async function submitTask(content) {
     await draftAction.mutateAsync({ actionName: 'save-task', taskKey: task.key, ...content });
     toast.showSuccess(t('review.editor.saved'));
     onClose();
-  });
+  }
 
   return (
-    <Sheet
+    <FormSheet
       isVisible={isVisible}
       onClose={onClose}
       title={task.title ? t('review.editor.editTitle') : t('review.editor.addTitle')}
-      hasUnsavedChanges={form.formState.isDirty}
-      footer={
-        <FormFooter control={control} title={t('review.editor.save')} onSubmit={submitTask} />
-      }
+      form={form}
+      submitLabel={t('review.editor.save')}
+      onSubmit={submitTask}
     >
       <FormTextField
         control={control}
@@ -97,6 +94,6 @@ export function TaskEditorSheet({ draft, task, isVisible, onClose }) {
           options={markers.map(({ code, name }) => ({ value: code, label: name }))}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

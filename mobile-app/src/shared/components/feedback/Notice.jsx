@@ -37,7 +37,7 @@ export function Notice({
       style={[styles.notice, colorStyle]}
     >
       <Icon icon={icon} color={tone} />
-      <Stack gap="xs" style={styles.content}>
+      <Stack gap="xs" isFlexible>
         {Boolean(title) && <Text variant="bodyStrong">{title}</Text>}
         {Boolean(message) && <Text variant="small">{message}</Text>}
         {children}
@@ -79,7 +79,6 @@ export function DisclaimerBanner() {
 
 const styles = StyleSheet.create({
   notice: { padding: spacing.md, borderRadius: radii.md, borderWidth: 1 },
-  content: { flex: 1 },
   action: {
     flexDirection: 'row',
     alignItems: 'center',

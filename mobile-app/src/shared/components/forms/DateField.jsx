@@ -1,3 +1,4 @@
+import { addDays } from '@seedleaf/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
@@ -6,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from 'react-native-paper';
 import { useFormatters } from '../../i18n';
 import { useServices } from '../../services';
+import { useToday } from '../../session';
 import { MIN_TOUCH_SIZE, radii, spacing, typography, useTheme } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
@@ -43,6 +45,30 @@ function PickerInput({
   );
 }
 
+function DateShortcuts({ onSelect }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const shortcuts = [
+    { label: t('common.today'), date: today },
+    { label: t('common.yesterday'), date: addDays(today, -1) },
+  ];
+  return (
+    <Row isWrapping>
+      {shortcuts.map(({ label, date }) => (
+        <Chip
+          key={date}
+          onPress={() => onSelect(date)}
+          style={styles.chip}
+          textStyle={styles.chipText}
+        >
+          {label}
+        </Chip>
+      ))}
+    </Row>
+  );
+}
+
+/** `hasShortcuts` offers today and yesterday below the picker. */
 export function DateField({
   label,
   value,
@@ -51,7 +77,7 @@ export function DateField({
   minDate,
   maxDate,
   initialDate,
-  shortcuts,
+  hasShortcuts,
   isClearable,
   error,
   hint,
@@ -87,20 +113,7 @@ export function DateField({
           />
         )}
       </View>
-      {shortcuts?.length > 0 && (
-        <Row isWrapping>
-          {shortcuts.map((shortcut) => (
-            <Chip
-              key={shortcut.label}
-              onPress={() => onChange(shortcut.value)}
-              style={styles.chip}
-              textStyle={styles.chipText}
-            >
-              {shortcut.label}
-            </Chip>
-          ))}
-        </Row>
-      )}
+      {hasShortcuts && <DateShortcuts onSelect={onChange} />}
     </Field>
   );
 }

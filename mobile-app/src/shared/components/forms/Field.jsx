@@ -1,5 +1,6 @@
 import { radii, spacing } from '../../theme';
 import { Text } from '../basics/Text';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 import { Row, Stack } from '../layout/Stack';
 
 /** The box that text inputs and pickers share. */
@@ -12,6 +13,7 @@ export const INPUT_BOX = {
 
 /** The label above an input, and its error or hint and `counter` below. */
 export function Field({ label, isLabelHidden, error, hint, counter, style, children }) {
+  useAnnouncement(error);
   return (
     <Stack gap="sm" style={style}>
       {!isLabelHidden && <Text variant="label">{label}</Text>}
@@ -22,7 +24,7 @@ export function Field({ label, isLabelHidden, error, hint, counter, style, child
             <Text
               key="error"
               role="alert"
-              aria-live="polite"
+
               variant="small"
               color="error"
               isFlexible

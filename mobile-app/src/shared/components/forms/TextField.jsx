@@ -89,6 +89,8 @@ export function TextField({
         value={text}
         error={Boolean(error)}
         multiline={isMultiline}
+        // iOS keeps the caret above the keyboard only if the field grows instead of scrolling.
+        scrollEnabled={isMultiline ? false : undefined}
         secureTextEntry={isPassword && !isRevealed}
         render={renderInput}
         style={{ backgroundColor: colors.surface }}
@@ -127,7 +129,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.ms,
     paddingBottom: spacing.ms,
   },
-  multilineInput: { minHeight: 132, maxHeight: 260, lineHeight: 22 },
+  multilineInput: { minHeight: 132, lineHeight: 22 },
   codeInput: {
     fontSize: 24,
     lineHeight: 30,

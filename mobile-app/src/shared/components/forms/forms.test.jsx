@@ -38,13 +38,7 @@ function renderForm(onSubmit) {
           onSubmitEditing={submit}
         />
         <FormPasswordField control={control} name="secret" label="Secret" />
-        <FormDateField
-          control={control}
-          name="date"
-          label="Date"
-          isClearable
-          shortcuts={[{ label: 'Today', value: '2027-01-15' }]}
-        />
+        <FormDateField control={control} name="date" label="Date" isClearable hasShortcuts />
         <FormChoiceChips
           control={control}
           name="tags"

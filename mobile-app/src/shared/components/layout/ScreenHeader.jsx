@@ -9,26 +9,22 @@ import { IconButton } from '../controls/IconButton';
 import { ScreenFrameContext } from './ScreenFrameContext';
 import { Row } from './Stack';
 
-function BackButton({ onPress }) {
+function BackButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <IconButton
-      icon={ArrowLeft}
-      label={t('common.back')}
-      onPress={onPress ?? (() => navigation.goBack())}
-    />
+    <IconButton icon={ArrowLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
   );
 }
 
 /** Shows either a centred `title` or `children` between the two buttons. */
-export function ScreenHeader({ title, subtitle, left, right, onBack, children }) {
+export function ScreenHeader({ title, subtitle, left, right, children }) {
   const { headerLeft } = useContext(ScreenFrameContext);
   const isCompact = useIsCompactLayout();
-  const defaultLeft = headerLeft && !onBack ? headerLeft : <BackButton onPress={onBack} />;
+
   return (
     <Row gap="ms">
-      {left ?? defaultLeft}
+      {left ?? headerLeft ?? <BackButton />}
       <View style={styles.titles}>
         {children}
         {Boolean(title) && (

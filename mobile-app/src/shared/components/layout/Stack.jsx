@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing, useTheme } from '../../theme';
 
-export function Stack({ gap = 'md', style, ...viewProps }) {
-  return <View {...viewProps} style={[{ gap: spacing[gap] }, style]} />;
+export function Stack({ gap = 'md', isFlexible, style, ...viewProps }) {
+  return (
+    <View {...viewProps} style={[{ gap: spacing[gap] }, isFlexible && styles.flexible, style]} />
+  );
 }
 
 export function Row({ gap = 'sm', align = 'center', justify, isWrapping, style, ...viewProps }) {
@@ -18,6 +20,7 @@ export function Divider({ style }) {
 }
 
 const styles = StyleSheet.create({
+  flexible: { flex: 1 },
   row: { flexDirection: 'row' },
   wrapping: { flexWrap: 'wrap' },
   divider: { height: StyleSheet.hairlineWidth },

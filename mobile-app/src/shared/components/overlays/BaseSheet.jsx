@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import Animated, { cubicBezier } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +6,7 @@ import { useMotionDuration } from '../basics/useMotionDuration';
 import { useModalQueue } from './OverlayLayer';
 import { NestedSheetPortal, SheetModal, useIsInSheet } from './SheetModal';
 import { SheetPanel } from './SheetPanel';
+import { useDelayedReset } from './useDelayedReset';
 
 const CLOSED_POSITION = { transform: [{ translateY: '100%' }] };
 const OPEN_POSITION = { transform: [{ translateY: '0%' }] };
@@ -23,26 +23,13 @@ const CLOSING = {
   panelKeyframes: { from: OPEN_POSITION, to: CLOSED_POSITION },
 };
 
-/** True while `isVisible` and for `delayMs` after it turns false. */
-function useDelayedUnmount(isVisible, delayMs) {
-  const [isMounted, setIsMounted] = useState(isVisible);
-  if (isMounted !== isVisible && (isVisible || delayMs === 0)) setIsMounted(isVisible);
-  const isClosing = isMounted && !isVisible;
-  useEffect(() => {
-    if (!isClosing) return undefined;
-    const timer = setTimeout(() => setIsMounted(false), delayMs);
-    return () => clearTimeout(timer);
-  }, [isClosing, delayMs]);
-  return isMounted;
-}
-
 /** The modal, scrim and transition of every sheet. */
 export function BaseSheet({ isVisible, ...panelProps }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const transition = isVisible ? OPENING : CLOSING;
   const animationDuration = useMotionDuration(transition.durationMs);
-  const isMounted = useDelayedUnmount(Boolean(isVisible), animationDuration);
+  const isMounted = useDelayedReset(Boolean(isVisible), animationDuration);
   const isNested = useIsInSheet();
   const isModalPresented = useModalQueue(isMounted && !isNested);
   if (isNested ? !isMounted : !isModalPresented) return null;

@@ -2,11 +2,15 @@ import { createContext, useContext, useId, useLayoutEffect, useMemo, useState } 
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme';
 import { Toast } from './Toast';
+import { useDelayedReset } from './useDelayedReset';
 
 // A modal is a native window above the root view. While one is open, it draws what has to stay
 // above everything: the toast and the cover.
 const LayerContext = createContext(null);
 const CoverContext = createContext(null);
+
+// UIKit completes even an unanimated dismissal on a later turn of its run loop.
+const MODAL_DISMISSAL_MS = 50;
 
 export function OverlayLayer({ children }) {
   const [modalIds, setModalIds] = useState([]);
@@ -32,7 +36,13 @@ export function useModalQueue(isRequested) {
     setModalIds((ids) => [...ids, modalId]);
     return () => setModalIds((ids) => ids.filter((id) => id !== modalId));
   }, [isRequested, modalId, setModalIds]);
-  return isRequested && activeModalId === modalId;
+  const isBlocked = isRequested && Boolean(activeModalId) && activeModalId !== modalId;
+  const isWaiting = useDelayedReset(isBlocked, MODAL_DISMISSAL_MS);
+  return isRequested && activeModalId === modalId && !isWaiting;
+}
+
+export function useIsCovered() {
+  return Boolean(useContext(CoverContext));
 }
 
 /**

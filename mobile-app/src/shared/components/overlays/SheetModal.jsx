@@ -10,12 +10,15 @@ import {
 import { Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
-import { Coverable } from './OverlayLayer';
+import { Coverable, useIsCovered } from './OverlayLayer';
 import { Toast } from './Toast';
 
 // Nested sheets share one native modal, because iOS can leave a modal on screen when it is
 // dismissed together with a modal that it presents.
 const SheetStackContext = createContext(null);
+
+// On an iPhone a modal defaults to portrait, and would rotate the app when it opens.
+const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 
 export function useIsInSheet() {
   return useContext(SheetStackContext) !== null;
@@ -30,6 +33,8 @@ function SheetStackEntry({ onClose, ...viewProps }) {
     closeRef.current = onClose;
   });
   useLayoutEffect(() => {
+    // KeyboardAvoidingView does not avoid a keyboard that was open before it mounted.
+    Keyboard.dismiss();
     setEntries((items) => [...items, { id, close: () => closeRef.current() }]);
     return () => setEntries((items) => items.filter((entry) => entry.id !== id));
   }, [id, setEntries]);
@@ -38,6 +43,7 @@ function SheetStackEntry({ onClose, ...viewProps }) {
 }
 
 export function SheetModal({ title, onClose, children }) {
+  const isCovered = useIsCovered();
   const [entries, setEntries] = useState([]);
   const stack = useMemo(() => ({ entries, setEntries }), [entries]);
   return (
@@ -46,7 +52,8 @@ export function SheetModal({ title, onClose, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={() => entries.at(-1).close()}
+      supportedOrientations={ORIENTATIONS}
+      onRequestClose={() => !isCovered && entries.at(-1).close()}
     >
       <GestureHandlerRootView style={styles.fill}>
         <SheetStackContext value={stack}>
@@ -64,7 +71,6 @@ export function SheetModal({ title, onClose, children }) {
 
 /** A portal renders one commit late, so a text input's state belongs inside `children`. */
 export function NestedSheetPortal({ title, onClose, children }) {
-  useLayoutEffect(() => void Keyboard.dismiss(), []);
   return (
     <Portal>
       <SheetStackEntry role="dialog" aria-label={title} onClose={onClose}>

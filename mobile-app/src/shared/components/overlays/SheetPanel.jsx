@@ -28,15 +28,7 @@ function useDragToDismiss(onDismiss) {
   return { gesture, dragStyle };
 }
 
-export function SheetPanel({
-  title,
-  isTitleHidden,
-  onClose,
-  footer,
-  isMenu,
-  isScrollable = true,
-  children,
-}) {
+export function SheetPanel({ title, isTitleHidden, onClose, footer, isMenu, children }) {
   const { t } = useTranslation();
   const { colors, shadows } = useTheme();
   const insets = useSafeAreaInsets();
@@ -50,7 +42,6 @@ export function SheetPanel({
         shadows.modal,
         { paddingBottom: insets.bottom },
         !isMenu && { backgroundColor: colors.surface },
-        !isScrollable && styles.fullHeight,
         dragStyle,
       ]}
     >
@@ -75,18 +66,15 @@ export function SheetPanel({
           )}
         </View>
       </GestureDetector>
-      {isScrollable ? (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={[styles.content, styles.fullHeight]}>{children}</View>
-      )}
+
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
       {Boolean(footer) && <View style={[styles.content, styles.footer]}>{footer}</View>}
     </Animated.View>
   );
@@ -95,7 +83,6 @@ export function SheetPanel({
 const styles = StyleSheet.create({
   panel: { flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   corners: { borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl },
-  fullHeight: { flex: 1 },
   header: {
     paddingHorizontal: spacing.card,
     paddingTop: spacing.ms,

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radii, spacing, useTheme } from '../../theme';
+import { MIN_TOUCH_SIZE, radii, spacing, useTheme } from '../../theme';
 import { FadeIn } from '../basics/FadeIn';
 import { IconTile } from '../basics/Icon';
 import { Text } from '../basics/Text';
@@ -15,8 +15,6 @@ import { dismissToast, useToastStore } from './toastStore';
 
 const DURATION_MS = 3500;
 const ERROR_DURATION_MS = 7000;
-// A toast sits below the header, whose buttons stay reachable.
-const HEADER_HEIGHT = 64;
 
 /** Announces and expires toasts. Mounted once, whereas Toast moves to the topmost layer. */
 export function ToastController() {
@@ -45,7 +43,7 @@ export function Toast() {
 
   const colorStyle = { backgroundColor: colors.surface, borderColor: colors[toast.tone] };
   return (
-    <View role="alert" style={[styles.container, { top: insets.top + HEADER_HEIGHT }]}>
+    <View role="alert" style={[styles.container, { top: insets.top + spacing.sm }]}>
       <FadeIn key={toast.message} style={[styles.toast, colorStyle, shadows.toast]}>
         <Row gap="ms" style={styles.content}>
           <IconTile icon={getToneIcon(toast.tone)} tone={toast.tone} size={32} />
@@ -68,7 +66,8 @@ export function Toast() {
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: spacing.md,
+    // Covers the header's title, but neither the back button nor a notice that the action raised.
+    left: spacing.card + MIN_TOUCH_SIZE + spacing.sm,
     right: spacing.md,
     alignItems: 'center',
     pointerEvents: 'box-none',
@@ -78,10 +77,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     width: '100%',
     maxWidth: 480,
+    minHeight: 52,
     paddingRight: spacing.xs,
     borderRadius: radii.lg,
     borderWidth: 1,
     borderLeftWidth: 4,
   },
-  content: { flex: 1, padding: spacing.ms, paddingRight: 0 },
+  content: { flex: 1, paddingVertical: spacing.sm, paddingLeft: spacing.ms },
 });

@@ -27,7 +27,7 @@ it('presents a sibling sheet only after the open one closes', async () => {
   expect(screen.queryByText('Second')).toBeNull();
 
   await pressButton('Close');
-  expect(screen.getByText('Second')).toBeOnTheScreen();
+  expect(await screen.findByText('Second')).toBeOnTheScreen();
   expect(screen.queryByText('First')).toBeNull();
 });
 
