@@ -54,5 +54,6 @@ export async function seedDemoData(server, timeZone) {
   for (const seed of [seedCycle, seedReports, seedProtocol, seedQuestions, seedPartner]) {
     await seed({ ...accounts, server, today, runDaysAgo });
   }
+  await server.runJobs();
   return accounts;
 }
