@@ -23,11 +23,19 @@ describeContract('account', (server) => {
       { birthDate: '2015-01-01' },
       { lastPeriodStart: '2027-03-01' },
       { timeZone: 'Mars/Base' },
+      { displayName: '\u200b ' },
     ]) {
       const { status, body } = await member.put('/me', { displayName: 'Changed', ...changes });
       assert.deepEqual([status, Object.keys(body.fieldErrors)], [400, Object.keys(changes)]);
       assert.deepEqual((await member.get('/me')).body, member.user);
     }
+  });
+
+  it('tells a date in another format from one that does not exist', async () => {
+    const member = await server.createMember();
+    const getMessage = async (birthDate) => (await member.put('/me', { birthDate })).body.message;
+    assert.match(await getMessage('20/05/1994'), /year-month-day/);
+    assert.match(await getMessage('1994-02-30'), /real date/);
   });
 
   it('replaces the health profile and answers the user', async () => {

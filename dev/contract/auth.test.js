@@ -43,9 +43,9 @@ describeContract('auth', (server) => {
     assert.equal((await listMailedCodes(email)).length, 1);
   });
 
-  it('matches an email regardless of case and surrounding spaces', async () => {
+  it('matches an email regardless of case, surrounding spaces and invisible marks', async () => {
     const member = await server.createMember();
-    const email = ` ${member.email.toUpperCase()} `;
+    const email = ` \u202a${member.email.toUpperCase()} \u202c`;
     assert.equal((await signIn(email, member.password)).body.user.id, member.user.id);
     const { status, body } = await server.anonymous.post('/auth/signup', {
       email,

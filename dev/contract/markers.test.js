@@ -65,6 +65,19 @@ describeContract('markers', (server) => {
     assert.deepEqual(readings, ['<0.2', '<0.2', '0.4']);
   });
 
+  it('reads "1.250" as a decimal only where 1250 is implausible', async () => {
+    const member = await server.createMember();
+    const { TSH } = await saveResults(member, '2026-12-14', { TSH: '1.250' });
+    assert.equal(TSH.value, 1.25);
+    assert.equal((await editResult(member, TSH, { value: '2.345' })).value, 2.345);
+    const rows = [
+      { markerCode: 'FERRITIN', value: '1.250', unit: 'µg/L' },
+      { markerCode: 'VITAMIN_B12', value: 400, unit: 'pg/mL', labRefHigh: '1.100' },
+    ];
+    const { body } = await member.post('/reports/manual', { collectedOn: '2026-12-14', rows });
+    assert.deepEqual(Object.keys(body.fieldErrors), ['rows.0.value', 'rows.1.labRefHigh']);
+  });
+
   it('refuses an invalid correction beside its field and changes nothing', async () => {
     const member = await server.createMember();
     const { FERRITIN } = await saveResults(member, '2026-12-14', {
@@ -72,6 +85,7 @@ describeContract('markers', (server) => {
     });
     for (const [field, value, expectedMessage] of [
       ['value', '1,250', /two ways/],
+      ['value', '1.250', /1250 or 1\.25\./],
       ['value', -3, /negative/],
       ['value', 1e300, /too large/],
       ['unit', 'x'.repeat(41), /at most 40/],

@@ -31,7 +31,7 @@ describeContract('partner', (server) => {
     return couple;
   }
 
-  it('links with a code typed in any case and with spaces, once', async () => {
+  it('links with a code typed in any case and with separators, once', async () => {
     const { woman, man } = await createCouple();
     const invite = await createInvite(woman);
     assert.match(invite.inviteCode, /^[2-9A-HJKMNP-Z]{6}$/);
@@ -39,7 +39,7 @@ describeContract('partner', (server) => {
     assert.deepEqual([pendingSummary.invite, pendingSummary.partner], [invite, null]);
 
     await expectSuccess(
-      joinInvite(man, { inviteCode: ` ${[...invite.inviteCode.toLowerCase()].join(' ')}` }),
+      joinInvite(man, { inviteCode: `\u200b${[...invite.inviteCode.toLowerCase()].join(' – ')}` }),
     );
     const { partner, invite: usedInvite, linkedAt } = await getSummary(woman);
     assert.deepEqual(

@@ -5,7 +5,7 @@ export * from './displayUnits.js';
 export * from './latestResults.js';
 export { isAboveLimit, isBelowLimit } from './limits.js';
 export * from './notes.js';
-export { parseTypedNumber, removeFloatError } from './numbers.js';
+export { removeFloatError } from './numbers.js';
 export * from './resultRecords.js';
 export * from './rowEdits.js';
 export { scoreResult } from './scoreResult.js';

@@ -8,6 +8,7 @@ describe('parseTypedNumber', () => {
     ['12.8', 12.8],
     [' 12,8 ', 12.8],
     ['０．５', 0.5],
+    ['\u202a12.8\u202c', 12.8],
     [',5', 0.5],
     ['12.', 12],
     ['0,125', 0.125],
@@ -26,8 +27,12 @@ describe('parseTypedNumber', () => {
     it(`parses "${text}"`, () => assert.deepEqual(parseTypedNumber(text), { value, comparator }));
   }
 
-  it('offers both readings of an ambiguous comma', () => {
-    assert.match(parseTypedNumber('1,250').message, /1250 or 1\.250/);
+  it('offers both readings of an ambiguous separator', () => {
+    const isPlausible = () => true;
+    assert.match(parseTypedNumber('1,250').message, /1250 or 1\.25\./);
+    assert.match(parseTypedNumber('1,253').message, /1253 or 1\.253\./);
+    assert.match(parseTypedNumber('1.253', isPlausible).message, /1253 or 1\.2530\./);
+    assert.equal(parseTypedNumber('1.2530', isPlausible).value, 1.253);
   });
 
   it('refuses what is not one number', () => {
@@ -39,6 +44,7 @@ describe('parseTypedNumber', () => {
       '1,25,0',
       '3-5',
       '1e5',
+      '10²',
       '12 ng',
       '9'.repeat(13),
       Infinity,

@@ -1,10 +1,10 @@
 import { getCycleTiming } from '../cycle/index.js';
 import { getAge } from '../dates/index.js';
-import { DomainError } from '../errors.js';
+import { DomainError, parseInput } from '../errors.js';
+import { resultRowSchema } from '../schemas/resultRows.js';
 import { getMarker } from './catalogue/index.js';
 import { LOW_CONFIDENCE_THRESHOLD } from './constants.js';
 import { hasSameReading, isRowEdited } from './rowEdits.js';
-import { findRowIssue } from './rowValidation.js';
 import { scoreResult } from './scoreResult.js';
 
 /** Returns `result` with the score that follows from the member's profile and `cycleHistory`. */
@@ -45,14 +45,12 @@ export function buildResult(id, row, report) {
 }
 
 function applyChanges(result, changes) {
+  const row = parseInput(resultRowSchema, { ...result, comparator: null, ...changes });
   // A comparator belongs to the value that it was printed with.
-  const comparator = (changes.value ?? result.value) === result.value ? result.comparator : null;
-  const changedResult = { ...result, comparator, ...changes };
-  // A range that had no unit adopts the value's, and keeps it through later edits.
-  changedResult.labRefUnit ||= changedResult.unit;
-  const issue = findRowIssue(changedResult);
-  if (issue) throw new DomainError('invalid_input', issue.message, { field: issue.field });
-  return changedResult;
+  if (changes.comparator === undefined && row.value === result.value) {
+    row.comparator ??= result.comparator;
+  }
+  return { ...result, ...row };
 }
 
 export function applyMemberChanges(result, changes) {

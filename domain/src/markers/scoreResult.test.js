@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
-import { resultRowSchema } from '../schemas/markers.js';
+import { resultRowSchema } from '../schemas/resultRows.js';
 import { getMarker, listMarkersForSex, listUnits, SCORING_PHASES, scoreResult } from './index.js';
 
 const MALE = { sexAtBirth: 'male' };

@@ -1,3 +1,4 @@
+import { normalizeTypedText } from '../typedText.js';
 import { getMarker, MARKERS } from './catalogue/index.js';
 import { removeFloatError } from './numbers.js';
 
@@ -27,10 +28,9 @@ const UNIT_SPELLINGS = {
 
 /** Returns a key that is equal for spellings that differ in case, spacing or notation. */
 function normalizeUnit(unitText) {
-  return unitText
-    .normalize('NFKC')
+  return normalizeTypedText(unitText)
     .toLowerCase()
-    .replace(/ per /, '/')
+    .replace(/ per |[∕⁄]/, '/')
     .replace(/[\s.()[\]]/g, '')
     .replace(/μ|micro|mc/g, 'u')
     .replace(/^[x×*]?10[*^e]?/, '10');

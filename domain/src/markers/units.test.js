@@ -15,6 +15,7 @@ describe('findUnit', () => {
     ['TSH', 'uIU/ml', 'µIU/mL'],
     ['TSH', 'μU / mL', 'µIU/mL'],
     ['FERRITIN', 'MCG/L', 'µg/L'],
+    ['FERRITIN', 'ng∕mL\u200b', 'ng/mL'],
     ['HBA1C', '% of total Hgb', '%'],
     ['HS_CRP', 'mg/l', 'mg/L'],
     ['SPERM_CONCENTRATION', '×10⁶/mL', 'million/mL'],

@@ -1,5 +1,5 @@
 import { LOW_CONFIDENCE_THRESHOLD } from '../markers/index.js';
-import { resultRowSchema } from '../schemas/markers.js';
+import { resultRowSchema } from '../schemas/resultRows.js';
 import { MAX_REPORT_ROW_COUNT } from './constants.js';
 
 const NO_ROWS_TEXT =

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { resultRowSchema } from '../schemas/markers.js';
+import { resultRowSchema } from '../schemas/resultRows.js';
 import { listRowFlags } from './rowFlags.js';
 
 const UNCLEAR = { confidence: 0.5, flagReasons: ['unclear_text'] };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { normalizeTypedCode, normalizeTypedText } from '../typedText.js';
 import { userSchema } from './account.js';
 
 export const MIN_PASSWORD_LENGTH = 8;
@@ -10,7 +11,7 @@ const CODE_MESSAGE = `Enter the ${EMAIL_CODE_LENGTH}-digit code from the email.`
 
 export const emailSchema = z
   .string(EMAIL_MESSAGE)
-  .trim()
+  .overwrite(normalizeTypedText)
   .toLowerCase()
   .max(254, { error: EMAIL_MESSAGE, abort: true })
   .check(z.email(EMAIL_MESSAGE));
@@ -30,7 +31,7 @@ export const newPasswordSchema = passwordSchema.min(
 
 const emailCodeSchema = z
   .string(CODE_MESSAGE)
-  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .overwrite(normalizeTypedCode)
   .regex(new RegExp(`^\\d{${EMAIL_CODE_LENGTH}}$`), CODE_MESSAGE);
 
 export const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema });

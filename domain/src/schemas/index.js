@@ -4,6 +4,7 @@ export * from './account.js';
 export * from './healthProfile.js';
 export * from './cycle.js';
 export * from './markers.js';
+export * from './resultRows.js';
 export * from './reports.js';
 export * from './protocol.js';
 export * from './insights.js';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { normalizeTypedCode } from '../typedText.js';
 import { sexSchema, timestampSchema } from './common.js';
 import { cyclePredictionSchema, periodDatesSchema } from './cycle.js';
 import { markerCodeSchema, markerStatusSchema, ringsSchema } from './markers.js';
@@ -24,7 +25,7 @@ export const inviteRequestSchema = z.object({
 export const joinRequestSchema = inviteRequestSchema.extend({
   inviteCode: z
     .string(INVITE_CODE_MESSAGE)
-    .overwrite((text) => text.replace(/[\s-]/g, '').toUpperCase())
+    .overwrite(normalizeTypedCode)
     .regex(new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`), INVITE_CODE_MESSAGE),
 });
 

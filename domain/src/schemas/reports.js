@@ -7,7 +7,8 @@ import {
   timestampSchema,
   uuidSchema,
 } from './common.js';
-import { createResultRowSchema, resultRowShape, resultSchema } from './markers.js';
+import { resultRowShape, resultSchema } from './markers.js';
+import { createResultRowSchema } from './resultRows.js';
 
 const NO_ROWS_MESSAGE = 'Add at least one result.';
 
