@@ -33,6 +33,16 @@ describe('routes', () => {
     assert.equal((await member.post('/auth/verification-code')).status, 503);
   });
 
+  it('accept an empty body of any content type', async () => {
+    const { token } = await server.createMember();
+    const headers = {
+      authorization: `Bearer ${token}`,
+      'content-type': 'application/x-www-form-urlencoded',
+    };
+    const response = await server.app.inject({ method: 'POST', url: '/auth/signout', headers });
+    assert.equal(response.statusCode, 200);
+  });
+
   it('answer a malformed request with a code and a message', async () => {
     const postSignIn = (body, type) =>
       server.app.inject({
@@ -140,11 +150,21 @@ describe('rate limits', () => {
     assert.equal((await server.anonymous.post('/auth/signin', { email, password })).status, 200);
   });
 
-  it('do not count successful sign-ins', async () => {
+  it('do not count successful sign-ins, even concurrent ones', async () => {
     const { email, password } = await server.createMember();
-    for (let index = 0; index <= RATE_LIMITS.signIn.perAccount; index += 1) {
-      assert.equal((await server.anonymous.post('/auth/signin', { email, password })).status, 200);
+    const signIn = () => server.anonymous.post('/auth/signin', { email, password });
+    const length = RATE_LIMITS.signIn.perAccount + 10;
+    for (const { status } of await Promise.all(Array.from({ length }, signIn))) {
+      assert.equal(status, 200);
     }
+  });
+
+  it("do not charge an account's refused requests to its network", async () => {
+    const requestCode = (email) => postFrom(server.app, '127.0.5.1', '/auth/reset-code', { email });
+    const length = RATE_LIMITS.emailCode.perNetwork;
+    await Promise.all(Array.from({ length }, () => requestCode('repeated@example.com')));
+    assert.equal((await requestCode('repeated@example.com')).statusCode, 429);
+    assert.equal((await requestCode('other@example.com')).statusCode, 200);
   });
 
   it('count per address, and read X-Forwarded-For only from a declared proxy', async () => {

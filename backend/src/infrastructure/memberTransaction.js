@@ -1,5 +1,6 @@
 import { DomainError } from '@seedleaf/domain';
 import { runTransaction } from './database.js';
+import { runSerially } from './runSerially.js';
 import { queryUsers, USER_COLUMNS } from './userRows.js';
 
 const ACCOUNT_CLOSED = 'account_closed';
@@ -17,19 +18,6 @@ export function lockMembers({ database }, userIds) {
      order by id for no key update`,
     [userIds],
   );
-}
-
-const lastTasksByUserId = new Map();
-
-/** Starts `task` once this process's earlier tasks for `userId` have settled. */
-async function runSerially(userId, task) {
-  const result = Promise.resolve(lastTasksByUserId.get(userId)).then(task, task);
-  lastTasksByUserId.set(userId, result);
-  try {
-    return await result;
-  } finally {
-    if (lastTasksByUserId.get(userId) === result) lastTasksByUserId.delete(userId);
-  }
 }
 
 /**

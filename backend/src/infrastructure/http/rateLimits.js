@@ -4,6 +4,7 @@ import { DomainError } from '@seedleaf/domain';
 import { getTimeAfter, MINUTE_MS } from '../clock.js';
 import { queryRow, queryRows } from '../database.js';
 import { getClientNetwork } from '../network.js';
+import { runSerially } from '../runSerially.js';
 
 /** Requests per window. A network's limit leaves room for a clinic that shares one address. */
 export const RATE_LIMITS = {
@@ -28,12 +29,14 @@ export const rateLimitCleanupJob = {
     queryRows(database, 'delete from rate_limit_counters where expires_at <= $1', [clock.now()]),
 };
 
+const getAccountKey = (request) => request.user?.id ?? request.body.email;
+
 function listCounters(limitName, request) {
   const { perAccount, perNetwork } = RATE_LIMITS[limitName];
   const hashKey = (subject) => hash('sha256', `${limitName} ${subject}`, 'buffer');
   return [
     { keyHash: hashKey(getClientNetwork(request.ip)), maxCount: perNetwork },
-    { keyHash: hashKey(request.user?.id ?? request.body.email), maxCount: perAccount },
+    { keyHash: hashKey(getAccountKey(request)), maxCount: perAccount },
   ].filter(({ maxCount }) => maxCount !== undefined);
 }
 
@@ -49,12 +52,10 @@ function incrementCounter(context, keyHash, windowMinutes) {
   );
 }
 
-function decrementCounter({ database }, keyHash) {
-  return queryRows(
-    database,
-    'update rate_limit_counters set request_count = request_count - 1 where key_hash = $1',
-    [keyHash],
-  );
+async function decrementCounters({ database }, counters) {
+  const sql =
+    'update rate_limit_counters set request_count = request_count - 1 where key_hash = $1';
+  for (const { keyHash } of counters) await queryRows(database, sql, [keyHash]);
 }
 
 function createRateLimitError(remainingMs) {
@@ -65,24 +66,32 @@ function createRateLimitError(remainingMs) {
   });
 }
 
+/** A refused request is not counted, so one account's retries cannot exhaust its network's limit. */
+async function countRequest(context, counters, windowMinutes, reply) {
+  for (const [index, { keyHash, maxCount }] of counters.entries()) {
+    const { requestCount, expiresAt } = await incrementCounter(context, keyHash, windowMinutes);
+    if (requestCount <= maxCount) continue;
+    await decrementCounters(context, counters.slice(0, index + 1));
+    const remainingMs = expiresAt - context.clock.now();
+    reply.header('retry-after', Math.ceil(remainingMs / 1000));
+    throw createRateLimitError(remainingMs);
+  }
+}
+
 function limitHandler(context, limitName, handler) {
   const { windowMinutes, countsOnlyFailures } = RATE_LIMITS[limitName];
-  return async (request, reply) => {
+  async function handleRequest(request, reply) {
     const counters = listCounters(limitName, request);
     // Counting before the handler runs keeps concurrent guesses within the limit too.
-    for (const { keyHash, maxCount } of counters) {
-      const { requestCount, expiresAt } = await incrementCounter(context, keyHash, windowMinutes);
-      if (requestCount <= maxCount) continue;
-      const remainingMs = expiresAt - context.clock.now();
-      reply.header('retry-after', Math.ceil(remainingMs / 1000));
-      throw createRateLimitError(remainingMs);
-    }
+    await countRequest(context, counters, windowMinutes, reply);
     const body = await handler(request, reply);
-    if (countsOnlyFailures) {
-      await Promise.all(counters.map(({ keyHash }) => decrementCounter(context, keyHash)));
-    }
+    if (countsOnlyFailures) await decrementCounters(context, counters);
     return body;
-  };
+  }
+  if (!countsOnlyFailures) return handleRequest;
+  // An attempt in progress counts as a failure, so a burst of correct ones would reach the limit.
+  return (request, reply) =>
+    runSerially(`${limitName} ${getAccountKey(request)}`, () => handleRequest(request, reply));
 }
 
 /**

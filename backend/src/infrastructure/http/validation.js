@@ -1,4 +1,5 @@
 import { createNotFoundError, DomainError, parseInput } from '@seedleaf/domain';
+import { errorCodes } from 'fastify';
 
 function compileValidator({ schema, httpPart }) {
   return (input) => {
@@ -25,4 +26,9 @@ export function registerValidation(app) {
       done(error && new DomainError('malformed_json', "The request isn't valid JSON."), body),
     ),
   );
+  // axios and curl label even an empty POST as a form.
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, async (request, bytes) => {
+    if (bytes.length > 0) throw new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE();
+    return {};
+  });
 }
