@@ -1,11 +1,15 @@
+import { containsCenter } from '../boxes.js';
+import { getMedian } from '../statistics.js';
 import { getCenterY, getHeight, getHorizontalGap, getVerticalGap } from './geometry.js';
 
 // These limits bound the work per word, which keeps every later stage linear in the page's size.
 const MAX_WORDS_PER_LINE = 120;
 const MAX_WORD_LENGTH = 200;
 const OPEN_LINE_COUNT = 3;
+const MAX_WATERMARK_WORDS = 20;
 
 // In text heights.
+const MIN_WATERMARK_HEIGHT = 2.5;
 const MIN_WORD_OVERLAP = 0.72;
 const MIN_LINE_OVERLAP = 0.35;
 const MIN_OVERLAP_MARGIN = 0.25;
@@ -13,6 +17,21 @@ const MAX_HORIZONTAL_OVERLAP = 0.3;
 
 const isUsableWord = (word) =>
   word.text.length > 0 && word.text.length <= MAX_WORD_LENGTH && getHeight(word) > 0;
+
+/** A horizontal watermark is large text with the report's own words printed across it. */
+function removeWatermarks(words) {
+  const minHeight = MIN_WATERMARK_HEIGHT * getMedian(words.map(getHeight));
+  const isCrossed = (word) =>
+    words.some((other) => getHeight(other) < minHeight && containsCenter(word, other));
+  const heights = new Set(
+    words
+      .filter((word) => getHeight(word) > minHeight && !/\d[\d.,]/.test(word.text))
+      .slice(0, MAX_WATERMARK_WORDS)
+      .filter(isCrossed)
+      .map(getHeight),
+  );
+  return words.filter((word) => !heights.has(getHeight(word)));
+}
 
 function findNearestWord(lineWords, word) {
   let nearestWord = lineWords[0];
@@ -57,7 +76,7 @@ function measureOverlap(upper, lower) {
  * Text that is offset from its row joins it, unless it is centred between two lines.
  */
 export function groupLines(words) {
-  const groups = groupAlignedWords(words.filter(isUsableWord));
+  const groups = groupAlignedWords(removeWatermarks(words.filter(isUsableWord)));
   const overlaps = groups.map((group, index) => measureOverlap(group, groups[index + 1]));
   const lines = [];
   groups.forEach((group, index) => {

@@ -31,3 +31,26 @@ test('a value centred between two lines joins neither', () => {
     'T4',
   ]);
 });
+
+test('large text that is printed across the rows is left out', () => {
+  const createWord = (text, left, top, height) => ({
+    text,
+    left,
+    top,
+    right: left + 4 * height,
+    bottom: top + height,
+  });
+  const words = [
+    createWord('TSH', 0, 10, 10),
+    createWord('1.8', 100, 10, 10),
+    createWord('LH', 0, 25, 10),
+    createWord('SAMPLE', 60, 0, 40),
+    createWord('COPY', 240, 0, 40),
+  ];
+  assert.deepEqual(
+    groupLines(words)
+      .flat()
+      .map(({ text }) => text),
+    ['TSH', '1.8', 'LH'],
+  );
+});

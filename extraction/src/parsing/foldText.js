@@ -12,8 +12,14 @@ const REPLACEMENTS = new Map(
   }).flatMap(([replacement, characters]) => [...characters].map((key) => [key, replacement])),
 );
 
+const RAISED_DECIMAL_POINT_PATTERN = /(?<=\d)·(?=\d)/g;
+
 const foldCharacter = (character) =>
   REPLACEMENTS.get(character) ?? character.normalize('NFKD')[0].toLowerCase()[0];
 
 /** Lowercases `text` and removes diacritics without changing its length, so offsets carry over. */
-export const foldText = (text) => text.replace(/[^ -}]/g, foldCharacter).toLowerCase();
+export const foldText = (text) =>
+  text
+    .replace(RAISED_DECIMAL_POINT_PATTERN, '.')
+    .replace(/[^ -}]/g, foldCharacter)
+    .toLowerCase();

@@ -19,7 +19,7 @@ function findBlocks(pageLines, dateOrder) {
   const lines = splitPanels(pageLines);
   markTables(lines, dateOrder);
   markSections(lines);
-  const entries = lines.map(createEntry);
+  const entries = lines.map((line, index) => createEntry(line, lines[index - 1]));
   joinWrappedNames(entries);
   const blocks = groupBlocks(entries);
   assignLeadingRanges(blocks);

@@ -1,7 +1,7 @@
 import { collectTags, createLexicon, listUnknownTerms } from '../lexicon.js';
 import { ANALYTE_TERMS, QUALIFIER_TERMS } from '../vocabulary/analyteTerms.js';
 import { MARKER_RULES } from '../vocabulary/markerRules.js';
-import { correctSpelling } from './spelling.js';
+import { correctSpelling, expandAbbreviation } from './spelling.js';
 
 export const segmentName = createLexicon({ ...ANALYTE_TERMS, ...QUALIFIER_TERMS });
 
@@ -19,6 +19,9 @@ const RULES = MARKER_RULES.map(([markerCode, required, optional, condition]) => 
 const REFLEX_PATTERN = /(?:with|w\/?)? ?(?:reflex|rflx?|rfx).{0,80}/;
 
 const CYCLE_DAY_PATTERN = /\b(?:days?|jours?|j|tag|dias?|cd) ?\d{1,2}(?: ?- ?\d{1,2})?/;
+
+// British practice systems print a Read code after the name.
+const READ_CODE_PATTERN = /\(4[a-z\d.]{4}\)/;
 
 export const hasAnalyte = (term) => term.tags.some((tag) => ANALYTE_TAGS.has(tag));
 
@@ -53,9 +56,15 @@ function describeName(text) {
  * `unknownCount` counts the words outside the vocabulary; `isCorrected` marks a misspelling.
  */
 export function matchName(foldedText) {
-  const text = foldedText.replace(REFLEX_PATTERN, '').replace(CYCLE_DAY_PATTERN, '');
+  const text = [REFLEX_PATTERN, CYCLE_DAY_PATTERN, READ_CODE_PATTERN].reduce(
+    (result, pattern) => result.replace(pattern, ''),
+    foldedText,
+  );
   const match = describeName(text);
-  if (match.unknownCount === 0 || match.unbracketedUnknownCount > MAX_MISSPELT_WORDS) return match;
+  if (match.unknownCount === 0) return match;
+  const expandedText = expandAbbreviation(text);
+  if (expandedText !== text) return describeName(expandedText);
+  if (match.unbracketedUnknownCount > MAX_MISSPELT_WORDS) return match;
   const correctedText = correctSpelling(text, listUnknownTerms(match.terms));
   if (correctedText === text) return match;
   const correctedMatch = describeName(correctedText);

@@ -39,7 +39,7 @@ function isBloodResult({ name, section, unitToken, nearbyText, ranges }, hasKnow
     hasOtherUnit &&
     (unbracketedUnknownCount > 0 ||
       isCorrected ||
-      ['%', ...(EXCLUDED_UNITS[rule.markerCode] ?? [])].includes(unitToken.text));
+      ['%', 'percent', ...(EXCLUDED_UNITS[rule.markerCode] ?? [])].includes(unitToken.text));
   if (isOtherSpecimen || isOtherQuantity) return false;
   if (rule.condition === 'highSensitivity') {
     return segmentName(nearbyText).some(({ tags }) => tags.includes('highSensitivity'));

@@ -34,3 +34,32 @@ export const correctSpelling = (text, unknownTerms) =>
     .map((term) => term.text)
     .filter(isCorrectable)
     .reduce((result, word) => result.replace(word, correctWord(word)), text);
+
+const MIN_ABBREVIATION_LENGTH = 3;
+
+const getPhraseKey = (first, second = '') =>
+  `${first.slice(0, MIN_ABBREVIATION_LENGTH)} ${second.slice(0, MIN_ABBREVIATION_LENGTH)}`;
+
+const PHRASES_BY_KEY = new Map();
+for (const term of Object.values(ANALYTE_TERMS).flatMap(splitTerms)) {
+  const words = term.split(' ');
+  const key = getPhraseKey(...words);
+  if (words.length > 1) PHRASES_BY_KEY.set(key, [...(PHRASES_BY_KEY.get(key) ?? []), words]);
+}
+
+const isShortFor = (word, text = '') =>
+  text === word || (text.length >= MIN_ABBREVIATION_LENGTH && word.startsWith(text));
+
+/** Spells out a name of several words that are cut short, such as "sex horm. bind. glob". */
+export function expandAbbreviation(text) {
+  const matches = [...text.matchAll(/[a-z]+|\d+/g)];
+  for (const [index, match] of matches.entries()) {
+    const phrase = PHRASES_BY_KEY.get(getPhraseKey(match[0], matches[index + 1]?.[0]))?.find(
+      (words) => words.every((word, offset) => isShortFor(word, matches[index + offset]?.[0])),
+    );
+    if (!phrase || phrase.every((word, offset) => word === matches[index + offset][0])) continue;
+    const last = matches[index + phrase.length - 1];
+    return text.slice(0, match.index) + phrase.join(' ') + text.slice(last.index + last[0].length);
+  }
+  return text;
+}

@@ -126,7 +126,10 @@ export function listFlagReasons(row, reading, context) {
     missing_unit: isMarker && !reading.printedUnit && !(row.unit && hasLabRange),
     ambiguous_number: reading.valueToken.isAmbiguous || reading.ranges.labRange?.token.isAmbiguous,
     uncertain_name:
-      isMarker && (match.unbracketedUnknownCount > 0 || (match.isCorrected && !hasLabRange)),
+      isMarker &&
+      (match.unbracketedUnknownCount > 0 ||
+        (match.isCorrected && !hasLabRange) ||
+        (match.unknownCount > 0 && reading.ranges.usedRanges.length === 0)),
     uncertain_layout: reading.isLayoutUncertain || mayBeThreshold(reading),
     flag_mismatch: hasFlagMismatch(row, reading, context),
     uncertain_range: hasUncertainRange(row, reading),

@@ -24,8 +24,10 @@ function isMarkerResult(reading, hasKnownUnit) {
 
 function isUnitlessResult(reading) {
   const { cell, text, start, end } = reading.valueToken;
+  if (reading.hasOwnRange && isInResultColumn(reading) && start === 0) return true;
   if (IDENTIFIER_PATTERN.test(text) || cell.text.length > end + MAX_SUFFIX_LENGTH) return false;
-  if (reading.hasOwnRange) return true;
+  // In "Plot 55-56, Phase 4", the range comes first.
+  if (reading.hasOwnRange) return !cell.tokens.some((token) => token.high && token.start < start);
   const hasOwnCell = reading.isOnNameLine && /^:? ?$/.test(cell.text.slice(0, start));
   return hasOwnCell && (isInResultColumn(reading) || UNITLESS_NAME_PATTERN.test(reading.name.text));
 }
@@ -33,9 +35,14 @@ function isUnitlessResult(reading) {
 function isOtherResult(reading) {
   const { name, hasOwnUnit, hasOwnRange } = reading;
   const isName =
-    NAME_PATTERN.test(name.text) && name.text.split(' ').length <= MAX_OTHER_NAME_WORDS;
-  if (!isName || (reading.isSentence && !reading.isAboutMember)) return false;
-  if (reading.isCommentary) return hasOwnUnit && hasOwnRange;
+    NAME_PATTERN.test(name.text) &&
+    name.printedText
+      .replace(/\([^()]*\)/g, '')
+      .trim()
+      .split(/ +/).length <= MAX_OTHER_NAME_WORDS;
+  if (!isName || reading.valueToken.isVerbal) return false;
+  if (reading.isSentence && !reading.isAboutMember) return false;
+  if (reading.isCommentary) return hasOwnUnit && hasOwnRange && reading.isOnNameLine;
   if (!reading.valueToken.comparator) return hasOwnUnit || isUnitlessResult(reading);
   return [hasOwnUnit, hasOwnRange, isInResultColumn(reading)].filter(Boolean).length > 1;
 }

@@ -15,8 +15,7 @@ function isAmbiguousGrade({ row, reading: { name } }) {
   const { tags } = name.match;
   const isLetteredOnly = tags.has('gradeA') && tags.has('progressive') && !tags.has('rapid');
   return (
-    row.markerCode === PROGRESSIVE &&
-    (isLetteredOnly || /^actively|^progressive\W*$/.test(name.text))
+    row.markerCode === PROGRESSIVE && (isLetteredOnly || /active|^progressive\W*$/.test(name.text))
   );
 }
 

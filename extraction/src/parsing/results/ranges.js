@@ -37,9 +37,17 @@ function readQualifiers(tokens) {
   };
 }
 
+/** Returns 'low' or 'high' for a limit. "- 12" and "10 -" are ranges that are open at one end. */
+function getLimitSide({ comparator, role, previous, next }) {
+  if (comparator) return comparator === '<' ? 'high' : 'low';
+  if (role === 'low' || role === 'high') return role;
+  if (previous?.text === '-' && (!previous.previous || isBracketed(previous))) return 'high';
+  return next?.text === '-' && !next.next ? 'low' : undefined;
+}
+
 export function getBounds(token) {
   if (token.type === 'range') return { low: token.low, high: token.high };
-  const isUpper = token.comparator ? token.comparator === '<' : token.role === 'high';
+  const isUpper = getLimitSide(token) === 'high';
   return { low: isUpper ? null : token.value, high: isUpper ? token.value : null };
 }
 
@@ -63,7 +71,8 @@ function listTrailingTokens(token, tokens) {
 
 function readCaption(token, entry, { isValueLine, isTrailing }) {
   const tokens = isTrailing ? listTrailingTokens(token, entry.tokens) : token.captionTokens;
-  if (!isValueLine) return tokens;
+  const isNamePart = (other) => other.cell === entry.line.cells[0] && other.cell !== token.cell;
+  if (!isValueLine) return tokens.filter((other) => !(entry.continuesName && isNamePart(other)));
   // Beside the value, "High" or "F" in a cell of its own is the result's status.
   const isStatus = (other) =>
     (other.cell !== token.cell ||
@@ -71,7 +80,6 @@ function readCaption(token, entry, { isValueLine, isTrailing }) {
       entry.values.some(({ cell }) => cell === other.cell)) &&
     other.next?.text !== ':' &&
     STATUS_PATTERN.test(other.text);
-  const isNamePart = (other) => other.cell === entry.line.cells[0] && other.cell !== token.cell;
   return tokens.filter((other) => !isStatus(other) && !isNamePart(other));
 }
 
@@ -113,7 +121,10 @@ function readEntryRanges(entry, value) {
     token,
     entry,
     unit: isUnit(token.next) ? token.next : undefined,
-    isBareLimit: isPlainNumber(token) && token.role !== 'low' && token.role !== 'high',
+    // In a scan, the other end of "- 12" may have been lost.
+    isBareLimit:
+      isPlainNumber(token) &&
+      (entry.line.page.isOcr ? getLimitSide(token) !== token.role : !getLimitSide(token)),
   }));
 }
 

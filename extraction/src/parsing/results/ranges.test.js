@@ -165,3 +165,67 @@ Post menopausal     >20        10-65`;
     ['2..7 follicular', '10..65 postmenopausal'],
   ]);
 });
+
+testLayout(
+  'a citation between a row and its range does not start another test',
+  `
+AMH            2.31         ng/mL
+        Clin. Chem. 2000; 46: 1037-1038.
+        Reference Range:
+        Females 31 - 35y: 0.66 - 8.75`,
+  ['AMH 2.31 ng/mL 0.66..8.75'],
+);
+
+testLayout(
+  'a row does not take the ranges that end the row above it',
+  `
+Vitamin B12    312     pmol/L     138-652
+                                  150-220 pmol/L: Borderline
+Ferritin       12      ug/L
+TSH            2.31    mIU/L      0.54-5.3
+                                  First trimester: 0.33-4.59
+Vitamin D      14.2    ng/mL      Deficiency: < 30
+                                  Sufficiency: 30-100`,
+  [
+    'VITAMIN_B12 312 pmol/L 138..652',
+    'FERRITIN 12 ug/L',
+    'TSH 2.31 mIU/L 0.54..5.3',
+    'VITAMIN_D 14.2 ng/mL 30..100 (2 ranges)',
+  ],
+);
+
+testLayout(
+  'a tier may be wrapped above its range',
+  `
+Vitamin D      14.2    ng/mL      Deficiency:
+                                  < 30.0
+                                  Sufficiency:
+                                  30.0 - 100.0`,
+  ['VITAMIN_D 14.2 ng/mL 30..100 (2 ranges)'],
+);
+
+testLayout(
+  'a range may be open at one end of its dash',
+  `
+Analyse        Resultat    Einheit    Referenz
+Homocystein    8.1         µmol/l     - 12.0
+Folsäure       18          nmol/l     10.0 -`,
+  ['HOMOCYSTEINE 8.1 µmol/l ..12', 'FOLATE 18 nmol/l 10..'],
+);
+
+testLayout(
+  'a range in the unit of another quantity is left out',
+  `
+Diastolic pressure      65 mmHg
+Desirable range <100 mg/dL`,
+  ['"Diastolic pressure" 65 mmHg'],
+);
+
+testLayout(
+  'a status under the value is not the tier of its only range',
+  `
+Testosterone, Total
+    1200 ng/dL            Reference Value
+    High                  240-950`,
+  ['TESTOSTERONE_TOTAL 1200 ng/dL 240..950'],
+);

@@ -63,7 +63,9 @@ function findUnparsedUnit({ token, entry }) {
   const unitColumn = entry.line.columns?.find(({ role }) => role === 'unit');
   const isUnitCell = (cell) =>
     cell !== token.cell &&
-    !cell.tokens.some((other) => isNumeric(other) && (other.role || !unitColumn)) &&
+    !cell.tokens.some(
+      (other) => isDate(other) || (isNumeric(other) && (other.role || !unitColumn)),
+    ) &&
     (unitColumn
       ? getHorizontalGap(cell, unitColumn) < 0
       : cell.left > token.right && cell.text.includes('/'));

@@ -1,6 +1,8 @@
+import { isKnownUnit } from '@seedleaf/domain';
 import { hasValue } from '../structure/entries.js';
 import { isRangeRole } from '../structure/headers.js';
 import { isWord } from '../tokens/token.js';
+import { resolveUnit } from '../tokens/units.js';
 import { preferMatches } from './preferMatches.js';
 
 const MAX_PRINTED_RANGES = 20;
@@ -12,9 +14,17 @@ const NON_CYCLING_PHASES = ['pregnancy', 'postmenopausal'];
 const isMemberSpecific = ({ sex, cyclePhase, ageMin, ageMax }) =>
   [sex, cyclePhase, ageMin, ageMax].some((qualifier) => qualifier !== null);
 
+/** Tests for a unit that is neither the value's nor another of its marker's, nor damaged by OCR. */
+function hasForeignUnit({ unit }, value) {
+  if (!unit || !value.unit || unit.text === value.unit.text) return false;
+  return isKnownUnit(unit.text) && !resolveUnit(value.markerCode, unit.text, true).isKnown;
+}
+
 /** Away from the value's line, a range needs a caption, a range column or to be directly adjacent. */
 function belongsToResult(range, value, entries) {
-  if (range.entry === value.entry || range.isQualified) return true;
+  if (range.entry === value.entry) return true;
+  if (hasForeignUnit(range, value)) return false;
+  if (range.isQualified) return true;
   if (range.entry.line.isCommentary && !value.entry.line.isCommentary) return range.hasKeyword;
   const lineDistance = Math.abs(entries.indexOf(range.entry) - entries.indexOf(value.entry));
   const isBare = !range.token.captionTokens.some(isWord) || isRangeRole(range.token.role);
@@ -99,8 +109,10 @@ export function selectRanges(allRanges, value, entries) {
     ({ entry }) => entry === value.entry,
     ({ hasKeyword, isQualified }) => hasKeyword || isQualified,
   ].reduce(preferMatches, ranges);
-  // A lone range has no tiers, so a tier after it is the status of the result.
-  const isUncaptioned = first.entry === value.entry || !first.token.captionTokens.some(isWord);
+  // A lone range has no tiers, so a tier beside it is the status of the result.
+  const isCaption = (token) =>
+    isWord(token) && !(first.hasKeyword && /^(?:high|low)$/.test(token.cell.foldedText));
+  const isUncaptioned = first.entry === value.entry || !first.token.captionTokens.some(isCaption);
   const isOnlyRange = ranges.length === 1 && isUncaptioned && !isMemberSpecific(first);
   if (!first.isQualified || isOnlyRange) {
     const isRival = (range) =>

@@ -145,6 +145,7 @@ export function selectValue(block, dateOrder) {
     !rivals.every(isRuledOut);
   return {
     ...chosen,
+    markerCode,
     secondValue: allCandidates.find(isEquivalent),
     isUncertain: Boolean(isUncertain),
   };

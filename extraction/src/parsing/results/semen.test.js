@@ -133,3 +133,10 @@ Post-wash
 Total motility                    92 %`,
   ['SPERM_CONCENTRATION 56 M/mL', 'SPERM_MOTILITY_TOTAL 62 %', '"Total motility" 92 %'],
 );
+
+testLayout(
+  '"Percentage" in a name is not a unit',
+  `
+Percentage motility     60     %     > 40`,
+  ['SPERM_MOTILITY_TOTAL 60 % 40..'],
+);

@@ -122,7 +122,11 @@ function readSentence(tokens, page) {
   const clauses = removeHistory(findClauses(tokens)).filter((clause) =>
     statesResult(clause, isPersonal),
   );
-  const isAboutMember = isPersonal || (clauses.length > 1 && !isCommentary(text));
+  // "Less estrone (16%) and little estriol (1%) bind to SHBG" is not a list of results.
+  const listedCount = clauses.filter(
+    ({ mention, valueToken }) => mention.name.match.rule || !isBracketed(valueToken),
+  ).length;
+  const isAboutMember = isPersonal || (listedCount > 1 && !isCommentary(text));
   return clauses.map((clause) => ({ ...createReading(clause), page, isAboutMember }));
 }
 

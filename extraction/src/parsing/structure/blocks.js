@@ -39,6 +39,10 @@ function classifyUnknownName(entry, followingEntries, block) {
   if (!valueEntry) return entry.hasNoResult && entry.line.cells.length > 1 ? 'test' : 'text';
   const hasOwnValue = valueEntry === entry;
   if (!needsValue(block)) {
+    // A citation or a median in the comment under a table's row is not divided into columns.
+    const isUnderRow = block?.entries.find(hasOutcome).line.cells.length > 2;
+    if (isUnderRow && hasOwnValue && entry.line.cells.length === 1 && !hasUnit(entry))
+      return 'text';
     const isMeasured =
       hasOwnValue || valueEntry.continuesName || [entry, ...followingEntries].some(hasUnit);
     return isMeasured ? 'test' : 'text';
@@ -87,13 +91,14 @@ function inheritNames(blocks) {
   let [parent, childCount] = [null, 0];
   for (const block of blocks) {
     childCount += 1;
-    if (block.name.kind === 'analyte' && needsValue(block)) [parent, childCount] = [block, 0];
+    const heading = needsValue(block) ? block.name : block.entries[0].heading;
+    if (heading?.kind === 'analyte') [parent, childCount] = [heading, 0];
     const maxChildCount = block.name.match.tags.has('variant') ? 2 : MAX_ROWS_UNDER_PARENT;
     if (block.name.kind === 'qualifier' && parent && childCount <= maxChildCount) {
       const { left, top, right, bottom } = block.name;
-      block.name = { ...joinLabels(parent.name, block.name), left, top, right, bottom };
+      block.name = { ...joinLabels(parent, block.name), left, top, right, bottom };
     }
-    if (block !== parent && endsWithHeading(block)) parent = null;
+    if (heading !== parent && endsWithHeading(block)) parent = null;
   }
 }
 

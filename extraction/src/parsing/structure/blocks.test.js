@@ -123,3 +123,11 @@ Ferritin
 Prolactin`,
   ['FERRITIN 45 ng/mL', 'PROLACTIN 14.2 ng/mL'],
 );
+
+testLayout(
+  '"In range" before a censored value is its status',
+  `
+hs-CRP
+In Range · <0.2 mg/L`,
+  ['HS_CRP <0.2 mg/L'],
+);

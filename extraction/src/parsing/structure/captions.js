@@ -1,3 +1,4 @@
+import { isLeftAligned } from '../../layout/geometry.js';
 import { collectTags } from '../lexicon.js';
 import {
   isBracketed,
@@ -12,14 +13,24 @@ import { segmentHeader } from './labels.js';
 
 const MAX_CAPTION_TOKENS = 6;
 const CAPTION_ROLES = ['result', 'range', 'change'];
-const STATUS_PATTERN =
-  /(?:in|of|within|outside|above|below)(?: normal| reference)? ?range$|\bnormale?s?\b(?! (?:range|val))/;
+export const STATUS_PATTERN = /(?:in|of|within|outside|above|below)(?: normal| reference)? ?range$/;
+const NORMAL_PATTERN = /\bnormale?s?\b(?! (?:range|val))/;
+
+/** A narrow column wraps "Deficiency: <20" after its colon. */
+function findWrappedCaption(token, lineAbove) {
+  if (token.previous || isPlainNumber(token)) return undefined;
+  return lineAbove?.cells.find(
+    (cell) =>
+      cell.label?.kind === 'caption' && /^\D+:$/.test(cell.text) && isLeftAligned(cell, token),
+  )?.tokens;
+}
 
 /** Sets `captionTokens` on each numeric token: the text between it and the number before it. */
-export function attachCaptions(tokens) {
+export function attachCaptions(tokens, lineAbove) {
   let captionTokens = [];
   for (const token of tokens) {
-    if (isNumeric(token)) token.captionTokens = captionTokens;
+    if (isNumeric(token))
+      token.captionTokens = findWrappedCaption(token, lineAbove) ?? captionTokens;
     if (isNumeric(token) || (isUnit(token) && !isBracketed(token))) captionTokens = [];
     else captionTokens.push(token);
   }
@@ -28,7 +39,8 @@ export function attachCaptions(tokens) {
 /** Sets `role` from a caption such as "Result:". "Previous:" also overrides the token's column. */
 export function applyCaptionRole(token) {
   const caption = joinWords(token.captionTokens.slice(-MAX_CAPTION_TOKENS));
-  const role = getRole(collectTags(segmentHeader(caption.replace(STATUS_PATTERN, ''))));
+  const title = caption.replace(STATUS_PATTERN, '').replace(NORMAL_PATTERN, '');
+  const role = getRole(collectTags(segmentHeader(title)));
   // "Low: 20" is a limit, but "Low 20" may be a flag and its value.
   const isField = token.previous?.text === ':' || /limit|min|max/.test(caption);
   const isLimit = isField && (role === 'low' || role === 'high');

@@ -1,6 +1,7 @@
 import { getCenterY, getHeight } from '../../layout/geometry.js';
-import { isNumeric, isPlainNumber } from '../tokens/token.js';
+import { isNumeric, isPlainNumber, isUnit } from '../tokens/token.js';
 import { hasOutcome, hasValue } from './entries.js';
+import { segmentRangeLabel } from './labels.js';
 
 const MAX_LEADING_LINES = 8;
 // Cell padding makes the step between two table rows longer than the line pitch within a cell.
@@ -27,6 +28,19 @@ function listTrailingRanges(entries, block) {
   return tail.slice(tail.findLastIndex((entry) => !isRangeLine(entry)) + 1);
 }
 
+const hasTier = (entry) =>
+  segmentRangeLabel(findRange(entry).cell.foldedText).some(({ tags }) => /Tier$/.test(tags[0]));
+
+/** Tests that `entry` has the unit of `block`, and that both list tiers or neither does. */
+function continuesList(entry, block) {
+  const [unit, blockUnit] = [entry, block.entries[0]].map(({ tokens }) => tokens.find(isUnit));
+  const nextEntry = block.entries.find(findRange);
+  return (
+    (!unit || !blockUnit || unit.text === blockUnit.text) &&
+    (!nextEntry || hasTier(entry) === hasTier(nextEntry))
+  );
+}
+
 function countLeadingLines(run, entryAbove, previousBlock, block) {
   const positions = [...run, block.entries[0]].map(getPosition);
   const steps = positions.map((position, index) =>
@@ -43,7 +57,8 @@ function countLeadingLines(run, entryAbove, previousBlock, block) {
   const aboveCount = previousBlock.leadingEntries.length;
   if (aboveCount > 0) return Math.max(0, run.length - aboveCount);
   const isPreviousComplete = hasCaption(previousBlock.entries[0]) === false;
-  return isPreviousComplete && hasCaption(block.entries[0]) !== false ? run.length : 0;
+  const mayBeCentered = isPreviousComplete && hasCaption(block.entries[0]) !== false;
+  return mayBeCentered && continuesList(run.at(-1), block) ? run.length : 0;
 }
 
 /**

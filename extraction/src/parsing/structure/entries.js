@@ -40,7 +40,7 @@ function findNameCells(line) {
  * Reads a line as `{ line, name, tokens, values, hasNoResult }`: its label, the tokens outside the
  * name of a test, the numbers among them that could be a result, and whether it says "Pending".
  */
-export function createEntry(line) {
+export function createEntry(line, lineAbove) {
   if (line.isHeader) return { line, name: null, tokens: [], values: [], hasNoResult: false };
   const nameCells = findNameCells(line);
   const name = nameCells.length > 0 ? nameCells.map((cell) => cell.label).reduce(joinLabels) : null;
@@ -49,7 +49,7 @@ export function createEntry(line) {
   const tokens = line.tokens.filter((token) => !token.cell.isProse && !nameTokens.includes(token));
   const numerics = tokens.filter(isNumeric);
 
-  attachCaptions(tokens);
+  attachCaptions(tokens, lineAbove);
   if (line.columns) assignColumns(numerics, line.columns);
   numerics.slice(name?.kind === 'unknown' ? 1 : 0).forEach(applyCaptionRole);
   markDatedValues(tokens);

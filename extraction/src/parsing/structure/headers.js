@@ -13,6 +13,8 @@ const ROLE_PRECEDENCE =
   );
 const ROLES_BY_TAG = { current: 'result', value: 'result' };
 const RANGE_ROLES = ['range', 'low', 'high', 'optimal'];
+// In text heights.
+const MAX_TITLE_GAP = 1;
 
 export const isRangeRole = (role) => RANGE_ROLES.includes(role);
 
@@ -20,7 +22,9 @@ export function getRole(tags) {
   // A centile beside a reference word names the lower reference limit.
   const isLimit = tags.has('change') && (tags.has('range') || tags.has('low'));
   const isSpan = tags.has('low') && tags.has('high');
-  const tag = isLimit || isSpan ? 'range' : ROLE_PRECEDENCE.find((role) => tags.has(role));
+  const isLatestRange = tags.has('current') && tags.has('range');
+  if (isLimit || isSpan || isLatestRange) return 'range';
+  const tag = ROLE_PRECEDENCE.find((role) => tags.has(role));
   return ROLES_BY_TAG[tag] ?? tag;
 }
 
@@ -155,7 +159,10 @@ function resolveDatedColumns(columns, dateOrder) {
     dateOrder,
   );
   const newest = datedColumns[index];
-  if (undatedResults.some(({ role }) => role === 'result') && !newest.date.isCollectionDate) return;
+  // "Results | 3 May 2026" is one title.
+  const isSeparate = (column) =>
+    column.role === 'result' && getHorizontalGap(column, newest) > MAX_TITLE_GAP;
+  if (undatedResults.some(isSeparate) && !newest.date.isCollectionDate) return;
   // A date that OCR has misread could be the newest.
   const hasUnclearDate = columns.some(({ date, hasDigits, role }) =>
     date ? !isLegibleDate(date) : hasDigits && role === 'unknown',

@@ -24,6 +24,7 @@ const MAX_LABEL_LENGTH = 120;
 const MAX_LABEL_WORDS = 13;
 const UNKNOWN_MATCH = matchName('unknown');
 const METADATA_PATTERN = createTermPattern(METADATA_TERMS);
+const IDENTIFIER_LABEL_PATTERN = /\b(?:id|id ?no|n[or]\.)[ .:]{0,3}$/;
 export const NO_RESULT_PATTERN = createTermPattern(NO_RESULT_TERMS);
 const METHOD_PATTERN = createTermPattern(METHOD_LABEL_TERMS);
 
@@ -32,7 +33,7 @@ const startsWith = (text, pattern) => text.replace(/^[^a-z]{1,4}/, '').search(pa
 
 function classifyLabel(text, match) {
   if (startsWith(text, METHOD_PATTERN)) return 'method';
-  const isMetadata = startsWith(text, METADATA_PATTERN);
+  const isMetadata = startsWith(text, METADATA_PATTERN) || IDENTIFIER_LABEL_PATTERN.test(text);
   if (match.isAnalyte)
     return isMetadata && match.terms[0].tags.length === 0 ? 'metadata' : 'analyte';
   if (startsWith(text, NO_RESULT_PATTERN)) return 'caption';

@@ -219,3 +219,30 @@ FSH         6.1      IU/L    Follicular 3.5-12.5\f
 LH          4.0      IU/L    2.4-12.6`,
   ['FSH 6.1 IU/L (2 ranges)', 'LH 4 IU/L 2.4..12.6'],
 );
+
+testLayout(
+  '"Latest reference range" heads ranges, and a legend is not part of the last name',
+  `
+Component     Latest Ref Rng & Units     3/14/2024     1/15/2025
+TSH           0.45 - 4.50 uIU/mL         5.21 (H)      2.44
+Ferritin      16 - 154 ng/mL                           12 (L)
+(L): Data is abnormally low`,
+  ['TSH 2.44 uIU/mL 0.45..4.5', 'FERRITIN 12 ng/mL 16..154'],
+);
+
+testLayout(
+  'digits in a translated name and footnote marks are not values',
+  `
+Analyte                                Result     Units      Range
+Free T4          游离甲状腺素 4        15·2       pmol/L     (9.0-25.0)
+Vitamin B12      维生素 B12            412 *1     pmol/L     (156-672)`,
+  ['FREE_T4 15.2 pmol/L 9..25', 'VITAMIN_B12 412 pmol/L 156..672'],
+);
+
+testLayout(
+  'a date is not a unit',
+  `
+Component     Value     Date
+TSH           2.44      01/15/2025`,
+  ['TSH 2.44 !missing_unit'],
+);

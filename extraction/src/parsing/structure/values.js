@@ -8,14 +8,16 @@ import {
   joinWords,
 } from '../tokens/token.js';
 import { isDuration } from '../tokens/units.js';
+import { STATUS_PATTERN } from './captions.js';
 import { segmentRangeLabel } from './labels.js';
 
 function hasRangeCaption({ captionTokens }) {
+  const mayBeFlag = (text) => /^(?:low|high)$/.test(text) && captionTokens.at(-1).text !== ':';
   const isRangeTerm = ({ tags, text }) =>
-    tags.length > 0 && tags[0] !== 'connector' && !/^(?:low|high)$/.test(text);
+    tags.length > 0 && tags[0] !== 'connector' && !mayBeFlag(text);
   return (
     captionTokens.some(({ type }) => type === 'age') ||
-    segmentRangeLabel(joinWords(captionTokens)).some(isRangeTerm)
+    segmentRangeLabel(joinWords(captionTokens).replace(STATUS_PATTERN, '')).some(isRangeTerm)
   );
 }
 

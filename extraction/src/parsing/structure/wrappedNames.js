@@ -1,6 +1,6 @@
 import { getHorizontalGap, getVerticalGap } from '../../layout/geometry.js';
 import { getQuantile } from '../../statistics.js';
-import { isExactMarker } from '../names/matchName.js';
+import { hasAnalyte, isExactMarker } from '../names/matchName.js';
 import { isDate, isNumeric } from '../tokens/token.js';
 import { hasOutcome, hasValue } from './entries.js';
 import { hasMeaning, isModifier, isTestName, joinLabels } from './labels.js';
@@ -11,6 +11,9 @@ const MAX_ROW_GAP = 0.75;
 const DEFAULT_ROW_GAP = 0.48;
 const MIN_CELL_PADDING = 0.2;
 const MAX_NAME_LINES = 5;
+
+const PANEL_TITLE_PATTERN =
+  /(?:panel|profile|blood count|function|studies|tests)(?: ?\([^)]{1,12}\))?$/;
 
 const isRow = (entry) => hasOutcome(entry) || entry.tokens.some(({ role }) => role === 'previous');
 
@@ -58,6 +61,22 @@ function belongsToNext(upper, lower, next) {
     : completesName(lower.name, next.name);
 }
 
+/** Tests whether `lower` starts another name, however near it is to the `stack` above it. */
+function startsName({ entry: upper, hasRow }, lower, next) {
+  // "(L): below the range" is a legend.
+  if (lower.name.text.startsWith('(')) return /^\(.{1,2}\) ?[:=]/.test(lower.name.text);
+  if (!isTestName(lower.name)) return false;
+  const upperTexts = upper.name.match.terms.filter(hasAnalyte).map(({ text }) => text);
+  // A row repeats the analyte of the heading above it, and so does a comment below the row.
+  if (lower.name.match.terms.some(({ text }) => upperTexts.includes(text))) return true;
+  if (!hasRow) return PANEL_TITLE_PATTERN.test(upper.name.text);
+  return (
+    areStacked(lower, next) &&
+    isRow(next) &&
+    (next.name.text.startsWith('(') || isUnfinished(lower) || completesName(lower.name, next.name))
+  );
+}
+
 /** Lines in one table cell are one name, except for a heading or method beside a complete name. */
 function continuesCell(stack, lower) {
   const [upperName, lowerName] = [stack.entry.name, lower.name];
@@ -79,8 +98,9 @@ function continuesName(stack, lower, next, rowGap) {
     upper.name.kind !== 'analyte' &&
     (/: ?\S/.test(upper.name.text) || upper.line.cells[0].tokens.some(isDate));
   if (lower.name.kind === 'method' || upper.name.kind === 'method' || isUpperField) return false;
-  if (completesName(upper.name, lower.name) && !belongsToNext(upper, lower, next)) return true;
   if (isUnfinished(upper)) return true;
+  if (completesName(upper.name, lower.name) && !belongsToNext(upper, lower, next)) return true;
+  if (startsName(stack, lower, next)) return false;
   const isRangeCaption =
     !hasValue(lower) &&
     lower.line.cells[0].label === lower.name &&
@@ -128,6 +148,7 @@ export function joinWrappedNames(entries) {
     const next = entries.slice(index + 1, index + 3).find(({ name }) => name);
     const canJoin = areStacked(stack?.entry, entry) && !(stack.hasRow && isRow(entry));
     if (canJoin && continuesName(stack, entry, next, rowGap)) {
+      if (isRow(entry) && isModifier(entry.name)) stack.entry.heading = stack.entry.name;
       stack.entry.name = joinLabels(stack.entry.name, entry.name);
       stack.lineCount += 1;
       absorbEntry(entry);

@@ -15,10 +15,14 @@ const AGE_SPAN = String.raw`${COMPARATOR}? ?(?<first>\d{1,3})(?:(?: ?${YEARS})?$
 // Digits that are part of an analyte's name or of a cycle day.
 const NAME_WITH_DIGITS = [
   String.raw`(?:(?:1|24)[.,] ?)?(?:25|17)[ -]{0,3}\(?(?:[o0]h(?:\)2)?|h[yi]droxy?i?|di ?-?(?:h[yi]drox[yi]|oh)|beta|alpha|alfa|[ßβα]|b(?![a-z]))`,
-  String.raw`b[ -]?12(?![.,]\d)|(?:hb ?)?a ?1 ?c|1fcc|f?t-?[34]|t [34](?= )|(?<=vit[a-z.]{0,6} )d[ ,-]{1,2}(?:1,)?25(?= ?$)`,
+  String.raw`b[ -]?12(?![.,]\d)|(?:hb ?)?a ?1 ?c|1fcc|f?t-?[34]|t [34](?= )|(?<=vit[a-z.]{0,6} )d[ ,-]{1,2}(?:1,)?25(?= ?$)|(?<=d ?\()1,25`,
   String.raw`(?:days?|jours?|tag|dias?|cd) ?\d{1,2}(?: ?- ?\d{1,2})?(?![.,]?\d)`,
   String.raw`\d{1,2}(?:st|nd|rd|th|eme|ere?|e|[rd][ao]|\.? ?(?=gen|trim)|[a°] (?=gen))(?![a-z\d])|\d\. ?(?:gen|trim)[a-z]{0,9}`,
 ].join('|');
+
+// A bilingual report repeats each name in another script, with any digits that it has.
+const OTHER_SCRIPT = String.raw`[\u0400-\u11ff\u2e80-\ud7af]`;
+const TRANSLATION = String.raw`(?:\d{1,2}-?|25 )?${OTHER_SCRIPT}{1,60}(?: ?[a-z]?\d{1,2}(?=$| ?${OTHER_SCRIPT}))?`;
 
 function readComparator({ symbol, below, above, orAbove, orBelow }) {
   if (symbol) return /[<≤]/.test(symbol) ? '<' : '>';
@@ -62,6 +66,9 @@ const TOKEN_RULES = [
     String.raw`(?:(?:see )?not[ae]|page|seite|pagina|#:?) ?\d{1,12}(?: ?(?:of|/|de|von|sur) ?\d{1,2})?(?![.,]?\d)`,
   ],
   ['code', /[$£€]/, String.raw`[$£€] ?\d[\d.,]{0,12}`],
+  ['code', /\d/, TRANSLATION],
+  // A footnote mark after a value.
+  ['code', /[*^]/, String.raw`(?<=\d [hl]? ?)[*^]\d(?![.,]?\d)`],
   ['unit', /[a-z1*/%]/, String.raw`(?!(?<!\d ?)1[ue])${UNIT}`],
   ['unit', /[a-z1]/, String.raw`(?<=\d ?)(?:${JOINED_UNIT}|${DAMAGED_UNIT})`],
   ['code', /\d/, String.raw`(?<=[a-z])\d{1,12}(?!\d|[.,-]\d| ?${UNIT}|${JOINED_UNIT})`],

@@ -9,12 +9,12 @@ const MILLION = String.raw`mil[li]?(?:ions?|ionen|ones|on)?\.?|mio\.?`;
 const NUMERATOR = `${POWER}|${MILLION}|${PREFIX} ?(?:${AMOUNT})|thous(?:and)?|lakhs?|cells|sperm|spz|m[ml]|[mkt]`;
 const DENOMINATOR = String.raw`(?:milli|deci)?lit(?:re|er)|m?m[o0][il1](?: hb)?|(?:100 ?|mc|[mdunpf])?m?[il1]|[mk]?g|cc|cu\.? ?mm|c?mm[3^]?|[hl]pf|min(?:/1[.,]73 ?m\^?2?)?|(?:24 ?|1st )?h(?:ou)?r?|e[jy]a[ck](?:ulate?|ulado|\.)?|sample`;
 const RATIO = `(?:(?:${NUMERATOR})(?: (?:sperm[a-z]{0,9}|esperm[a-z]{0,9}|spz|cells))? ?)?(?:/|(?<= )(?:per|pro|par|por) ) ?(?:${DENOMINATOR})`;
-const PERCENT = String.raw`(?:m?g ?)?%(?: ?(?:of total h[a-z]{1,10}|ngsp|dcct))?|per ?cent`;
+const PERCENT = String.raw`(?:m?g ?)?%(?: ?(?:of total h[a-z]{1,10}|ngsp|dcct))?|per ?cent(?![a-z])`;
 const DURATION =
   'min(?:ute[sn]?|utos|s)?|sec(?:onds|s)?|h(?:ou)?rs?|heures?|horas?|stunden?|std|days?|weeks?|months?|tagen?|jours?|dias?';
 const STANDALONE = `${POWER}|${MILLION}|millilit(?:re|er)s?|m[l1]|cc|fl|pg|mm(?:hg)?|cm3?|kg|${DURATION}`;
 
-export const UNIT = `(?:(?:${RATIO}|${STANDALONE})(?![a-z])|${PERCENT})`;
+export const UNIT = `(?!/ ?\\d)(?:(?:${RATIO}|${STANDALONE})(?![a-z])|${PERCENT})`;
 /** Also matches when OCR has dropped the space after the unit. */
 export const JOINED_UNIT = `${PREFIX}(?:${AMOUNT})/(?:m[o0][l1]|[md]?l)`;
 

@@ -28,7 +28,7 @@ export const RANGE_TERMS = {
     bajo riesgo, niedriges risiko, deficiency unlikely, satisfactory`,
   optimalTier: 'optimal, optimum, optimale, ideal, optimo',
   abnormalTier: `deficient, deficiency, insufficient, insufficiency, inadequate, toxic, toxicity,
-    intoxication, excess, borderline, indeterminate, equivocal, intermediate, elevated, raised,
+    intoxication, hypervitaminosis, excess, borderline, indeterminate, equivocal, intermediate, elevated, raised,
     increased, reduced, low, high, higher, average, moderate, mild, severe, diabetes, diabetic,
     diabetics, prediabetes, prediabetic, impaired, at risk, control, goal, target, therapeutic,
     mangel, unzureichend, insuffizienz, grenzwertig, graubereich, erhoht, erhohtes, toxisch,

@@ -53,6 +53,6 @@ export const DATE_LABEL_TERMS = {
   nonEnglishCollection: `[a-z]*(?:ent|ab)nahme[a-z]*, entnommen, abgenommen, [a-z]*gewinnung,
     [a-z]*abgabe[a-z]*, probendatum, prelevee?s?, prelevement, recueil(?:li)?, prise de sang, toma,
     tomada, extracci[a-z]*, extraida, recogida, recolecci[a-z]*, obtenci[a-z]*, muestra, muestreo`,
-  collection: `collected(?:on)?, collection, coll, drawn?, taken, sampled, sampling, obtained,
+  collection: `co[il][il]?ec[tli](?:ed(?:on)?|[il]on), coll, drawn?, taken, sampled, sampling, obtained,
     produced, (?:sample|specimen|test) date, date of (?:sample|specimen|test|service)`,
 };
