@@ -45,12 +45,22 @@ export async function openEncryptedStorage({ cipher, keyValueStorage, secureStor
     if (unwrittenValues.get(name) === value) unwrittenValues.delete(name);
   }
 
+  /** Resolves to null for a record that is absent, corrupt or encrypted with a lost key. */
+  async function readRecord(name) {
+    const ciphertext = await readChunks(keyValueStorage, prefix + name);
+    if (!ciphertext) return null;
+    return cipher.decrypt(key, ciphertext).then(JSON.parse, () => null);
+  }
+
   return {
-    /** Resolves to null for a record that is absent, corrupt or encrypted with a lost key. */
-    async readRecord(name) {
-      const ciphertext = await readChunks(keyValueStorage, prefix + name);
-      if (!ciphertext) return null;
-      return cipher.decrypt(key, ciphertext).then(JSON.parse, () => null);
+    readRecord,
+
+    /** Resolves to every readable record whose name starts with `namePrefix`. */
+    async readRecords(namePrefix) {
+      const names = (await keyValueStorage.getAllKeys())
+        .filter((storageKey) => storageKey.startsWith(prefix + namePrefix))
+        .map((storageKey) => storageKey.slice(prefix.length, storageKey.lastIndexOf('#')));
+      return (await Promise.all([...new Set(names)].map(readRecord))).filter(Boolean);
     },
 
     async writeRecord(name, value) {

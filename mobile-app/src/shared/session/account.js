@@ -37,7 +37,12 @@ export async function openAccount(environment, { userId, token: initialToken, on
     onError: onWriteError,
   });
   const [stopPersisting, cachedUser, storedValues] = await Promise.all([
-    persistQueries({ queryClient, storage, onPersisted: writeQueue.removeIncludedWrites }),
+    persistQueries({
+      queryClient,
+      storage,
+      createId: services.createId,
+      onPersisted: writeQueue.removeIncludedWrites,
+    }),
     storage.readRecord(USER_RECORD),
     storage.readRecord(VALUES_RECORD),
   ]);
