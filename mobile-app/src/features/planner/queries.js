@@ -3,7 +3,7 @@ import { useApiMutation, useApiQuery } from '../../shared/api';
 import { useToast } from '../../shared/components';
 import { useToday } from '../../shared/session';
 
-const TEST_PLAN_KEY = ['test-plan'];
+export const TEST_PLAN_KEY = ['test-plan'];
 
 /** Never persisted, because it holds the partner's items. */
 export function useTestPlan(options) {

@@ -56,7 +56,8 @@ describe('Protocol tab', () => {
     await screen.findByText('0 of 10 done');
     await setOffline(true);
     await pressControl('checkbox', FOLIC_ACID);
-    expect(screen.getByText('1 of 10 done')).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: FOLIC_ACID })).toBeChecked();
+    await screen.findByText('1 of 10 done');
     expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);
 
     await approvePlan(plan, { FERRITIN: 12 });
@@ -73,6 +74,7 @@ describe('Protocol tab', () => {
     await setOffline(true);
     await pressControl('checkbox', FOLIC_ACID);
     await pressControl('checkbox', STRENGTH);
+    await screen.findByText('2 of 10 done');
 
     plan.server.clock.set('2027-01-16T08:00:00Z');
     await restart();
@@ -80,7 +82,16 @@ describe('Protocol tab', () => {
     expect(screen.getByLabelText(/15 Jan: 2 of 9 tasks done/)).toBeOnTheScreen();
     expect(screen.getByText('Done for this week')).toBeOnTheScreen();
     await pressControl('checkbox', STRENGTH);
-    expect(screen.getByText('0 of 10 done')).toBeOnTheScreen();
+    expect(await screen.findByText('0 of 10 done')).toBeOnTheScreen();
+  });
+
+  it('unchecks a task whose check the server refuses', async () => {
+    const { server } = await renderScreen(protocolScreens.Protocol, await createPlan());
+    await screen.findByText('0 of 10 done');
+    server.switches.errorStatus = 409;
+    await pressControl('checkbox', FOLIC_ACID);
+    expect(screen.getByRole('checkbox', { name: FOLIC_ACID })).toBeChecked();
+    await screen.findByRole('checkbox', { name: FOLIC_ACID, checked: false });
   });
 
   it('replaces a suspended task with the reason', async () => {

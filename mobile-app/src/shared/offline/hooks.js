@@ -3,7 +3,12 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useApiQuery } from '../api';
 import { useRuntime } from '../services';
-import { countUnsentWrites, overlayWrites, selectQueryWrites } from './writeQueue';
+import {
+  countUnsentWrites,
+  hasUnsentQueryWrites,
+  overlayWrites,
+  selectQueryWrites,
+} from './writeQueue';
 
 const useWriteQueue = () => useRuntime().account.writeQueue;
 
@@ -36,4 +41,9 @@ export function useEnqueueWrite() {
 
 export function useUnsentWriteCount() {
   return useStore(useWriteQueue().store, countUnsentWrites);
+}
+
+/** True while a write that changes the response of `queryKey` has not reached the server. */
+export function useHasUnsentWrites(queryKey) {
+  return useStore(useWriteQueue().store, (state) => hasUnsentQueryWrites(state, queryKey));
 }

@@ -1,5 +1,5 @@
 export { openEncryptedStorage } from './encryptedStorage';
-export { useEnqueueWrite, useQueuedQuery, useUnsentWriteCount } from './hooks';
+export { useEnqueueWrite, useHasUnsentWrites, useQueuedQuery, useUnsentWriteCount } from './hooks';
 export { createMutex } from './mutex';
 export { persistQueries } from './queryPersistence';
 export { openWriteQueue, WRITE_QUEUE_RECORD } from './writeQueue';

@@ -10,11 +10,19 @@ const MAX_RETRY_DELAY_MS = 60_000;
 
 const isUnsent = (write) => !write.isAcknowledged;
 const isRefusal = ({ status }) => status >= 400 && status < 500 && status !== 401 && status !== 429;
+const isSameKey = (queryKey, otherKey) => hashKey(queryKey) === hashKey(otherKey);
+const listAffectedKeys = (write) => [write.queryKey, ...write.invalidatedKeys];
 
 export const countUnsentWrites = ({ writes }) => writes.filter(isUnsent).length;
 
 export const selectQueryWrites = ({ writes }, queryKey) =>
-  writes.filter((write) => hashKey(write.queryKey) === hashKey(queryKey));
+  writes.filter((write) => isSameKey(write.queryKey, queryKey));
+
+export const hasUnsentQueryWrites = ({ writes }, queryKey) =>
+  writes
+    .filter(isUnsent)
+    .flatMap(listAffectedKeys)
+    .some((affectedKey) => isSameKey(affectedKey, queryKey));
 
 /** Applies to a `fetchSnapshot` result the `writes` that its response is not known to include. */
 export function overlayWrites({ includedWriteIds = [], ...body }, writes, applyWrite) {
@@ -75,7 +83,7 @@ export async function openWriteQueue({ api, queryClient, storage, createId, onEr
       await persistence;
       if (isStopped || !(await sendWrite(write))) break;
       retryDelayMs = MIN_RETRY_DELAY_MS;
-      for (const queryKey of [write.queryKey, ...write.invalidatedKeys]) {
+      for (const queryKey of listAffectedKeys(write)) {
         staleKeysByHash.set(hashKey(queryKey), queryKey);
       }
     }

@@ -1,5 +1,5 @@
 import { createTestDevice, listPeriodStarts } from '../../../testing/runtime';
-import { overlayWrites } from './writeQueue';
+import { hasUnsentQueryWrites, overlayWrites } from './writeQueue';
 
 const DATES = ['2026-12-10', '2026-11-10', '2027-01-10'];
 
@@ -41,6 +41,25 @@ test('reports a write that cannot be stored, and still sends it', async () => {
   await advanceTime(0);
   expect(device.onWriteError.mock.calls).toEqual([[expect.stringContaining("couldn't store")]]);
   expect(await listPeriodStarts(device.member)).toEqual([DATES[0]]);
+});
+
+test('an unsent write concerns only its own query and the queries that it invalidates', async () => {
+  const { enqueue, store } = device.getAccount().writeQueue;
+  const listAffectedNames = () =>
+    ['cycle', 'test-plan', 'questions'].filter((name) =>
+      hasUnsentQueryWrites(store.getState(), [name]),
+    );
+  const body = { id: device.services.createId(), periodStart: DATES[0] };
+  enqueue({
+    queryKey: ['cycle'],
+    method: 'POST',
+    url: '/cycle',
+    body,
+    invalidatedKeys: [['test-plan']],
+  });
+  expect(listAffectedNames()).toEqual(['cycle', 'test-plan']);
+  await advanceTime(0);
+  expect(listAffectedNames()).toEqual([]);
 });
 
 test('replays offline writes in order after a restart', async () => {

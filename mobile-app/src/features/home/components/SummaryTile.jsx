@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon, navigateToTab, Pressable, Text, usePrivacyMask } from '../../../shared/components';
@@ -6,7 +7,14 @@ import { radii, spacing, useTheme } from '../../../shared/theme';
 
 const MIN_TILE_WIDTH = 84;
 
-export function SummaryTile({ tabName, icon, tone, value, label, isPrivate }) {
+export const SummaryTile = memo(function SummaryTile({
+  tabName,
+  icon,
+  tone,
+  value,
+  label,
+  isPrivate,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { colors } = useTheme();
@@ -30,7 +38,7 @@ export function SummaryTile({ tabName, icon, tone, value, label, isPrivate }) {
       </Text>
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

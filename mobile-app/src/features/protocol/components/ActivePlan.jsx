@@ -3,7 +3,7 @@ import { countDaysBetween, getToday } from '@seedleaf/domain';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import { useCallback, useDeferredValue, useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, Text, usePrivacyMask } from '../../../shared/components';
 import { useFormatters } from '../../../shared/i18n';
@@ -62,8 +62,6 @@ export function ActivePlan({ protocol, scrollRef }) {
     (task) => <TaskRow key={task.key} task={task} onCheck={checkTask} />,
     [checkTask],
   );
-  // The checkbox is drawn first, and the progress card follows.
-  const deferredProtocol = useDeferredValue(protocol);
 
   const nextStepsCard = <NextStepsCard nextSteps={nextSteps} hasMarkerLinks />;
   const approvedOn = getToday(new Date(approvedAt), timeZone);
@@ -78,7 +76,7 @@ export function ActivePlan({ protocol, scrollRef }) {
         <PendingUpdateNotices suspendedTasks={protocol.suspendedTasks} scrollRef={scrollRef} />
       )}
       {hasLeadingSteps && nextStepsCard}
-      <ProgressCard protocol={deferredProtocol} />
+      <ProgressCard protocol={protocol} />
       <PillarCards tasks={tasks} renderTask={renderTask} />
       <RowCard title={t('protocol.completedThisWeek')} icon={CalendarCheck} tone="success">
         {protocol.completedWeeklyTasks.map(renderTask)}

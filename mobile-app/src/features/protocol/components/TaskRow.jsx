@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, startTransition, useOptimistic, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
@@ -8,14 +8,40 @@ import { MIN_TOUCH_SIZE, spacing } from '../../../shared/theme';
 import { MarkerLinks } from './MarkerLinks';
 import { Rationale } from './Rationale';
 
+const waitForPaint = () =>
+  new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+
+const WhyButton = memo(function WhyButton({ title, isExpanded, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <Pressable
+      label={t('protocol.task.whyLabel', { title })}
+      aria-expanded={isExpanded}
+      onPress={() => onChange(!isExpanded)}
+      style={styles.expander}
+    >
+      <Text variant="caption" color="textSecondary">
+        {t('protocol.task.why')}
+      </Text>
+      <Chevron isExpanded={isExpanded} />
+    </Pressable>
+  );
+});
+
 function TaskRowContent({ task, onCheck }) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const [isExpanded, setIsExpanded] = useState(false);
+  const [isDone, setOptimisticDone] = useOptimistic(task.done);
   const weeklyHint = task.frequency === 'weekly' ? t('protocol.task.weekly') : undefined;
 
   function handleChange(done) {
-    onCheck(task, done);
+    // `onCheck` synchronously renders every reader of the protocol, so this row is painted first.
+    startTransition(async () => {
+      setOptimisticDone(done);
+      await waitForPaint();
+      onCheck(task, done);
+    });
     if (done) haptics.playSuccess();
     else haptics.playSelection();
   }
@@ -26,28 +52,18 @@ function TaskRowContent({ task, onCheck }) {
         <Checkbox
           label={task.title}
           accessibilityHint={weeklyHint}
-          isChecked={task.done}
+          isChecked={isDone}
           onChange={handleChange}
           style={styles.checkbox}
         >
-          <Text color={task.done ? 'textMuted' : 'text'}>{task.title}</Text>
+          <Text color={isDone ? 'textMuted' : 'text'}>{task.title}</Text>
           {weeklyHint && (
             <Text variant="caption" color="textMuted">
               {weeklyHint}
             </Text>
           )}
         </Checkbox>
-        <Pressable
-          label={t('protocol.task.whyLabel', { title: task.title })}
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
-          style={styles.expander}
-        >
-          <Text variant="caption" color="textSecondary">
-            {t('protocol.task.why')}
-          </Text>
-          <Chevron isExpanded={isExpanded} />
-        </Pressable>
+        <WhyButton title={task.title} isExpanded={isExpanded} onChange={setIsExpanded} />
       </Row>
       {isExpanded && (
         <Stack gap="sm" style={styles.rationale}>
