@@ -134,6 +134,21 @@ describeContract('protocol', (server) => {
     });
   }
 
+  it('suspends a supplement whose result was corrected or deleted, but not retested', async () => {
+    const listSuspendedKeys = async () =>
+      (await getTodayProtocol(member)).inactiveTasks.map(({ key }) => key);
+    const { report } = await approveValues({ FERRITIN: 11, VITAMIN_D: 18, FOLATE: 5 });
+    await correctResult('FERRITIN', 110);
+    assert.deepEqual(await listSuspendedKeys(), ['iron']);
+    await correctResult('FERRITIN', 12);
+    assert.deepEqual(await listSuspendedKeys(), []);
+    await correctResult('FERRITIN', 11);
+    await draftValues({ FERRITIN: 110, VITAMIN_D: 35 }, '2027-01-10');
+    assert.deepEqual(await listSuspendedKeys(), []);
+    await expectSuccess(member.delete(`/reports/${report.id}`));
+    assert.deepEqual(await listSuspendedKeys(), ['vitamin_d', 'iron']);
+  });
+
   it('starts no review for a change that leaves the plan as it is', async () => {
     await approveValues({ VITAMIN_D: 18, TSH: 1.5 });
     await correctResult('TSH', 1.6);

@@ -5,11 +5,10 @@ import { getToday } from '../dates/index.js';
 import { HEALTH_PROFILE_LISTS } from '../schemas/healthProfile.js';
 import { buildProtocolBasis } from './basis.js';
 import { buildDraftContent, listReviewerDecisions, listStandingDecisions } from './draftContent.js';
-import { createFacts } from './facts.js';
 import { generateProtocol, getHighestUrgency } from './generateProtocol.js';
 import { isSameJson } from './isSameJson.js';
 import { getUrgencyRank } from './reviewQueue.js';
-import { listTaskContraindications } from './safety/taskAnalysis.js';
+import { updateSuspensions } from './suspensions.js';
 
 /** An approved version keeps its tasks for the member's history. A draft keeps only its id. */
 export function supersedeProtocol(protocol, today) {
@@ -18,20 +17,6 @@ export function supersedeProtocol(protocol, today) {
     ? { tasks: protocol.tasks.map(endTask) }
     : { tasks: [], nextSteps: [] };
   return { ...protocol, ...content, status: 'superseded', basis: null };
-}
-
-/** Suspends each task that `basis` contraindicates, and resumes one that it no longer does. */
-function updateSuspensions(approved, basis, today) {
-  const facts = createFacts(basis);
-  const updateTask = (task) => {
-    const contraindication = listTaskContraindications(task, facts).find(
-      ({ key }) => !approved.acknowledgedWarningKeys.includes(key),
-    );
-    return contraindication
-      ? { ...task, endsOn: task.endsOn ?? today, suspensionReason: contraindication.reason }
-      : { ...task, endsOn: null, suspensionReason: null };
-  };
-  return approved.tasks.map(updateTask);
 }
 
 /** Withdraws each approved next step that `basis` no longer calls for, and restores the others. */
@@ -113,7 +98,7 @@ export function reconcileProtocols(state, { results, reportId, draftId }) {
   const basis = buildProtocolBasis(user, results, today);
   const approved = state.approved && {
     ...state.approved,
-    tasks: updateSuspensions(state.approved, basis, today),
+    tasks: updateSuspensions(state.approved, { basis, results, today }),
     nextSteps: updateNextSteps(state.approved, basis, user.unitSystem),
   };
   const updates = isSameJson(approved, state.approved) ? [] : [approved];
