@@ -35,6 +35,7 @@ export function listProfileFacts(healthProfile, today) {
     { label: 'Conditions', text: describeList('conditions') },
     { label: 'Medicines', text: describeList('medicines') },
     { label: 'Supplements', text: describeList('supplements') },
+    { label: 'Allergies', text: describeList('allergies') },
   ];
 }
 

@@ -37,6 +37,7 @@ describe('visit summary PDF', () => {
         conceptionStage: 'trying',
         tryingSince: '2026-05',
         medicines: ['metformin'],
+        otherAllergies: 'Penicillin',
       },
       rows: [
         { markerCode: 'TSH', value: 2.15, unit: 'µIU/mL', labRefLow: 0.27, labRefHigh: 4.2 },
@@ -60,6 +61,7 @@ describe('visit summary PDF', () => {
       'Female, age 32',
       '8 months, since May 2026',
       'Metformin',
+      'Penicillin',
       'Mean 30 days over 3 cycles · Shortest 29, longest 31 days',
       'Vitamin D 41 nmol/L 50 – 200 Low was 30 14 Dec 2026 8 Laboratoire Émile',
       'TSH 2.15 µIU/mL 0.27 – 4.2',
@@ -103,7 +105,7 @@ describe('visit summary PDF', () => {
       );
       assert.equal(pages.length, 1);
       for (const { name } of markers) assert.ok(pages[0].includes(`${name} 8`), name);
-      assert.equal(pages[0].match(/Examplemedicine 125 µg da LAST/g).length, 3);
+      assert.equal(pages[0].match(/Examplemedicine 125 µg da LAST/g).length, 4);
     });
   }
 
