@@ -43,6 +43,8 @@ it(
     const directory = `/proc/${server.child.pid}/root${FILE_STORAGE_DIRECTORY}`;
     const [earlierMember, member] = [await server.createMember(), await server.createMember()];
     const journey = await runJourney(earlierMember, await server.createStaff('reviewer'));
+    // The journey's deleted report would otherwise free its space after the volume is filled.
+    await assertStorageConsistent(deployment, directory);
 
     // The space left holds the PDF, but neither its crops nor an export.
     const fillerPath = path.join(directory, 'filler');
