@@ -1,12 +1,11 @@
 // The commands that an operator runs, as real processes.
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { get } from 'node:https';
-import path from 'node:path';
 import { after, afterEach, before, describe, it } from 'node:test';
 import { expectSuccess } from '../testing/apiClient.js';
+import { createCertificate } from '../testing/certificates.js';
 import { createTestDatabase, getDatabaseUrl } from '../testing/databases.js';
 import {
   API_COMMAND,
@@ -39,17 +38,6 @@ async function runToExit(command, { settings, input = '' } = {}) {
   const handle = deployment.runCommand(command, settings);
   handle.child.stdin.end(input);
   return `${await handle.exitStatus}: ${handle.output.trim()}`;
-}
-
-function createCertificate(name) {
-  const [certificateFile, keyFile] = ['crt', 'key'].map((extension) =>
-    path.join(deployment.directory, `${name}.${extension}`),
-  );
-  const options =
-    'req -x509 -newkey ed25519 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
-  const args = [...options.split(' '), '-out', certificateFile, '-keyout', keyFile];
-  execFileSync('openssl', args, { stdio: 'pipe' });
-  return { TLS_CERTIFICATE_FILE: certificateFile, TLS_KEY_FILE: keyFile };
 }
 
 describe('npm start and npm run worker', () => {
@@ -99,7 +87,7 @@ describe('npm start and npm run worker', () => {
   }
 
   it('serve only TLS when given a certificate', async () => {
-    const certificate = createCertificate('server');
+    const certificate = createCertificate(deployment.directory, 'server');
     const { url } = await deployment.startProcess(API_COMMAND, { ...API_ONLY, ...certificate });
     const ca = readFileSync(certificate.TLS_CERTIFICATE_FILE);
     const [response] = await once(get(`${url}/health`, { ca }), 'response');
@@ -109,7 +97,9 @@ describe('npm start and npm run worker', () => {
   });
 
   it('refuse an unusable setting by name, without printing a secret', async () => {
-    const [first, second] = ['first', 'second'].map(createCertificate);
+    const [first, second] = ['first', 'second'].map((name) =>
+      createCertificate(deployment.directory, name),
+    );
     const cases = {
       FILE_ENCRYPTION_KEY: { FILE_ENCRYPTION_KEY: 'secret-value' },
       DATABASE_URL: { DATABASE_URL: getDatabaseUrl('seedleaf_test_absent') },

@@ -33,7 +33,7 @@ export function waitForJob(member, url) {
 /** Production settings for real processes: `databaseUrl`, a new directory, key and SMTP server. */
 export async function createDeployment(databaseUrl) {
   const directory = await mkdtemp(path.join(tmpdir(), 'seedleaf-deployment-'));
-  const smtpServer = await startSmtpServer();
+  const smtpServer = await startSmtpServer(directory);
   const database = createDatabasePool({ databaseUrl, logger: pino({ enabled: false }) });
   const settings = {
     DATABASE_URL: databaseUrl,

@@ -1,12 +1,20 @@
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
+import { createCertificate } from './certificates.js';
 
-/** An SMTP server on loopback. Each entry of `messages` is `{ recipient, source }`. */
-export async function startSmtpServer() {
+/**
+ * An SMTP server on loopback that offers STARTTLS with a self-signed certificate, as local relays
+ * do. Each entry of `messages` is `{ recipient, source }`.
+ */
+export async function startSmtpServer(certificateDirectory) {
+  const { TLS_CERTIFICATE_FILE, TLS_KEY_FILE } = createCertificate(certificateDirectory, 'smtp');
   const messages = [];
   const server = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    cert: readFileSync(TLS_CERTIFICATE_FILE),
+    key: readFileSync(TLS_KEY_FILE),
+    disabledCommands: ['AUTH'],
     disableReverseLookup: true,
     onData(stream, { envelope }, callback) {
       text(stream).then((source) => {
