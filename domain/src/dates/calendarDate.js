@@ -1,5 +1,9 @@
-// A calendar date is a YYYY-MM-DD string, so `<` and `>` order dates. Arithmetic runs in UTC,
+// A calendar date is a YYYY-MM-DD string, so `<` and `>` order dates. Day arithmetic runs in UTC,
 // where every day has 24 hours: no result depends on the process's time zone.
+import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
 const MILLISECONDS_PER_DAY = 86_400_000;
 
 const padNumber = (number, length) => String(number).padStart(length, '0');
@@ -18,10 +22,7 @@ export function addDays(date, dayCount) {
 
 /** Clamps to the last day of a shorter month: 31 January plus one month is 28 or 29 February. */
 export function addMonths(date, monthCount) {
-  const [year, month, day] = date.split('-').map(Number);
-  const sameDay = Date.UTC(year, month - 1 + monthCount, day);
-  const lastDay = Date.UTC(year, month + monthCount, 0);
-  return formatUtcDate(Math.min(sameDay, lastDay));
+  return formatISO(addMonthsToDate(parseISO(date), monthCount), { representation: 'date' });
 }
 
 /** Negative when `endDate` precedes `startDate`. */

@@ -1,4 +1,4 @@
-import { getMarker, URGENCY_LEVELS } from '../markers/index.js';
+import { getMarker, sortAttentionFirst, sortByUrgency } from '../markers/index.js';
 
 // The side of the optimal range on which daily habits can help an in-range result. Hormone and
 // semen results within the reference range call for no action, so they are never a focus.
@@ -9,11 +9,7 @@ function isFocus({ markerCode, status, direction, referral }) {
   return direction === ACTIONABLE_DIRECTIONS[getMarker(markerCode).category];
 }
 
-function getPriority({ status, referral }) {
-  return 2 * URGENCY_LEVELS.indexOf(referral?.urgency) + Number(status === 'attention');
-}
-
-/** Selects from `latestResults` those to focus on next, most pressing first. */
+/** Selects from `latestResults` those to focus on next, most urgent first. */
 export function selectFocusResults(latestResults) {
-  return latestResults.filter(isFocus).sort((a, b) => getPriority(b) - getPriority(a));
+  return sortByUrgency(sortAttentionFirst(latestResults.filter(isFocus)));
 }

@@ -9,6 +9,7 @@ export { removeFloatError } from './numbers.js';
 export * from './resultRecords.js';
 export * from './rowEdits.js';
 export { scoreResult } from './scoreResult.js';
+export * from './sorting.js';
 export {
   convertFromCanonical,
   convertToCanonical,

@@ -4,7 +4,7 @@ import {
   MARKER_CATEGORIES,
   MARKER_CODES,
 } from './catalogue/index.js';
-import { URGENCY_LEVELS } from './constants.js';
+import { sortByUrgency } from './sorting.js';
 
 // "Latest" means collection date. Of two results collected on one date, the earlier list element
 // wins: the servers list the most recently saved result first.
@@ -31,10 +31,7 @@ export function getLatestResults(results) {
 
 /** Returns the latest results that are past a referral threshold, most urgent first. */
 export function listReferrals(results) {
-  const getUrgencyIndex = ({ referral }) => URGENCY_LEVELS.indexOf(referral.urgency);
-  return getLatestResults(results)
-    .filter(({ referral }) => referral)
-    .sort((a, b) => getUrgencyIndex(b) - getUrgencyIndex(a));
+  return sortByUrgency(getLatestResults(results).filter(({ referral }) => referral));
 }
 
 /** `fillPercent` is null, not 0, for a category without a scored result. */
@@ -53,8 +50,4 @@ export function buildRings(results, sexAtBirth) {
     };
   };
   return Object.fromEntries(MARKER_CATEGORIES.map((category) => [category, buildRing(category)]));
-}
-
-export function buildResultsResponse(results, user) {
-  return { results, rings: buildRings(results, user.sexAtBirth) };
 }

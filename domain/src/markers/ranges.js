@@ -19,7 +19,7 @@ function intersectRanges(ranges) {
   return limits[0] <= limits[1] ? toRange(limits.map(toBound)) : null;
 }
 
-function uniteRanges(ranges) {
+function getRangeUnion(ranges) {
   return toRange([Math.min(...ranges.map(getLow)), Math.max(...ranges.map(getHigh))].map(toBound));
 }
 
@@ -40,7 +40,7 @@ function selectDefaultRange(marker, { sexAtBirth, age, cyclePhase }) {
 }
 
 /** Returns the bounds on which all `ranges` agree, or null. */
-function findUnanimousRange(ranges) {
+function findCommonRange(ranges) {
   const distinctBounds = new Set(ranges.map((range) => `${getLow(range)}:${getHigh(range)}`));
   return distinctBounds.size === 1 ? ranges[0] : null;
 }
@@ -60,7 +60,7 @@ function selectPrintedRange(printedRanges, { sexAtBirth, age, cyclePhase }) {
   );
   const phaseRanges = sexAtBirth === 'female' ? candidates.filter((range) => range.cyclePhase) : [];
   if (phaseRanges.length > 0 && (cyclePhase ?? 'unknown') === 'unknown') {
-    const union = uniteRanges(phaseRanges);
+    const union = getRangeUnion(phaseRanges);
     return { range: isUsableRange(union) ? union : null, isUnclear: true };
   }
 
@@ -69,8 +69,7 @@ function selectPrintedRange(printedRanges, { sexAtBirth, age, cyclePhase }) {
       ? filterByPhase(phaseRanges, 'cyclePhase', cyclePhase)
       : candidates.filter((range) => !range.cyclePhase);
   const range =
-    findUnanimousRange(matches) ??
-    findUnanimousRange(matches.filter(({ tier }) => tier === 'normal'));
+    findCommonRange(matches) ?? findCommonRange(matches.filter(({ tier }) => tier === 'normal'));
   return { range, isUnclear: range === null };
 }
 

@@ -1,7 +1,8 @@
 import { getMarker, isMarkerForSex } from './catalogue/index.js';
-import { SCORING_FLAGS, URGENCY_LEVELS } from './constants.js';
+import { SCORING_FLAGS } from './constants.js';
 import { roundToDecimals } from './numbers.js';
 import { resolveRanges } from './ranges.js';
+import { sortByUrgency } from './sorting.js';
 import { convertToCanonical, findConversion, isPlausibleValue } from './units.js';
 
 // Moves a rounded value past a bound that it equals; smaller than any scoring resolution.
@@ -56,13 +57,13 @@ function getPrintedRangeSign({ markerCode, value, unit }, labRange) {
 
 /** A limit such as "<20" cannot show that a value is high, so only a matching direction counts. */
 function findReferral(marker, value, comparator, { sexAtBirth, cyclePhase }) {
-  const [threshold] = marker.referrals
+  const passedThresholds = marker.referrals
     .filter(
       ({ sex = sexAtBirth, phase = cyclePhase }) => sex === sexAtBirth && phase === cyclePhase,
     )
     .filter(({ when }) => when.startsWith(comparator ?? ''))
-    .filter(({ when, value: limit }) => OPERATORS[when](value, limit))
-    .sort((a, b) => URGENCY_LEVELS.indexOf(b.urgency) - URGENCY_LEVELS.indexOf(a.urgency));
+    .filter(({ when, value: limit }) => OPERATORS[when](value, limit));
+  const [threshold] = sortByUrgency(passedThresholds);
   if (!threshold) return null;
   return { urgency: threshold.urgency, direction: threshold.when.startsWith('<') ? 'low' : 'high' };
 }

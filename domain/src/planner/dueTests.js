@@ -35,8 +35,8 @@ function wasDrawnOnUnsuitableDay({ cyclePhase, cycleDay, status }, kind) {
     : cyclePhase !== 'early_follicular';
 }
 
-/** The last result, unless it is in range but badly timed and a valid earlier one can stand. */
-function findDecidingResult(results, markerCode, { kind }, today) {
+/** The last result, unless it is in range but badly timed and an earlier one is still valid. */
+function findEffectiveResult(results, markerCode, { kind }, today) {
   const isValid = ({ status, measuredOn }) =>
     status !== 'attention' && addMonths(measuredOn, ONE_YEAR.delayMonths) > today;
   const isUninformative = (result) => isValid(result) && wasDrawnOnUnsuitableDay(result, kind);
@@ -59,7 +59,7 @@ function selectRetest(result, rule, healthProfile) {
 
 function findDueTest(markerCode, { sexAtBirth, results, healthProfile }, today) {
   const rule = getTestRule(markerCode, sexAtBirth);
-  const result = findDecidingResult(results, markerCode, rule, today);
+  const result = findEffectiveResult(results, markerCode, rule, today);
   const test = {
     markerCode,
     kind: rule.kind,

@@ -1,3 +1,5 @@
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { parseISO } from 'date-fns/parseISO';
 import { getCycleStatistics } from '../cycle/index.js';
 import { listHealthProfileEntries } from '../schemas/healthProfile.js';
 import { formatCount, formatDate, formatMonth } from './summaryText.js';
@@ -12,13 +14,11 @@ const STAGE_LABELS = {
 
 const joinParts = (parts) => parts.filter(Boolean).join(' · ');
 
-const getMonthIndex = (date) => 12 * date.slice(0, 4) + Number(date.slice(5, 7));
-
 function describeTimeTrying({ conceptionStage, tryingSince }, today) {
   if (conceptionStage !== 'trying' || !tryingSince) {
     return STAGE_LABELS[conceptionStage] ?? 'Not recorded';
   }
-  const monthCount = getMonthIndex(today) - getMonthIndex(tryingSince);
+  const monthCount = differenceInCalendarMonths(parseISO(today), parseISO(tryingSince));
   const duration = monthCount > 0 ? formatCount(monthCount, 'month') : 'Under a month';
   return `${duration}, since ${formatMonth(tryingSince)}`;
 }

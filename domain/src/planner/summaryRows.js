@@ -5,7 +5,8 @@ import {
   getMarker,
   getMarkerHistory,
   MARKER_CODES,
-  URGENCY_LEVELS,
+  sortAttentionFirst,
+  sortByUrgency,
 } from '../markers/index.js';
 import { findLastResult } from './dueTests.js';
 import { formatDate, formatRange, formatValue } from './summaryText.js';
@@ -64,12 +65,8 @@ function buildRow(result, { sexAtBirth, results, cycleHistory }) {
 
 /** One row per latest scored result: those that need attention first, each group by urgency. */
 export function listResultRows(person) {
-  const getPriority = ({ status, referral }) =>
-    (status === 'attention' ? URGENCY_LEVELS.length + 1 : 0) +
-    URGENCY_LEVELS.indexOf(referral?.urgency);
-  return getLatestResults(person.results)
-    .sort((a, b) => getPriority(b) - getPriority(a))
-    .map((result) => buildRow(result, person));
+  const results = sortAttentionFirst(sortByUrgency(getLatestResults(person.results)));
+  return results.map((result) => buildRow(result, person));
 }
 
 /** The latest results with an unknown unit or outside the catalogue, as one text; '' for none. */

@@ -61,7 +61,7 @@ function groupBloodVisits(visits) {
   ];
 }
 
-/** One sample yields every semen value, so the most pressing of `tests` sets the window. */
+/** One sample yields every semen value, so the most urgent of `tests` sets the window. */
 function createSemenVisits(tests, today) {
   const [firstVisit] = tests
     .map((test) => createSingleTestVisit(test, 'semen', today))

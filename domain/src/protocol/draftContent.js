@@ -47,10 +47,10 @@ export function listReviewerDecisions({ removedTaskKeys, tasks }) {
 }
 
 /**
- * The decisions on `protocol` that still stand under `basis`. A decision lapses when the rule's
+ * The decisions on `protocol` that remain valid under `basis`. A decision expires when the rule's
  * task or a linked result has changed, so that no draft quotes an outdated value.
  */
-export function listStandingDecisions(protocol, basis) {
+export function listValidDecisions(protocol, basis) {
   if (!protocol) return { removedTaskKeys: [], reviewerTasks: [] };
   const previousCandidates = listCandidateTasks(protocol.basis);
   const candidates = listCandidateTasks(basis);

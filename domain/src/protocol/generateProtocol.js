@@ -1,4 +1,4 @@
-import { URGENCY_LEVELS } from '../markers/index.js';
+import { sortByUrgency } from '../markers/index.js';
 import { PILLARS } from '../schemas/protocol.js';
 import { createFacts } from './facts.js';
 import { FOOD_RULES } from './rules/foodRules.js';
@@ -27,12 +27,6 @@ const RULES_BY_PILLAR = {
 const TASK_LIMITS = { daily: 8, weekly: 3 };
 
 const joinSentences = (sentences) => sentences.filter(Boolean).join(' ');
-
-/** The most urgent `urgency` among `items`, or null. */
-export function getHighestUrgency(items) {
-  const indexes = items.map(({ urgency }) => URGENCY_LEVELS.indexOf(urgency));
-  return URGENCY_LEVELS[Math.max(...indexes)] ?? null;
-}
 
 function applyRule(rule, pillar, facts) {
   const linkedMarkerCodes = rule.findMarkers?.(facts) ?? [];
@@ -84,7 +78,7 @@ function selectTasks(candidates) {
 function applyReferralRule({ key, markerCodes, title, advice, getCaution, source }, facts) {
   const linkedMarkerCodes = markerCodes.filter(facts.needsClinician);
   if (linkedMarkerCodes.length === 0) return [];
-  const urgency = getHighestUrgency(linkedMarkerCodes.map(facts.getResult)) ?? 'routine';
+  const urgency = sortByUrgency(linkedMarkerCodes.map(facts.getResult))[0].urgency ?? 'routine';
   const why = joinSentences([
     ...linkedMarkerCodes.map(facts.describeResult),
     urgency === 'urgent' ? URGENT_ADVICE : advice,
@@ -103,10 +97,7 @@ function listNextSteps(facts) {
     linkedMarkerCodes: [],
     source: rule.source,
   }));
-  return [...referralSteps, ...profileSteps].sort(
-    (first, second) =>
-      URGENCY_LEVELS.indexOf(second.urgency) - URGENCY_LEVELS.indexOf(first.urgency),
-  );
+  return sortByUrgency([...referralSteps, ...profileSteps]);
 }
 
 /** Returns `{ tasks, nextSteps }` for `basis`, quoting results in `unitSystem`. */

@@ -4,8 +4,8 @@
 import { getToday } from '../dates/index.js';
 import { HEALTH_PROFILE_LISTS } from '../schemas/healthProfile.js';
 import { buildProtocolBasis } from './basis.js';
-import { buildDraftContent, listReviewerDecisions, listStandingDecisions } from './draftContent.js';
-import { generateProtocol, getHighestUrgency } from './generateProtocol.js';
+import { buildDraftContent, listReviewerDecisions, listValidDecisions } from './draftContent.js';
+import { generateProtocol } from './generateProtocol.js';
 import { isSameJson } from './isSameJson.js';
 import { getUrgencyRank } from './reviewQueue.js';
 import { updateSuspensions } from './suspensions.js';
@@ -34,16 +34,16 @@ function updateNextSteps(approved, basis, unitSystem) {
 function isOutdated(approved, basis) {
   const decisions = listReviewerDecisions(approved);
   const getPlan = (planBasis) => generateProtocol(planBasis, decisions);
-  // The rules cannot weigh free text at all, nor the profile against a reviewer's own tasks.
-  const getUnweighedProfile = ({ healthProfile }) =>
+  // The rules cannot evaluate free text at all, nor the profile against a reviewer's own tasks.
+  const getUnevaluatedProfile = ({ healthProfile }) =>
     decisions.reviewerTasks.length > 0
       ? healthProfile
       : Object.values(HEALTH_PROFILE_LISTS).map(({ textField }) => healthProfile[textField]);
   return (
     approved.tasks.some(({ suspensionReason }) => suspensionReason) ||
     !isSameJson(getPlan(approved.basis), getPlan(basis)) ||
-    !isSameJson(getUnweighedProfile(approved.basis), getUnweighedProfile(basis)) ||
-    countDecisions(listStandingDecisions(approved, basis)) < countDecisions(decisions)
+    !isSameJson(getUnevaluatedProfile(approved.basis), getUnevaluatedProfile(basis)) ||
+    countDecisions(listValidDecisions(approved, basis)) < countDecisions(decisions)
   );
 }
 
@@ -56,7 +56,7 @@ function createDraft(
   { user, approved, draft, lastApprovedVersion, now },
   { id, basis, basedOnReportId },
 ) {
-  const decisions = listStandingDecisions(draft ?? approved, basis);
+  const decisions = listValidDecisions(draft ?? approved, basis);
   const content = buildDraftContent(basis, user.unitSystem, decisions);
   return {
     ...content,
@@ -67,7 +67,7 @@ function createDraft(
     basis,
     status: 'in_review',
     revision: 1,
-    urgencyRank: getUrgencyRank(getHighestUrgency(content.nextSteps)),
+    urgencyRank: getUrgencyRank(content.nextSteps[0]?.urgency),
     reviewerId: null,
     editorId: null,
     reviewNote: draft?.reviewNote ?? null,

@@ -21,7 +21,7 @@ export async function signUp(outerContext, { email, password }) {
   });
 }
 
-/** The operator vouches for a staff address, so it starts verified. */
+/** A staff address comes from the operator, so it starts verified. */
 export async function createStaffAccount(context, { email, password, role, displayName }) {
   const passwordHash = await hashNewPassword(password, { email, field: 'password' });
   const verifiedAt = context.clock.now();

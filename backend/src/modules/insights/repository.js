@@ -10,7 +10,7 @@ export function listInsights(database, userId) {
 }
 
 /** Pages by id through members whose latest insight precedes `month`; '' stands for none. */
-export function listMembersBehind(database, { month, afterId, limit }) {
+export function listMembersMissingMonth(database, { month, afterId, limit }) {
   return queryRows(
     database,
     `select id, time_zone, created_at, latest_month

@@ -70,7 +70,7 @@ export async function generateInsights(context, batchSize = DEFAULT_BATCH_SIZE) 
   let members = [];
   do {
     const page = { month, afterId: members.at(-1)?.id ?? MIN_UUID, limit: batchSize };
-    members = await repository.listMembersBehind(context.database, page);
+    members = await repository.listMembersMissingMonth(context.database, page);
     const dueMembers = members.filter((member) => isInsightDue(member, member.latestMonth, now));
     if (dueMembers.length > 0) {
       await runTransaction(context, (batchContext) =>

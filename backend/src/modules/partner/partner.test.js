@@ -7,7 +7,6 @@ import { approvePlan, createCheck, getTodayProtocol } from '../../../testing/pro
 import { saveResults } from '../../../testing/results.js';
 import { useTestServer } from '../../../testing/testServer.js';
 import { DAY_MS } from '../../infrastructure/clock.js';
-import { isUniqueViolation } from '../../infrastructure/database.js';
 import { RATE_LIMITS } from '../../infrastructure/http/rateLimits.js';
 import { activateLink, findInvite, insertInvite } from './linkRepository.js';
 import { getSharedPartnerData } from './service.js';
@@ -56,10 +55,10 @@ for (const [title, indexPairs] of [
     const responses = await Promise.all(
       indexPairs.map(([joiner, inviter]) => joinMember(members[joiner], members[inviter])),
     );
-    const unrefusedStatuses = responses
+    const acceptedStatuses = responses
       .map(({ status }) => status)
       .filter((status) => ![404, 409].includes(status));
-    assert.deepEqual(unrefusedStatuses, [200]);
+    assert.deepEqual(acceptedStatuses, [200]);
   });
 }
 
@@ -68,7 +67,9 @@ it('refuses a second link in the database itself', async () => {
   await expectSuccess(joinMember(joiner, inviter));
   const { database, clock } = server.context;
   const { id } = await findInvite(database, stranger.invite.inviteCode);
-  await assert.rejects(activateLink(database, id, inviter.user.id, clock.now()), isUniqueViolation);
+  await assert.rejects(activateLink(database, id, inviter.user.id, clock.now()), {
+    constraint: 'partner_link_members_pkey',
+  });
 });
 
 it('reports a code collision instead of issuing one code twice', async () => {

@@ -14,7 +14,7 @@ const SIGNATURE_BYTES = 4096;
 /** `fileSize` exceeds the report's limit so that `assertUploadLimits` sees the excess and names it. */
 export const MULTIPART_LIMITS = { fileSize: MAX_REPORT_BYTES + 1, fieldSize: 4096, parts: 32 };
 
-/** Yields the items of a part of the request's body, and blames the request for any error. */
+/** Yields the items of a part of the request's body, and converts any error to a 400. */
 async function* readBody(iterable) {
   try {
     yield* iterable;
