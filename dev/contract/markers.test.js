@@ -45,6 +45,15 @@ describeContract('markers', (server) => {
     assert.equal(rings.vitamin.fillPercent, 100);
   });
 
+  it('lists text with JSON metacharacters and a small value unchanged', async () => {
+    const member = await server.createMember();
+    const labName = 'Zoë "Lab" \\ µ ]}';
+    await saveResults(member, '2026-12-14', { TSH: 0.00005 }, labName);
+    const result = await getLatestResult(member);
+    assert.deepEqual([result.labName, result.value], [labName, 0.00005]);
+    assert.deepEqual(await editResult(member, result, {}), result);
+  });
+
   it("keeps the laboratory's range in its own unit when the value's unit changes", async () => {
     const member = await server.createMember();
     const { VITAMIN_D } = await saveResults(member, '2026-12-14', {

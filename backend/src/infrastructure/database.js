@@ -38,7 +38,8 @@ function getStatement(sql) {
   return statementsBySql.get(sql);
 }
 
-const convertToCamelCase = (name) => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+export const convertToCamelCase = (name) =>
+  name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 
 /** Runs `sql` as a prepared statement, so `sql` must be constant. Row keys are in camelCase. */
 export async function queryRows(database, sql, values) {

@@ -1,4 +1,4 @@
-import { applyMemberChanges, buildResultsResponse, resultChangesSchema } from '@seedleaf/domain';
+import { applyMemberChanges, buildRings, resultChangesSchema } from '@seedleaf/domain';
 import { deleteResults, getResult, listResults, updateResults } from '../resultStore.js';
 
 const rescoreResults = (context, { user }) => updateResults(context, user, {});
@@ -6,9 +6,10 @@ const rescoreResults = (context, { user }) => updateResults(context, user, {});
 export const markersModule = {
   registerRoutes(app, context) {
     const roles = ['member'];
-    app.get('/results', { roles }, ({ user }) =>
-      buildResultsResponse(listResults(context, user.id), user),
-    );
+    app.get('/results', { roles }, ({ user }) => {
+      const results = listResults(context, user.id);
+      return { results, rings: buildRings(results, user.sexAtBirth) };
+    });
     app.patch(
       '/results/:id',
       { roles, body: resultChangesSchema },

@@ -1,4 +1,4 @@
-import { queryRow, queryRows } from '../../infrastructure/database.js';
+import { convertToCamelCase, queryRow, queryRows } from '../../infrastructure/database.js';
 
 const WRITABLE_COLUMNS = `
   report_id, measured_on, lab_name, marker_code, printed_name, value, comparator, unit,
@@ -9,6 +9,10 @@ const WRITABLE_COLUMNS = `
 
 const SELECT_RESULTS = `select id, ${WRITABLE_COLUMNS} from results`;
 const NEWEST_FIRST = 'measured_on desc, sequence_number desc';
+const ALIASED_COLUMNS = WRITABLE_COLUMNS.replace(
+  /\w+/g,
+  (name) => `${name} as "${convertToCamelCase(name)}"`,
+);
 
 const toColumnName = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
@@ -25,6 +29,21 @@ export function listResults(database, userId) {
   return queryRows(database, `${SELECT_RESULTS} where user_id = $1 order by ${NEWEST_FIRST}`, [
     userId,
   ]);
+}
+
+/** The rows of `listResults` as the text `resultsJson`, and `latestResults` from the same snapshot. */
+export function getSerializedResults(database, userId) {
+  return queryRow(
+    database,
+    `select
+       (select coalesce(json_agg(result), '[]')::text from (
+          select id, ${ALIASED_COLUMNS} from results where user_id = $1 order by ${NEWEST_FIRST}
+        ) result) as results_json,
+       (select coalesce(json_agg(result), '[]') from (
+          select marker_code as "markerCode", status from latest_results where user_id = $1
+        ) result) as latest_results`,
+    [userId],
+  );
 }
 
 export function listReportResults(database, userId, reportId) {

@@ -1,12 +1,11 @@
 import {
-  buildResultsResponse,
   idParamsSchema,
   resultChangesSchema,
   resultSchema,
   resultsResponseSchema,
 } from '@seedleaf/domain';
 import { emptyResponseSchema } from '../../infrastructure/http/schemas.js';
-import { deleteResult, editResult, listResults } from './service.js';
+import { deleteResult, editResult, getResultsResponseJson } from './service.js';
 
 export function registerRoutes(app, context) {
   const config = { roles: ['member'] };
@@ -20,7 +19,10 @@ export function registerRoutes(app, context) {
         response: { 200: resultsResponseSchema },
       },
     },
-    async ({ user }) => buildResultsResponse(await listResults(context, user.id), user),
+    ({ user }, reply) => {
+      reply.type('application/json');
+      return getResultsResponseJson(context, user);
+    },
   );
 
   app.patch(

@@ -4,6 +4,7 @@ import {
   applyMemberChanges,
   applyReviewerChanges,
   buildResult,
+  buildRings,
   createNotFoundError,
   rescoreResult,
 } from '@seedleaf/domain';
@@ -14,6 +15,13 @@ import * as repository from './repository.js';
 
 export function listResults({ database }, userId) {
   return repository.listResults(database, userId);
+}
+
+/** The body of `GET /results` as JSON text. Parsing a long history would block the event loop. */
+export async function getResultsResponseJson({ database }, user) {
+  const { resultsJson, latestResults } = await repository.getSerializedResults(database, user.id);
+  const rings = buildRings(latestResults, user.sexAtBirth);
+  return `{"results":${resultsJson},"rings":${JSON.stringify(rings)}}`;
 }
 
 export function listReportResults({ database }, userId, reportId) {
