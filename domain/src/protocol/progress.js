@@ -1,28 +1,35 @@
 import { addDays } from '../dates/index.js';
-import { getHistoryStart, HISTORY_DAY_COUNT, listKnownTasks } from './todayProtocol.js';
+import {
+  getHistoryStart,
+  HISTORY_DAY_COUNT,
+  listDoneKeys,
+  listKnownTasks,
+} from './todayProtocol.js';
 
 export function getTodayProgress({ date, tasks }) {
   return { date, doneCount: tasks.filter(({ done }) => done).length, taskCount: tasks.length };
 }
 
 /** Counts the version in use on `date`. A weekly task counts only on the day that it was done. */
-function getPastProgress(todayProtocol, date) {
-  const checks = todayProtocol.checks.filter((check) => check.date === date);
-  const tasks = listKnownTasks(todayProtocol)
-    .filter(({ startsOn, endsOn }) => startsOn <= date && (!endsOn || date < endsOn))
-    .map(({ key, frequency }) => ({
-      frequency,
-      done: checks.some(({ taskKey }) => taskKey === key),
-    }))
-    .filter(({ frequency, done }) => frequency === 'daily' || done);
-  return getTodayProgress({ date, tasks });
+function getPastProgress(tasks, checks, date) {
+  const doneKeys = listDoneKeys(checks, date);
+  const progress = { date, doneCount: 0, taskCount: 0 };
+  for (const { key, frequency, startsOn, endsOn } of tasks) {
+    const isInUse = startsOn <= date && (!endsOn || date < endsOn);
+    if (!isInUse) continue;
+    const isDone = doneKeys.includes(key);
+    if (isDone) progress.doneCount += 1;
+    if (isDone || frequency === 'daily') progress.taskCount += 1;
+  }
+  return progress;
 }
 
 /** `{ date, doneCount, taskCount }` for the 7 days that end with the date of `todayProtocol`. */
 export function listWeekProgress(todayProtocol) {
   const startDate = getHistoryStart(todayProtocol.date);
+  const tasks = listKnownTasks(todayProtocol);
   const pastDays = Array.from({ length: HISTORY_DAY_COUNT - 1 }, (_, index) =>
-    getPastProgress(todayProtocol, addDays(startDate, index)),
+    getPastProgress(tasks, todayProtocol.checks, addDays(startDate, index)),
   );
   return [...pastDays, getTodayProgress(todayProtocol)];
 }

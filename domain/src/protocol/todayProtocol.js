@@ -7,6 +7,10 @@ export function getHistoryStart(today) {
   return addDays(today, 1 - HISTORY_DAY_COUNT);
 }
 
+export function listDoneKeys(checks, date) {
+  return checks.filter((check) => check.date === date).map(({ taskKey }) => taskKey);
+}
+
 function getProtocolState({ version, hasOpenDraft }) {
   if (version !== null) return 'active';
   return hasOpenDraft ? 'in_review' : 'empty';
@@ -20,6 +24,7 @@ function getProtocolState({ version, hasOpenDraft }) {
 export function buildTodayProtocol(schedule, date) {
   const { version, approvedAt, hasOpenDraft, checks } = schedule;
   const weekStart = getWeekStart(date);
+  const doneKeys = listDoneKeys(checks, date);
   const lists = { tasks: [], completedWeeklyTasks: [], inactiveTasks: [] };
   for (const task of schedule.tasks) {
     const { id, key, title, frequency, startsOn, endsOn, suspensionReason } = task;
@@ -27,8 +32,7 @@ export function buildTodayProtocol(schedule, date) {
       lists.inactiveTasks.push({ id, key, title, frequency, startsOn, endsOn, suspensionReason });
       continue;
     }
-    const taskChecks = checks.filter(({ taskKey }) => taskKey === key);
-    const done = taskChecks.some((check) => check.date === date);
+    const done = doneKeys.includes(key);
     const { pillar, why, linkedMarkerCodes, evidence, source } = task;
     const item = {
       id,
@@ -46,7 +50,7 @@ export function buildTodayProtocol(schedule, date) {
     const earlierCheck =
       frequency === 'weekly' &&
       !done &&
-      taskChecks.find((check) => check.date >= weekStart && check.date < date);
+      checks.find((check) => check.taskKey === key && check.date >= weekStart && check.date < date);
     if (earlierCheck)
       lists.completedWeeklyTasks.push({ ...item, done: true, doneOn: earlierCheck.date });
     else lists.tasks.push(item);
