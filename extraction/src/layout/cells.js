@@ -108,7 +108,8 @@ export function locateSpan(cell, start, end) {
   for (const { text, confidence, characterConfidences } of parts) {
     for (let index = 0; index < text.length; index++) {
       const probability = characterConfidences?.[index] ?? confidence;
-      span.confidence = Math.min(span.confidence, probability);
+      // The recogniser divides a stroke's probability among "l", "I" and "1".
+      if (!'lI1'.includes(text[index])) span.confidence = Math.min(span.confidence, probability);
       if (text[index] >= '0' && text[index] <= '9')
         span.digitConfidence = Math.min(span.digitConfidence, probability);
     }

@@ -16,7 +16,7 @@ const MAX_CHARACTER_WIDTH = 1.1;
 const LABEL_PATTERN = /\d{5}|\d:\d\d|\d([./-])\w+\1\d\d|^(?:19|20)\d\d\W*$/;
 const QUANTITY_PATTERN = /(?<![a-z\d])\d|\d[.,]\d|[<>≤≥]/i;
 const INTEGER_PATTERN = /(?<![\d.,])\d{2,}(?![.,]?\d)/;
-const NARROW_LETTER_PATTERN = /[filt]{3}|[Mm]il|mol?\//;
+const NARROW_LETTER_PATTERN = /[filt]{3}|rr.?t|rti|[Mm]il|mol?\//;
 // A unit that has lost its slash or its denominator, such as "mUL" or "nmol/".
 const INCOMPLETE_UNIT_PATTERN = /^\W?[a-zμ]{1,3}(?:u|g|mol?)(?:[dm]?l|\/[dm]?)[^\w/]{0,2}$/i;
 const UNIT_PATTERN = /^\W*[a-zμ]{1,4}\/[a-z]{0,2}\W*$|mol/i;

@@ -22,7 +22,8 @@ function classifyLabel(labelText) {
       if (end > nearestEnd) [nearestKind, nearestEnd] = [kind, end];
     }
   }
-  return /previous|prior|last|recep/.test(text) ? 'other' : nearestKind;
+  if (/previous|prior|last/.test(text)) return 'previous';
+  return text.includes('recep') ? 'other' : nearestKind;
 }
 
 function readLabelBefore(date, line, lineAbove) {
@@ -52,7 +53,7 @@ function readLabelAbove(date, line, lineAbove) {
 
 const readLabelKind = (...position) => readLabelBefore(...position) ?? readLabelAbove(...position);
 
-const hasCollectionLabel = ({ labelKind }) => Boolean(labelKind) && labelKind !== 'other';
+const hasCollectionLabel = ({ labelKind }) => /collection$/i.test(labelKind);
 
 /**
  * Lists the report's date tokens. Each gets the `labelKind` of the words that introduce it, and
@@ -86,7 +87,8 @@ export function detectDateOrder(dates) {
  * null when it is ambiguous or unclear, or when the report gives several.
  */
 export function findCollectionDate(dates, readings, dateOrder) {
-  const isUsable = (date) => date && !date.isApproximate && date.labelKind !== 'other';
+  const isUsable = (date) =>
+    date && !date.isApproximate && (!date.labelKind || hasCollectionLabel(date));
   const listReadingDates = (getDate) => readings.map(getDate).filter(isUsable);
   const labelledDates = dates.filter(hasCollectionLabel);
   const hasSeveralSpecimens = new Set(labelledDates.map(getDateKey)).size > 1;

@@ -15,7 +15,7 @@ const NAMES = {
   VITAMIN_D: ['25(OH)D|25 Hydroxy (OH) Vit D|Calcidiol|25-Hydroxyvitamin D3', '1,25-Dihydroxyvitamin D|1.25-OH Vitamin D|1,25(OH)2D|Vitamin D (1,25)|25-Hydroxyvitamin D2|Vitamin D binding protein'],
   VITAMIN_B12: ['Vitamin B-12|Cianocobalamina|Total B12', 'Vitamin B12 - Active|Holotranscobalamin|Vitamin B1|Vitamin B2'],
   FOLATE: ['Vitamin B9/Folic Acid|Folsaeure|Serum folate level (42U5.)|Ácido fólico', 'Folate, RBC|Whole blood folate|Folates érythrocytaires|Folinic acid'],
-  FERRITIN: ['S. Ferritin|Ferritin (iron stores)|Ferritinémie', 'Transferrin|Ferritin index|Serum iron'],
+  FERRITIN: ['S. Ferritin|Fertine|Ferritin (iron stores)|Ferritinémie', 'Transferrin|Ferritin index|Serum iron'],
   HBA1C: ['Hgb A1c|Hémoglobine glyquée|HbA1c (average blood sugar)', 'Hemoglobin|Hemoglobin A2|HbA1|Fructosamine'],
   GLUCOSE_FASTING: ['FBS|Glucose, Fasting (F), Plasma|Nüchternblutzucker|Glucemia basal', 'Glucose, Urine|Fasting urine sugar|Average blood glucose|Random glucose|Blood Sugar (R)|Glucose, 1 hour|Glucose-6-phosphate dehydrogenase'],
   INSULIN_FASTING: ['Insulin (F)|Nüchterninsulin', 'Insulin-like growth factor 1|Proinsulin|Free insulin|Insulin PP|Insulin, 2 hour'],

@@ -18,13 +18,22 @@ const VOCABULARY_WORDS = Object.values({ ...ANALYTE_TERMS, ...QUALIFIER_TERMS })
   .flatMap((term) => [...term.split(' '), term.replaceAll(' ', '')])
   .filter(isCorrectable);
 
+/** OCR drops several letters from a run of narrow ones, such as the "rriti" of "ferritin". */
+const collapseNarrowLetters = (word) => word.replace(/[filrt]{3,}/g, '|');
+
 const WORDS_BY_KEY = new Map([
+  ...VOCABULARY_WORDS.filter((word) => /[filrt]{5}/.test(word)).map((word) => [
+    collapseNarrowLetters(word),
+    word,
+  ]),
   ...VOCABULARY_WORDS.flatMap((word) => listDeletionKeys(word).map((key) => [key, word])),
   ...VOCABULARY_WORDS.map((word) => [word, word]),
 ]);
 
 function correctWord(word) {
-  const key = listDeletionKeys(word).find((candidate) => WORDS_BY_KEY.has(candidate));
+  const key = [...listDeletionKeys(word), collapseNarrowLetters(word)].find((candidate) =>
+    WORDS_BY_KEY.has(candidate),
+  );
   return WORDS_BY_KEY.get(key) ?? word;
 }
 

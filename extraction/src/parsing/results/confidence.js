@@ -43,9 +43,8 @@ function getPosition({ value, comparator, labRefLow, labRefHigh }) {
 
 function hasUnclearText({ valueToken, unitToken, ranges, isUnitRepaired, page }) {
   const rangeTokens = ranges.usedRanges.map(({ token }) => token);
-  const { cell, start, end } = valueToken;
-  const isBroken =
-    page.isOcr && BROKEN_NUMBER_PATTERN.test(cell.text.slice(Math.max(0, start - 3), end + 2));
+  const isBroken = ({ cell, start, end }) =>
+    BROKEN_NUMBER_PATTERN.test(cell.text.slice(Math.max(0, start - 3), end + 2));
   return (
     valueToken.digitConfidence < MIN_VALUE_DIGIT_PROBABILITY ||
     rangeTokens.some((token) => token.digitConfidence < MIN_RANGE_DIGIT_PROBABILITY) ||
@@ -53,7 +52,7 @@ function hasUnclearText({ valueToken, unitToken, ranges, isUnitRepaired, page })
       (token) => token?.confidence < MIN_SYMBOL_PROBABILITY,
     ) ||
     (isUnitRepaired && !ranges.labRange) ||
-    isBroken
+    (page.isOcr && [valueToken, ...rangeTokens].some(isBroken))
   );
 }
 

@@ -102,3 +102,17 @@ Ferritin    4        ng/mL    15-150`,
   ['TSH 486 mIU/L 0.27..4.2 !implausible_value', 'FERRITIN 4 ng/mL 15..150 !flag_mismatch'],
   'ocr',
 );
+
+testLayout(
+  'a decimal point that OCR has split off or read as a colon is restored and flagged',
+  `
+TSH          1. 80     0.40-4.00     mIU/L
+Prolactin    12:3      4.8-23.3      ng/mL
+FSH          6.1       .5-12.5       IU/L`,
+  [
+    'TSH 1.8 mIU/L 0.4..4 !unclear_text',
+    'PROLACTIN 12.3 ng/mL 4.8..23.3 !unclear_text',
+    'FSH 6.1 IU/L 0.5..12.5 !unclear_text',
+  ],
+  'ocr',
+);

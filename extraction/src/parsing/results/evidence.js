@@ -28,7 +28,8 @@ function isUnitlessResult(reading) {
   if (IDENTIFIER_PATTERN.test(text) || cell.text.length > end + MAX_SUFFIX_LENGTH) return false;
   // In "Plot 55-56, Phase 4", the range comes first.
   if (reading.hasOwnRange) return !cell.tokens.some((token) => token.high && token.start < start);
-  const hasOwnCell = reading.isOnNameLine && /^:? ?$/.test(cell.text.slice(0, start));
+  const hasOwnCell =
+    reading.isOnNameLine && /^:? ?$/.test(cell.text.slice(0, start)) && cell.text[end] !== ',';
   return hasOwnCell && (isInResultColumn(reading) || UNITLESS_NAME_PATTERN.test(reading.name.text));
 }
 
@@ -41,7 +42,9 @@ function isOtherResult(reading) {
       .trim()
       .split(/ +/).length <= MAX_OTHER_NAME_WORDS;
   if (!isName || reading.valueToken.isVerbal) return false;
-  if (reading.isSentence && !reading.isAboutMember) return false;
+  // "TSH varies by 50% during the day."
+  const isProportion = Boolean(name.match.rule) && reading.unitToken?.text === '%';
+  if (reading.isSentence && (!reading.isAboutMember || isProportion)) return false;
   if (reading.isCommentary) return hasOwnUnit && hasOwnRange && reading.isOnNameLine;
   if (!reading.valueToken.comparator) return hasOwnUnit || isUnitlessResult(reading);
   return [hasOwnUnit, hasOwnRange, isInResultColumn(reading)].filter(Boolean).length > 1;

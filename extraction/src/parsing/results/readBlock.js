@@ -13,6 +13,7 @@ import {
 import { isDuration } from '../tokens/units.js';
 import { FLAG_TERMS } from '../vocabulary/rangeTerms.js';
 import { NO_SPERM_TERMS } from '../vocabulary/reportTerms.js';
+import { readRangeBar } from './rangeBar.js';
 import { readRanges } from './ranges.js';
 import { selectRanges } from './selectRanges.js';
 import { selectValue } from './selectValue.js';
@@ -34,7 +35,9 @@ function readFlag({ token, entry }, ranges) {
     .slice(0, end === -1 ? undefined : end)
     .find(
       (other) =>
-        FLAGS_BY_TEXT.has(other.text) && other.previous?.text !== '/' && !isTierCaption(other),
+        FLAGS_BY_TEXT.has(other.text) &&
+        ![other.previous?.text[0], other.next?.text[0]].includes('/') &&
+        !isTierCaption(other),
     );
   return FLAGS_BY_TEXT.get(flag?.text);
 }
@@ -128,7 +131,9 @@ export function readBlock(block, dateOrder) {
   const unitToken = findUnitToken(value, block.entries);
   const ownRanges = readRanges(entries, value);
   const allRanges = ownRanges.length > 0 ? ownRanges : readReferenceTable(block, value, unitToken);
-  const ranges = selectRanges(allRanges, { ...value, unit: unitToken }, entries);
+  const ranges =
+    (allRanges.length === 0 && readRangeBar(block, value, unitToken)) ||
+    selectRanges(allRanges, { ...value, unit: unitToken }, entries);
   const rangeUnit = findRangeUnit(value, ranges.labRange ?? ranges.usedRanges[0]);
   const { line } = value.entry;
   const rowDate = line.columns?.some(({ role }) => role === 'previous')

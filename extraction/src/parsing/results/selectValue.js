@@ -1,4 +1,4 @@
-import { convertToCanonical } from '@seedleaf/domain';
+import { convertToCanonical, getMarker } from '@seedleaf/domain';
 import { getHeight, getHeightRatio, isLeftAligned } from '../../layout/geometry.js';
 import { hasOutcome, hasValue } from '../structure/entries.js';
 import { findNewestDate } from '../tokens/dates.js';
@@ -41,6 +41,14 @@ const isMisreadBracket = ({ token, entry: { tokens, line } }) =>
 function convertCandidate({ token, unit }, markerCode) {
   const resolved = unit && resolveUnit(markerCode, getPrintedText(unit), true);
   return convertToCanonical(markerCode, token.value, resolved?.unit);
+}
+
+/** A row of a semen analysis may give a percentage, a concentration and a total. */
+function isOtherQuantity({ token, unit = token.column?.unit }, markerCode) {
+  const isSemen = getMarker(markerCode)?.specimen === 'semen';
+  if (!isSemen || !unit) return false;
+  const value = convertCandidate({ token, unit }, markerCode);
+  return value === null || (unit.text === '%' && value > 100);
 }
 
 function isSecondUnit(candidate, chosen, markerCode) {
@@ -116,18 +124,19 @@ export function selectValue(block, dateOrder) {
   );
   if (allCandidates.length === 0) return null;
 
+  const markerCode = block.name.match.rule?.markerCode;
   const maxHeight = Math.max(...allCandidates.map(({ token }) => getHeight(token)));
   const [chosen, ...rivals] = [
     (candidate) =>
       !isIncidental(candidate, block) ||
       getHeightRatio(candidate.token, block.name) > MIN_EMPHASIS_RATIO,
-    ({ token }) => token.role === 'result',
+    ({ token, entry }) => token.role === 'result' && (entry.line.isInTable || entry.name),
     ({ token, entry }) =>
       entry === block.entries[0] || getHeight(token) * MIN_EMPHASIS_RATIO > maxHeight,
     ({ entry }) => entry.tokens.some(isUnit),
+    (candidate) => !isOtherQuantity(candidate, markerCode),
   ].reduce(preferMatches, allCandidates);
 
-  const markerCode = block.name.match.rule?.markerCode;
   const isEquivalent = (candidate) => isSecondUnit(candidate, chosen, markerCode);
   const isRuledOut = (rival) =>
     rival.token.value === chosen.token.value ||

@@ -140,3 +140,12 @@ testLayout(
 Percentage motility     60     %     > 40`,
   ['SPERM_MOTILITY_TOTAL 60 % 40..'],
 );
+
+testLayout(
+  'motility is read from the column of percentages',
+  `
+Semen analysis
+                      Cells     M/mL      %         Ref.
+Progressive (PR)      91        14.29     38.20     ≥ 30`,
+  ['SPERM_MOTILITY_PROGRESSIVE 38.2 % 30..'],
+);

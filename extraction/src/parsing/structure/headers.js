@@ -85,7 +85,11 @@ const mayHoldTitles = (line) =>
     (token) => !isNumeric(token) || isTitleNumber(token) || isRequestNumber(token),
   ) && line.cells.every((cell) => !cell.isProse);
 
-const isBareDate = (title) => title.date && !title.date.cell.tokens.some(isWord);
+// A date under "Date of birth" or "Reported" is a field of a form.
+const isBareDate = ({ date }) =>
+  date && date.labelKind !== 'other' && !date.cell.tokens.some(isWord);
+
+const isBareUnit = ({ unit }) => Boolean(unit) && !unit.cell.tokens.some(isWord);
 
 /** Returns the titles of `line` if it is a table's header, or else null. */
 export function readHeader(line) {
@@ -99,6 +103,9 @@ export function readHeader(line) {
     return titles;
   }
   if (line.cells.some((cell) => cell.label?.match.rule)) return null;
+  // An analyser gives each grade of motility under "%" and "M/mL".
+  const units = titles.filter(isBareUnit).map(({ unit }) => unit.text);
+  if (units.includes('%') && units.some((unit) => unit.endsWith('/ml'))) return titles;
   const roles = new Set(titles.map(({ tags }) => getRole(tags)).filter(Boolean));
   const knownCount = titles.filter(({ tags, date }) => getRole(tags) || date).length;
   const hasCompanion = roles.has('name') || roles.has('unit') || titles.some(isBareDate);
@@ -163,16 +170,23 @@ function resolveDatedColumns(columns, dateOrder) {
   const isSeparate = (column) =>
     column.role === 'result' && getHorizontalGap(column, newest) > MAX_TITLE_GAP;
   if (undatedResults.some(isSeparate) && !newest.date.isCollectionDate) return;
-  // A date that OCR has misread could be the newest.
-  const hasUnclearDate = columns.some(({ date, hasDigits, role }) =>
-    date ? !isLegibleDate(date) : hasDigits && role === 'unknown',
+  // A date that OCR has misread could be the newest, unless a legible one lies between the two.
+  const isAtEnd = index === 0 || index === datedColumns.length - 1;
+  const mayBeNewest = (column) => !isAtEnd || Math.abs(datedColumns.indexOf(column) - index) < 2;
+  const hasUnclearDate = columns.some((column) =>
+    column.date
+      ? !isLegibleDate(column.date) && mayBeNewest(column)
+      : column.hasDigits && column.role === 'unknown',
   );
   Object.assign(newest, { role: 'result', isUncertain: !isCertain || hasUnclearDate });
 }
 
 /** Converts a header's titles to columns: boxes with a `role`. */
 export function resolveColumns(titles, dateOrder) {
-  const columns = titles.map((title) => ({ ...title, role: getRole(title.tags) ?? 'unknown' }));
+  const columns = titles.map((title) => ({
+    ...title,
+    role: getRole(title.tags) ?? (title.unit ? 'result' : 'unknown'),
+  }));
   resolveDatedColumns(columns, dateOrder);
   const listColumns = (...roles) => columns.filter(({ role }) => roles.includes(role));
   // "Normal | Abnormal | Reference range": the value's position is its flag.

@@ -101,7 +101,10 @@ function belongsToName(token, lastNumber) {
     // "22 H" is a value and its flag.
     if (next.text === 'h')
       return token.value <= 3 && token !== lastNumber && getPrintedText(next) === 'h';
-    return token !== lastNumber || matchName(cell.foldedText.slice(0, token.start)).isAnalyte;
+    return (
+      (token !== lastNumber && previous?.text !== ':') ||
+      matchName(cell.foldedText.slice(0, token.start)).isAnalyte
+    );
   }
   if (isUnit(next) || previous.text === ':') return false;
   const isInBracketedPhrase =

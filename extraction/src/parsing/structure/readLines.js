@@ -1,5 +1,6 @@
 import { mergeBoxes } from '../../boxes.js';
 import { splitCells } from '../../layout/cells.js';
+import { joinDecimals } from '../../layout/joinDecimals.js';
 import { groupLines } from '../../layout/lines.js';
 import { foldText } from '../foldText.js';
 import { detectDecimalSeparator } from '../tokens/numbers.js';
@@ -20,7 +21,10 @@ export function createLine(cells, page) {
 export function readLines(pages) {
   const rows = pages.flatMap(({ words, width, source }, index) => {
     const page = { index, width, isOcr: source === 'ocr' };
-    return groupLines(words).map((lineWords) => ({ page, cells: splitCells(lineWords) }));
+    return groupLines(words).map((lineWords) => ({
+      page,
+      cells: splitCells(page.isOcr ? joinDecimals(lineWords) : lineWords),
+    }));
   });
   const allCells = rows.flatMap((row) => row.cells);
   const decimalSeparator = detectDecimalSeparator(allCells.map((cell) => cell.text));

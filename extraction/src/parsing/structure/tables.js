@@ -1,6 +1,7 @@
 import { getHorizontalGap, getVerticalGap } from '../../layout/geometry.js';
-import { isPlainNumber, isUnit } from '../tokens/token.js';
+import { isNumber, isPlainNumber, isUnit } from '../tokens/token.js';
 import { getRole, readHeader, readHeaderPart, resolveColumns, stackTitles } from './headers.js';
+import { isTestName } from './labels.js';
 
 // Rows of times or request numbers may separate a row of dates from the other titles.
 const MAX_LINES_WITHIN_HEADER = 5;
@@ -48,12 +49,37 @@ function readTitleRow(line, previousLine, header) {
   return isAboveValues ? stackTitles(part, titles) : titles;
 }
 
+const isInColumn = (box, columns, rolePattern) =>
+  columns.some((column) => rolePattern.test(column.role) && getHorizontalGap(box, column) < 2);
+
 const hasValueInColumn = ({ cells }, columns) =>
-  cells.some(
-    (cell) =>
-      isPlainNumber(cell.tokens[0]) &&
-      columns.some((column) => column.role === 'result' && getHorizontalGap(cell, column) < 2),
+  cells.some((cell) => isPlainNumber(cell.tokens[0]) && isInColumn(cell, columns, /result/));
+
+/** Tests that `line` is a row of the table under `headerLine`: it has a name, or is next to it. */
+function confirmsHeader(line, headerLine) {
+  const value = line.tokens.findLast(
+    (token) =>
+      isNumber(token) && !token.cell.isProse && isInColumn(token, line.columns, /result|previous/),
   );
+  if (!value) return false;
+  const isNear = line.page === headerLine.page && getVerticalGap(headerLine, line) < MAX_ROW_GAP;
+  return isNear || line.cells.some(({ label }) => isTestName(label) && label.left < value.left);
+}
+
+/** A page's heading or the dates of a form can resemble a header, but no row follows it. */
+function removeFalseTables(lines) {
+  const confirmedHeaders = new Set();
+  for (const line of lines) {
+    if (!line.columns || confirmedHeaders.has(line.headerLine)) continue;
+    const hasResultColumn = line.columns.some(({ role }) => role === 'result');
+    if (!hasResultColumn || (!line.isHeader && confirmsHeader(line, line.headerLine)))
+      confirmedHeaders.add(line.headerLine);
+  }
+  for (const line of lines) {
+    if (!confirmedHeaders.has(line.headerLine))
+      Object.assign(line, { columns: null, isInTable: false });
+  }
+}
 
 /**
  * Sets `isHeader` on the header lines of tables and their `columns` on the lines below them.
@@ -76,6 +102,7 @@ export function markTables(lines, dateOrder) {
 
     const hasValue = Boolean(columns) && hasValueInColumn(line, columns);
     line.isHeader = Boolean(titles);
+    line.headerLine = titles ? line : previousLine?.headerLine;
     line.columns = columns;
     line.isInTable =
       (hasValue && isResultRow(line)) ||
@@ -84,4 +111,5 @@ export function markTables(lines, dateOrder) {
       hasValue || (isResultRow(line) && (line.cells.length > 2 || line.left > columns?.[0].right));
     if (line.isHeader || (line.isInTable && isRow)) lastRow = line;
   });
+  removeFalseTables(lines);
 }

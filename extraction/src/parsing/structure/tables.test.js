@@ -246,3 +246,32 @@ Component     Value     Date
 TSH           2.44      01/15/2025`,
   ['TSH 2.44 !missing_unit'],
 );
+
+testLayout(
+  'the dates of a form are not a header',
+  `
+Name          Date of birth     Sample taken     Report date
+Tom Reed      03 Jan 1989       21 Apr 2026      23 Apr 2026
+
+FSH
+              4.62 IU/L
+Normal                             1.5              12.4`,
+  ['FSH 4.62 IU/L'],
+);
+
+testLayout(
+  'a page heading with a date is not a header, and both ends of a range may have the unit',
+  `
+12/19/26, 9:41 PM                      Results - Portal
+
+
+
+
+
+
+
+TSH
+2.44 mIU/L
+Reference Range: 0.45 mIU/L - 5.33 mIU/L`,
+  ['TSH 2.44 mIU/L 0.45..5.33'],
+);

@@ -23,7 +23,11 @@ function hasRangeCaption({ captionTokens }) {
 
 /** Decides whether "<0.2" is a result or a one-sided range. */
 function isCensoredValue(token, numerics, name) {
-  if (hasRangeCaption(token)) return false;
+  // "4.0-5.6   5.7-6.4   >6.4" is a scale.
+  const tierCount = numerics.filter(
+    ({ type, left }) => type === 'range' && left < token.left,
+  ).length;
+  if (hasRangeCaption(token) || tierCount > 1) return false;
   if (token.role === 'result') return !(token.isVerbal && token.cell.label?.kind === 'analyte');
   const isWrittenAsRange = token.isVerbal || isBracketed(token) || /[=≤≥]/.test(token.text);
   const isTextResult = ({ cell }) => cell.label?.kind === 'unknown' && cell.label !== name;

@@ -80,6 +80,12 @@ const TOKEN_RULES = [
   ],
   [
     'range',
+    /[\d.]/,
+    `(?<!from )(?<low>${NUMBER}) ?(?<unit>[a-z/]{2,10}) ?(?:-|to) ?(?<high>${NUMBER})(?= ?\\k<unit>)`,
+    readRange,
+  ],
+  [
+    'range',
     /[bez]/,
     `(?:between|entre|zwischen) (?<low>${NUMBER}) (?:and|et|y|und) (?<high>${NUMBER})`,
     readRange,

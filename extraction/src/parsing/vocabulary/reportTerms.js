@@ -26,7 +26,7 @@ export const METADATA_TERMS = `age, alter, edad, sex[eo]?(?!.horm), gender, dob,
   date, datum, fecha, time, hora, heure, page, seite, pagina, pag, patient[a-z]*, paciente, name,
   nom, nombre, surname, mrs?, ms, mme, dr, doctor, physician, phone, tel[a-z]*, fax, mobile, npi,
   mrn, nhs, id, uhid, account, acct, accession, client, order[a-z]*, req[a-z]*, lab, laboratory,
-  hosp[a-z]*, unit no, ref no, ref by, your ref, our ref, reg[a-z]*, bill[a-z]*, invoice, barcode,
+  hosp[a-z]*, unit no, ref no, ref(?:erred)? by, your ref, our ref, reg[a-z]*, bill[a-z]*, invoice, barcode,
   specimen (?:id|no|number), sample (?:id|no|number), report[a-z]*, collect[a-z]*, received, printed,
   room, suite, po box, address, zip, version, dossier, auftrag[a-z]*, folio, dni, cycle day,
   day of cycle, zyklustag, lmp, sampling, plan, copyright, conversion, optimal, target, kit, visit`;
@@ -48,7 +48,7 @@ export const FASTING_TERMS = 'fasting, fasted, nuchtern, nuechtern, a jeun, ayun
 export const DATE_LABEL_TERMS = {
   other: `birth, dob, d.o.b, born, received?, receipt, reached, report(?:ed|ing)?, printed, issued,
     resulted, released, filed, entered, ordered, registered, registration, authori[sz]ed, lmp,
-    period, previous, prior, last, next, repeat, geb[a-z]*, [a-z]*eingang[a-z]*, befund[a-z]*,
+    period, next, repeat, geb[a-z]*, [a-z]*eingang[a-z]*, befund[a-z]*,
     verified, requested, rendu, emitido, nee?, naissance, edite, recu, nacimiento, recepcion, informe, emision, impresion`,
   nonEnglishCollection: `[a-z]*(?:ent|ab)nahme[a-z]*, entnommen, abgenommen, [a-z]*gewinnung,
     [a-z]*abgabe[a-z]*, probendatum, prelevee?s?, prelevement, recueil(?:li)?, prise de sang, toma,

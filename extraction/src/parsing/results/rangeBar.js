@@ -1,0 +1,33 @@
+import { convertToCanonical, getMarker } from '@seedleaf/domain';
+import { getHeight } from '../../layout/geometry.js';
+import { getPrintedText, isNumeric, isPlainNumber } from '../tokens/token.js';
+import { resolveUnit } from '../tokens/units.js';
+
+const MAX_BOUND_RATIO = 2.5;
+
+/** The ends of an axis and the limits of an abnormal tier do not resemble a default range. */
+function resemblesDefaultRange(markerCode, bounds) {
+  return getMarker(markerCode).ranges.some(({ reference }) => {
+    if (!reference.every(Boolean)) return false;
+    const center = Math.sqrt(reference[0] * reference[1]);
+    const isNear = (bound, index) =>
+      Math.abs(Math.log(bound / reference[index])) < Math.log(MAX_BOUND_RATIO);
+    return bounds[0] < center && center < bounds[1] && bounds.every(isNear);
+  });
+}
+
+/** Reads a range that is printed only as the two tick labels of a bar, in the form of `selectRanges`. */
+export function readRangeBar({ entries }, { token: valueToken, markerCode }, unitToken) {
+  const ticks = entries
+    .flatMap(({ tokens }) => tokens)
+    .filter((token) => isNumeric(token) && token.cell.tokens.length === 1 && token !== valueToken);
+  const isTick = (token) =>
+    isPlainNumber(token) && !token.column && getHeight(token) < getHeight(valueToken);
+  if (!markerCode || !unitToken || ticks.length !== 2 || !ticks.every(isTick)) return null;
+  const [low, high] = ticks;
+  const { unit } = resolveUnit(markerCode, getPrintedText(unitToken));
+  const bounds = ticks.map(({ value }) => convertToCanonical(markerCode, value, unit));
+  if (low.bottom < high.top || !resemblesDefaultRange(markerCode, bounds)) return null;
+  const usedRanges = ticks.map((token) => ({ low: low.value, high: high.value, token }));
+  return { labRange: usedRanges[0], printedRanges: [], usedRanges };
+}
