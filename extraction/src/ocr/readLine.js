@@ -4,6 +4,7 @@ import { measureInk } from './measureInk.js';
 import { getConfidence, getText } from './mergeReadings.js';
 import { FALLBACK_PROFILE, FAST_PROFILE, recognizeSpan } from './recognizeSpan.js';
 import { sampleLine } from './sampleLine.js';
+import { splitAtLeaders } from './splitAtLeaders.js';
 import { splitWords } from './splitWords.js';
 import { verifyWords } from './verifyWords.js';
 
@@ -31,10 +32,11 @@ function sampleText(line, context) {
 }
 
 async function readWords(sample, profile, engine) {
-  const { runs } = sample.ink;
-  if (runs.length === 0) return [];
-  const span = { left: runs[0].left, right: runs.at(-1).right };
-  return splitWords(await recognizeSpan(sample, span, profile, engine), sample.ink);
+  const readPhrase = async (runs) => {
+    const span = { left: runs[0].left, right: runs.at(-1).right };
+    return splitWords(await recognizeSpan(sample, span, profile, engine), { ...sample.ink, runs });
+  };
+  return (await Promise.all(splitAtLeaders(sample.ink).map(readPhrase))).flat();
 }
 
 /** The fast reading can skip letters and whole words, such as the "RBC" of "Folate, RBC". */

@@ -67,6 +67,7 @@ const cases = [
   ['a lone dash is not the digit one', '–', '1', ['-']],
   ['a comparator is not the digit two', '≥ 39', '239', ['≥', '39']],
   ['a comparator restored inside a number is doubtful', '≥4', '24', ['≥4?']],
+  ['a dot leader is left out', '7 . . . . . . . . . 7', '7', ['7', '7']],
   ['the digit two is kept', '2 24', '224', ['2', '24']],
 ];
 

@@ -1,3 +1,4 @@
+import { addDays } from '@seedleaf/domain';
 import { getHorizontalGap, getVerticalGap } from '../../layout/geometry.js';
 import { createTermPattern } from '../lexicon.js';
 import { getDateKey, isLegibleDate, resolveDate } from '../tokens/dates.js';
@@ -6,6 +7,7 @@ import { DATE_LABEL_TERMS } from '../vocabulary/reportTerms.js';
 
 const MAX_LABEL_TOKENS = 10;
 const MAX_LABEL_GAP = 2;
+const MAX_TURNAROUND_DAYS = 7;
 
 const LABEL_PATTERNS = Object.entries(DATE_LABEL_TERMS).map(([kind, terms]) => [
   kind,
@@ -72,6 +74,15 @@ export function listDates(lines) {
   return dates;
 }
 
+/** Tests that the collection date, read in `order`, is just before a date such as "6 October". */
+function precedesReport(dates, order) {
+  const collectionDate = dates.find(hasCollectionLabel)?.[order];
+  return dates.some(({ text, dayFirst }) => {
+    if (!collectionDate || !/[a-z]/.test(text)) return false;
+    return dayFirst >= collectionDate && dayFirst <= addDays(collectionDate, MAX_TURNAROUND_DAYS);
+  });
+}
+
 /** Returns 'dayFirst' or 'monthFirst' when the report's other dates or its language settle it. */
 export function detectDateOrder(dates) {
   const legibleDates = dates.filter(isLegibleDate);
@@ -79,7 +90,10 @@ export function detectDateOrder(dates) {
   const isDayFirst = legibleDates.some((date) => !date.monthFirst);
   if (isDayFirst !== isMonthFirst) return isDayFirst ? 'dayFirst' : 'monthFirst';
   const isEuropean = dates.some(({ labelKind }) => labelKind === 'nonEnglishCollection');
-  return isEuropean && !isMonthFirst ? 'dayFirst' : null;
+  if (isMonthFirst) return null;
+  if (isEuropean) return 'dayFirst';
+  const orders = ['dayFirst', 'monthFirst'].filter((order) => precedesReport(legibleDates, order));
+  return orders.length === 1 ? orders[0] : null;
 }
 
 /**

@@ -7,6 +7,7 @@ for (const [text, expectedDate] of [
   ['Collected: 03/04/2026    DOB: 07/19/1984', '2026-03-04'],
   ['Collected: 03/04/2026    DOB: 19/07/1984', '2026-04-03'],
   ['Collected: 03/04/2026    DOB: 19/07/1984    Printed: 04/21/2026', null],
+  ['Collected: 05/10/2026    Reported: 06 October 2026', '2026-10-05'],
   ['Prélevé le 03/04/2026 à 07h48', '2026-04-03'],
   ['Co11ected: 2026-Apr-03 08:05', '2026-04-03'],
   ['Entnahme: 03.04.26', '2026-04-03'],

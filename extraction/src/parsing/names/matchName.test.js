@@ -6,7 +6,7 @@ import { parseText, testLayout } from '../../../evaluation/layoutTest.js';
 // For each marker: names that mean it, then names of other tests that resemble it.
 // prettier-ignore
 const NAMES = {
-  ESTRADIOL: ['E2|17-beta-Östradiol|Œstradiol|17ß-Estradiol|Estradiol sérico', 'Estrone|Estriol|Free estradiol|Salivary estradiol|Estrogens, Total'],
+  ESTRADIOL: ['E2|17-beta-Östradiol|Œstradiol|17ß-Estradiol|17-B-Ostradiol|Estradiol sérico', 'Estrone|Estriol|Free estradiol|Salivary estradiol|Estrogens, Total'],
   PROLACTIN: ['PRL|Prolaktin basal|Prolactinémie', 'Macroprolactin|Prolactin, Monomeric|Post-PEG prolactin|Procalcitonin'],
   TESTOSTERONE_TOTAL: ['S Testosterone|Gesamttestosteron|Testostérone totale', 'Calculated free testosterone|Testosterone (calc.)|Testosterone, Free and Weakly Bound|Dihydrotestosterone|Testosterona libre'],
   SHBG: ['Sex Horm Binding Glob, Serum|Sex Hormone Bind. Globu|Sexualhormonbindendes Globulin', 'Testosterone/SHBG ratio|Thyroxine binding globulin|Globulin'],

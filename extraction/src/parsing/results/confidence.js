@@ -79,7 +79,11 @@ export function isUnusualRange({ markerCode, labRefLow, labRefHigh, labRefUnit }
   const highs = ranges.map(({ reference }) => reference[1] ?? reference[0]);
   const isOpenAbove = ranges.some(({ reference }) => reference[1] === null);
   const maxHigh = isOpenAbove ? plausibleRange[1] : Math.max(...highs) * MAX_RANGE_DEVIATION;
+  // An abnormal tier, such as "5.7-6.4" for HbA1c, lies outside every default range.
+  const isOutside = ({ reference }) =>
+    high !== null && (low >= (reference[1] ?? Infinity) || high <= reference[0]);
   return (
+    ranges.every(isOutside) ||
     low > Math.min(Math.max(...lows) * MAX_RANGE_DEVIATION, plausibleRange[1]) ||
     (high !== null && (high > maxHigh || high < Math.min(...highs) / MAX_RANGE_DEVIATION))
   );
@@ -107,7 +111,7 @@ const mayBeThreshold = ({ valueToken, ranges, isOnNameLine, isAboutMember }) =>
 function hasFlagMismatch(row, { flag, page, isSentence }, context) {
   const position = row.labRefUnit === row.unit ? getPosition(row) : undefined;
   if (!position) return false;
-  if (flag) return flag !== position;
+  if (flag) return flag !== position && flag !== 'unspecified';
   // Where the lab flags abnormal results, an unflagged one may have been misread.
   return page.isOcr && context.pagesWithFlags.has(page) && !isSentence && position !== 'within';
 }
@@ -127,6 +131,8 @@ export function listFlagReasons(row, reading, context) {
     uncertain_name:
       isMarker &&
       (match.unbracketedUnknownCount > 0 ||
+        // Laboratories letter the grades in two ways.
+        (row.markerCode === 'SPERM_MOTILITY_TOTAL' && match.tags.has('gradeSum')) ||
         (match.isCorrected && !hasLabRange) ||
         (match.unknownCount > 0 && reading.ranges.usedRanges.length === 0)),
     uncertain_layout: reading.isLayoutUncertain || mayBeThreshold(reading),

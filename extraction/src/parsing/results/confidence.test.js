@@ -116,3 +116,11 @@ FSH          6.1       .5-12.5       IU/L`,
   ],
   'ocr',
 );
+
+testLayout(
+  'a range outside every default range is flagged',
+  `
+HbA1c        5.5     %         5.7-6.4
+Vitamin D    14      ng/mL     <12`,
+  ['HBA1C 5.5 % 5.7..6.4 !uncertain_range', 'VITAMIN_D 14 ng/mL ..12 !uncertain_range'],
+);

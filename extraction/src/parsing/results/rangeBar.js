@@ -4,11 +4,14 @@ import { getPrintedText, isNumeric, isPlainNumber } from '../tokens/token.js';
 import { resolveUnit } from '../tokens/units.js';
 
 const MAX_BOUND_RATIO = 2.5;
+// The ratio of the limits that is assumed for a default range with no upper one.
+const OPEN_RANGE_SPAN = 5;
 
 /** The ends of an axis and the limits of an abnormal tier do not resemble a default range. */
 function resemblesDefaultRange(markerCode, bounds) {
-  return getMarker(markerCode).ranges.some(({ reference }) => {
-    if (!reference.every(Boolean)) return false;
+  return getMarker(markerCode).ranges.some(({ reference: [low, high] }) => {
+    if (!low) return false;
+    const reference = [low, high ?? OPEN_RANGE_SPAN * low];
     const center = Math.sqrt(reference[0] * reference[1]);
     const isNear = (bound, index) =>
       Math.abs(Math.log(bound / reference[index])) < Math.log(MAX_BOUND_RATIO);

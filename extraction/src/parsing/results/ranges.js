@@ -108,6 +108,7 @@ function readEntryRanges(entry, value) {
   const readToken = (token, isTrailing) =>
     readQualifiers([
       ...(token.column?.captionTokens ?? []),
+      ...((tokens.length > 1 && !isPlainNumber(token) && token.column?.tierTokens) || []),
       ...readCaption(token, entry, { isValueLine, isTrailing }),
     ]);
   const leading = tokens.length > 0 && readToken(tokens[0], false);

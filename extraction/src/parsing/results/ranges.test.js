@@ -229,3 +229,11 @@ Testosterone, Total
     High                  240-950`,
   ['TESTOSTERONE_TOTAL 1200 ng/dL 240..950'],
 );
+
+testLayout(
+  'columns titled by tier give the normal range',
+  `
+Test      Result    Optimal    Moderate    High     Units
+HbA1c     5.5       <5.7       5.7-6.4     >6.4     %`,
+  ['HBA1C 5.5 % ..5.7 (3 ranges)'],
+);

@@ -20,6 +20,8 @@ import { selectValue } from './selectValue.js';
 
 const MAX_LINES_TO_UNIT = 5;
 const NO_SPERM_PATTERN = createTermPattern(NO_SPERM_TERMS);
+// Flags that give no direction, or a different one in each language.
+const MARK_PATTERN = /^[ab*#!+-]$/;
 const FLAGS_BY_TEXT = new Map([
   ...[...splitTerms(FLAG_TERMS.high), ...'↑▲⬆'].map((text) => [text, 'high']),
   ...[...splitTerms(FLAG_TERMS.low), ...'↓▼⬇'].map((text) => [text, 'low']),
@@ -39,7 +41,8 @@ function readFlag({ token, entry }, ranges) {
         ![other.previous?.text[0], other.next?.text[0]].includes('/') &&
         !isTierCaption(other),
     );
-  return FLAGS_BY_TEXT.get(flag?.text);
+  const hasMark = [token.previous, following[0]].some((other) => MARK_PATTERN.test(other?.text));
+  return FLAGS_BY_TEXT.get(flag?.text) ?? (hasMark ? 'unspecified' : undefined);
 }
 
 /** The unit may also stand before the value, in the name, in a range or in the column's title. */

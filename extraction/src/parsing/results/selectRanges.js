@@ -90,7 +90,7 @@ export function selectRanges(allRanges, value, entries) {
   const ranges = [
     (range, index, list) => !isRestatement(range, list[index - 1]),
     (range, index, list) => !isOuterZone(range, list),
-    ({ token }) => token.role !== 'optimal',
+    ({ token, tier }) => token.role !== 'optimal' || (tier && token.column?.tierTokens),
     ({ unit }) => !unit || !value.unit || unit.text === value.unit.text,
     // A range beside another number belongs to that number: the result in a second unit.
     ({ entry }) => entry === value.entry || !hasValue(entry),

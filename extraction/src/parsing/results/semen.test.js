@@ -149,3 +149,11 @@ Semen analysis
 Progressive (PR)      91        14.29     38.20     ≥ 30`,
   ['SPERM_MOTILITY_PROGRESSIVE 38.2 % 30..'],
 );
+
+testLayout(
+  '"total motility (a+b)" is total motility, and flagged',
+  `
+Total motility (a+b)     52 %
+Motility (a+b)           41 %`,
+  ['SPERM_MOTILITY_TOTAL 52 % !uncertain_name', 'SPERM_MOTILITY_PROGRESSIVE 41 %'],
+);

@@ -9,6 +9,7 @@ const MAX_ENTRIES_PER_BLOCK = 24;
 const MAX_LINES_TO_VALUE = 3;
 const MAX_ROWS_UNDER_PARENT = 6;
 const MAX_SUBTITLE_HEIGHT_RATIO = 0.92;
+const MAX_CARD_NAME_HEIGHT_RATIO = 0.87;
 // In text heights.
 const MAX_LINE_GAP = 4;
 const MAX_CARD_LINE_GAP = 7;
@@ -43,8 +44,14 @@ function classifyUnknownName(entry, followingEntries, block) {
     const isUnderRow = block?.entries.find(hasOutcome).line.cells.length > 2;
     if (isUnderRow && hasOwnValue && entry.line.cells.length === 1 && !hasUnit(entry))
       return 'text';
+    const isCard =
+      valueEntry.tokens.length === 1 &&
+      getHeightRatio(entry.line, valueEntry.line) < MAX_CARD_NAME_HEIGHT_RATIO;
     const isMeasured =
-      hasOwnValue || valueEntry.continuesName || [entry, ...followingEntries].some(hasUnit);
+      hasOwnValue ||
+      isCard ||
+      valueEntry.continuesName ||
+      [entry, ...followingEntries].some(hasUnit);
     return isMeasured ? 'test' : 'text';
   }
 
@@ -52,8 +59,13 @@ function classifyUnknownName(entry, followingEntries, block) {
   const isSubtitle =
     !hasOwnValue && getHeightRatio(entry.name, block.entries[0].line) <= MAX_SUBTITLE_HEIGHT_RATIO;
   if (!rule) return isSubtitle ? 'text' : 'test';
-  if (![...block.entries, valueEntry].some((other) => hasUnitOf(other, rule.markerCode)))
-    return 'test';
+  // On a dial, the unit stands under the value.
+  const unitEntry = hasUnit(valueEntry) ? valueEntry : followingEntries.find(hasUnit);
+  const unitEntries = [
+    ...block.entries,
+    unitEntry && !hasValue(unitEntry) ? unitEntry : valueEntry,
+  ];
+  if (!unitEntries.some((other) => hasUnitOf(other, rule.markerCode))) return 'test';
   if (isSubtitle) return 'text';
   const isUnderHeading = rule.condition === 'semen' || getVerticalGap(block.name, entry.name) > 1;
   return hasOwnValue && isUnderHeading ? 'test' : 'interruption';

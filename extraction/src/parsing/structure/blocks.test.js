@@ -131,3 +131,25 @@ hs-CRP
 In Range · <0.2 mg/L`,
   ['HS_CRP <0.2 mg/L'],
 );
+
+testLayout(
+  'a status badge between a name and its value is not part of the name',
+  `
+Free T4
+Within range                         0.94
+Typical range: 0.61 - 1.44 ng/dL     ng/dL
+
+Prolactin
+Higher than typical                  28.9
+Typical range: 3.3 - 26.7 ng/mL      ng/mL`,
+  ['FREE_T4 0.94 ng/dL 0.61..1.44', 'PROLACTIN 28.9 ng/mL 3.3..26.7'],
+);
+
+testLayout(
+  'captions do not end a row of cards',
+  `
+AMH                                   FSH
+3.42                                  6.05
+Your range: 0.89 - 9.85 ng/mL         Your range: 3.85 - 8.78 mIU/mL`,
+  ['AMH 3.42 ng/mL 0.89..9.85', 'FSH 6.05 mIU/mL 3.85..8.78'],
+);

@@ -8,10 +8,10 @@ import { segmentHeader, segmentRangeLabel } from './labels.js';
 
 // "Previous result" is a previous column and "Reference value" a range column.
 const ROLE_PRECEDENCE =
-  'previous change optimal current low high range result value unit flag date name other'.split(
+  'previous change optimal current low high range result value unit flag date name other tier'.split(
     ' ',
   );
-const ROLES_BY_TAG = { current: 'result', value: 'result' };
+const ROLES_BY_TAG = { current: 'result', value: 'result', tier: 'range' };
 const RANGE_ROLES = ['range', 'low', 'high', 'optimal'];
 // In text heights.
 const MAX_TITLE_GAP = 1;
@@ -76,7 +76,7 @@ export function readTitles(cell) {
     ...title,
     date: isDated ? dates[0] : undefined,
     unit: cell.tokens.find(isUnit),
-    hasDigits: /\d\d/.test(cell.text),
+    cell,
   }));
 }
 
@@ -176,9 +176,17 @@ function resolveDatedColumns(columns, dateOrder) {
   const hasUnclearDate = columns.some((column) =>
     column.date
       ? !isLegibleDate(column.date) && mayBeNewest(column)
-      : column.hasDigits && column.role === 'unknown',
+      : column.role === 'unknown' && /\d\d/.test(column.cell?.text),
   );
   Object.assign(newest, { role: 'result', isUncertain: !isCertain || hasUnclearDate });
+}
+
+/** In "Optimal | Moderate | High", each title is the caption of the ranges under it. */
+function markTierColumns(columns) {
+  const getTier = ({ cell }) =>
+    cell && segmentRangeLabel(cell.foldedText).find(({ tags }) => /Tier$/.test(tags[0]))?.tags[0];
+  if (!columns.some((column) => getTier(column) === 'abnormalTier')) return;
+  for (const column of columns.filter(getTier)) column.tierTokens = column.cell.tokens;
 }
 
 /** Converts a header's titles to columns: boxes with a `role`. */
@@ -188,6 +196,7 @@ export function resolveColumns(titles, dateOrder) {
     role: getRole(title.tags) ?? (title.unit ? 'result' : 'unknown'),
   }));
   resolveDatedColumns(columns, dateOrder);
+  markTierColumns(columns);
   const listColumns = (...roles) => columns.filter(({ role }) => roles.includes(role));
   // "Normal | Abnormal | Reference range": the value's position is its flag.
   if (listColumns('result').length === 0 && listColumns('range').length > 1) {

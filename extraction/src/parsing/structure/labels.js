@@ -15,7 +15,12 @@ import {
 import { isDuration } from '../tokens/units.js';
 import { HEADER_TERMS } from '../vocabulary/headerTerms.js';
 import { RANGE_TERMS } from '../vocabulary/rangeTerms.js';
-import { METADATA_TERMS, METHOD_LABEL_TERMS, NO_RESULT_TERMS } from '../vocabulary/reportTerms.js';
+import {
+  METADATA_TERMS,
+  METHOD_LABEL_TERMS,
+  NO_RESULT_TERMS,
+  STATUS_TERMS,
+} from '../vocabulary/reportTerms.js';
 
 export const segmentHeader = createLexicon(HEADER_TERMS);
 export const segmentRangeLabel = createLexicon(RANGE_TERMS);
@@ -27,6 +32,12 @@ const METADATA_PATTERN = createTermPattern(METADATA_TERMS);
 const IDENTIFIER_LABEL_PATTERN = /\b(?:id|id ?no|n[or]\.)[ .:]{0,3}$/;
 export const NO_RESULT_PATTERN = createTermPattern(NO_RESULT_TERMS);
 const METHOD_PATTERN = createTermPattern(METHOD_LABEL_TERMS);
+const [POSITION, STANDARD, RANGE] = Object.values(STATUS_TERMS).map(
+  (terms) => createTermPattern(terms).source,
+);
+const STATUS_PATTERN = new RegExp(
+  `^\\W{0,3}(?:(?:${POSITION} (?:(?:the|de[mrs]|la|les) )?(?=.)(?:${STANDARD} ?)?(?:${RANGE})?)|average|ideal|typical)\\W{0,3}$`,
+);
 
 const isFullyKnown = (terms) => listUnknownTerms(terms).length === 0;
 const startsWith = (text, pattern) => text.replace(/^[^a-z]{1,4}/, '').search(pattern) === 0;
@@ -36,7 +47,7 @@ function classifyLabel(text, match) {
   const isMetadata = startsWith(text, METADATA_PATTERN) || IDENTIFIER_LABEL_PATTERN.test(text);
   if (match.isAnalyte)
     return isMetadata && match.terms[0].tags.length === 0 ? 'metadata' : 'analyte';
-  if (startsWith(text, NO_RESULT_PATTERN)) return 'caption';
+  if (startsWith(text, NO_RESULT_PATTERN) || STATUS_PATTERN.test(text)) return 'caption';
   if (match.unknownCount === 0) return 'qualifier';
   if (isFullyKnown(segmentRangeLabel(text)) || isFullyKnown(segmentHeader(text))) return 'caption';
   return isMetadata ? 'metadata' : 'unknown';

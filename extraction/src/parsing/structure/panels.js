@@ -141,7 +141,8 @@ const isHeading = ({ cells, tokens }) =>
 
 const hasSameLanes = (first, second) =>
   !second.hasValuesBelow &&
-  !first.hasValuesBelow &&
+  // Within a row of cards, a line of captions looks like the row of a two-column form.
+  !(first.hasValuesBelow && second.anchors.some(({ label }) => label?.kind === 'analyte')) &&
   second.anchors.every((anchor) => first.anchors.some((other) => isLeftAligned(anchor, other, 2)));
 
 /**

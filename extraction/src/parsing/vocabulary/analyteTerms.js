@@ -3,10 +3,7 @@
  * punctuation), keyed by their tags. `markerRules.js` says which sets of tags name a marker.
  */
 export const ANALYTE_TERMS = {
-  estradiol: `estradiol, oestradiol, ostradiol, oest, e2, estradiolemie, 17 beta estradiol,
-    17 beta oestradiol, 17 beta ostradiol, 17 b estradiol, 17 b oestradiol, 17 ss estradiol,
-    17 ss ostradiol, 17 ss oestradiol, estradiol 17 beta, oestradiol 17 beta, ostradiol 17 beta,
-    beta estradiol, estradiol 17 b, oestradiol 17 b`,
+  estradiol: 'estradiol, oestradiol, ostradiol, oest, e2, estradiolemie',
   prolactin: 'prolactin, prolaktin, prolactine, prolactinemie, prolactina, prl',
   testosterone: 'testosterone, testosteron, testosterona, testosteronemie, testo',
   'testosterone total': 'gesamttestosteron',
@@ -73,8 +70,9 @@ export const ANALYTE_TERMS = {
     pr np, a b c, progressive non progressive, progressive and non progressive,
     progresivos no progresivos, progresiva no progresiva`,
   progressive: `progressive, progressively, progressives, progressiv, progressif, progressifs,
-    progresiva, progresivo, progresivos, pr, a b, forward, vorwarts, actively motile,
+    progresiva, progresivo, progresivos, pr, forward, vorwarts, actively motile,
     active motile, active motility, motility active, rapid slow, rapid and slow, prog motility`,
+  gradeSum: 'a b',
   morphology: 'morphology, morph, morphologie, morfologia, morphologically, morphologisch',
   'morphology normal': `normal forms, normal form, norm forms, normalformen, normale formen, formes typiques,
     formes normales, formas normales, typical forms, normal sperm, normal sperms, ideal forms,
@@ -112,6 +110,7 @@ export const QUALIFIER_TERMS = {
     hochsensitiv, hochsensitives, hochempfindlich, haute sensibilite, hypersensible,
     alta sensibilidad, cardiac, cardio, cardiaque`,
   hydroxy: '25, oh, 25 oh, hydroxy, hidroxi, hydroxi',
+  beta: '17 beta, 17 b, 17 ss, beta',
   d2: '2, d2, ergocalciferol',
   d3: '3, d3, cholecalciferol',
   glycated: `glycated, glycosylated, glykiertes, glykosyliertes, glyquee, glycosylee, glicosilada,

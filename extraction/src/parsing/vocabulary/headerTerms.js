@@ -28,6 +28,7 @@ export const HEADER_TERMS = {
     referenzwerte, normbereich, normalbereich, normwert, normwerte, richtwert, sollwert, bereich,
     normes, norme, normales, usuelles, intervalle, seuil, referencia, referenciales, rango, rangos,
     intervalo, intervalos, limites, limite, vr, vn, cut off, threshold, criteria`,
+  tier: 'moderate, borderline, intermediate, deficient, insufficient, sufficient, elevated, risk',
   optimal: 'optimal, optimum, functional, ideal, target, zielbereich, optimo',
   low: 'low, lower, min, minimum, from, lrl, untere, unterer, untergrenze, von, inferieure, inferior, minimo, 5th centile, 5th percentile',
   high: 'high, upper, max, maximum, to, obere, oberer, obergrenze, bis, superieure, superior, maximo',

@@ -17,7 +17,7 @@ const GRADE_TAGS = `${MOTILITY_TAGS} progressive gradeA gradeB`;
 // prettier-ignore
 export const MARKER_RULES = [
   // markerCode, required, optional, condition
-  ['ESTRADIOL', 'estradiol', SIMPLE_TAGS],
+  ['ESTRADIOL', 'estradiol', `${SIMPLE_TAGS} beta`],
   ['PROLACTIN', 'prolactin', SIMPLE_TAGS],
   ['TESTOSTERONE_TOTAL', 'testosterone', SIMPLE_TAGS],
   ['SHBG', 'shbg', SIMPLE_TAGS],
@@ -47,7 +47,9 @@ export const MARKER_RULES = [
   ['SEMEN_VOLUME', 'volume', 'semen total', 'semen'],
   ['SPERM_CONCENTRATION', 'concentration', 'semen total', 'semen'],
   ['SPERM_MOTILITY_TOTAL', 'motility', `${MOTILITY_TAGS} total`, 'semen'],
-  ['SPERM_MOTILITY_PROGRESSIVE', 'progressive', `${MOTILITY_TAGS} total`, 'semen'],
+  ['SPERM_MOTILITY_TOTAL', 'motility total gradeSum', MOTILITY_TAGS, 'semen'],
+  ['SPERM_MOTILITY_PROGRESSIVE', 'progressive', `${MOTILITY_TAGS} total gradeSum`, 'semen'],
+  ['SPERM_MOTILITY_PROGRESSIVE', 'gradeSum', `${MOTILITY_TAGS} total`, 'semen'],
   ['SPERM_MOTILITY_PROGRESSIVE', 'rapid', GRADE_TAGS, 'rapidGrade'],
   ['SPERM_MOTILITY_PROGRESSIVE', 'gradeA', GRADE_TAGS, 'rapidGrade'],
   ['SPERM_MOTILITY_PROGRESSIVE', 'slow', GRADE_TAGS, 'slowGrade'],

@@ -1,6 +1,6 @@
 /** Words that label a printed range, in folded form. Phase tags are `cyclePhase` values. */
 export const RANGE_TERMS = {
-  keyword: `reference, references, ref, range, ranges, interval, intervals, expected, standard,
+  keyword: `reference, references, ref, range, ranges, interval, intervals, expected, standard, typical, usual,
     limit, limits, rr, nr, n, nv, who, oms, referenz, referenzbereich, referenzbereiche, referenzwert,
     referenzwerte, normbereich, normalbereich, normwert, normwerte, norm, bereich, normes, norme,
     usuelles, intervalle, referencia, rango, intervalo, vr, vn, normal range, normal values,

@@ -31,6 +31,14 @@ export const METADATA_TERMS = `age, alter, edad, sex[eo]?(?!.horm), gender, dob,
   room, suite, po box, address, zip, version, dossier, auftrag[a-z]*, folio, dni, cycle day,
   day of cycle, zyklustag, lmp, sampling, plan, copyright, conversion, optimal, target, kit, visit`;
 
+/** The words of a status beside a result, such as "Within normal range": one of each list at most. */
+export const STATUS_TERMS = {
+  position: `within, in, inside, not in, out of, outside(?: of)?, above, below, (?:high|low)er than,
+    im, uber, unter, au(?:ss|ß)erhalb, innerhalb, dans, hors, dentro del?, fuera del?, en`,
+  standard: `normal, typical, optimal, ideal, average, target, expected, reference, healthy`,
+  range: 'range, limits, (?:norm|normal|referenz|ziel)bereichs?, normes?, norm, rango, intervalo',
+};
+
 export const METHOD_LABEL_TERMS = 'method, methodology, methode, metodo, technique, tecnica';
 
 export const NO_RESULT_TERMS = `pending, to follow, awaited, awaiting, in progress, in process,
