@@ -1,9 +1,18 @@
 import { DomainError } from '@seedleaf/domain';
-import { runTransaction } from './database.js';
+import { queryRow, runTransaction } from './database.js';
 import { runSerially } from './runSerially.js';
 import { queryUsers, USER_COLUMNS } from './userRows.js';
 
 const ACCOUNT_CLOSED = 'account_closed';
+
+export function createAccountClosedError() {
+  return new DomainError(ACCOUNT_CLOSED, 'This account has been deleted.', { status: 404 });
+}
+
+export async function isAccountClosed({ database }, userId) {
+  const sql = 'select id from users where id = $1 and closed_at is null';
+  return (await queryRow(database, sql, [userId])) === null;
+}
 
 export function isAccountClosedError(error) {
   return error.code === ACCOUNT_CLOSED;
@@ -28,9 +37,7 @@ export function runMemberTransaction(outerContext, userId, callback) {
   const runLocked = () =>
     runTransaction(outerContext, async (context) => {
       const [user] = await lockMembers(context, [userId]);
-      if (!user) {
-        throw new DomainError(ACCOUNT_CLOSED, 'This account has been deleted.', { status: 404 });
-      }
+      if (!user) throw createAccountClosedError();
       return callback(context, user);
     });
   // Waiting for the row lock takes a connection, so one member's burst could exhaust the pool.

@@ -4,7 +4,11 @@ import { randomUUID } from 'node:crypto';
 import { getTimeAfter, MINUTE_MS } from './clock.js';
 import { queryRows, runTransaction } from './database.js';
 import { enqueueJob } from './jobQueue.js';
-import { isAccountClosedError, runMemberTransaction } from './memberTransaction.js';
+import {
+  createAccountClosedError,
+  isAccountClosed,
+  runMemberTransaction,
+} from './memberTransaction.js';
 
 const WRITE_TIMEOUT_MS = 15 * MINUTE_MS;
 const DELETION_BATCH_SIZE = 500;
@@ -97,10 +101,12 @@ export async function storeFiles(outerContext, userId, sources, callback) {
       return callback(context, filePaths, user);
     });
   } catch (error) {
-    if (isAccountClosedError(error)) await fileStore.deleteMemberFiles(userId);
     // If the database is unreachable, fileDeletionJob deletes the files after WRITE_TIMEOUT_MS.
     await deleteUnclaimedFiles(outerContext, filePaths).catch(() => {});
-    throw error;
+    if (!(await isAccountClosed(outerContext, userId))) throw error;
+    // Deleting the account fails a write in progress, and a later write recreates its directory.
+    await fileStore.deleteMemberFiles(userId);
+    throw createAccountClosedError();
   }
 }
 

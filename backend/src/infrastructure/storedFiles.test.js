@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 import { copyFile, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Readable } from 'node:stream';
@@ -84,8 +85,12 @@ describe('storeFiles', () => {
     const member = await server.createMember();
     await member.delete('/me', { confirmationText: 'DELETE' });
     await server.runJobs();
-    await assert.rejects(storeSources(member.user.id, [CONTENT]), { code: 'account_closed' });
-    await assert.rejects(countFiles(member.user.id), { code: 'ENOENT' });
+    const openDeletedFile = () => createReadStream(resolvePath(`${member.user.id}/deleted`));
+    for (const createSource of [() => CONTENT, openDeletedFile]) {
+      const storing = storeSources(member.user.id, [createSource()]);
+      await assert.rejects(storing, { code: 'account_closed' });
+      await assert.rejects(countFiles(member.user.id), { code: 'ENOENT' });
+    }
   });
 });
 

@@ -3,7 +3,6 @@ import { runTransaction } from '../../infrastructure/database.js';
 import { enqueueJob } from '../../infrastructure/jobQueue.js';
 import { runMemberTransaction } from '../../infrastructure/memberTransaction.js';
 import { releaseFiles, storeFiles } from '../../infrastructure/storedFiles.js';
-import { getUser } from '../account/service.js';
 import { createArchiveStream } from './archive.js';
 import { loadMemberRecords } from './memberRecords.js';
 import * as repository from './repository.js';
@@ -34,14 +33,7 @@ async function buildExport(context, jobData) {
     exportedAt: clock.now(),
     openReportFile: (index) => fileStore.openReadStream(memberRecords.reportFiles[index].filePath),
   });
-  try {
-    await saveArchive(context, jobData, archiveStream);
-  } catch (error) {
-    // A write that begins after the account's deletion creates the member's directory again.
-    if (!(await getUser(context, jobData.userId)))
-      await fileStore.deleteMemberFiles(jobData.userId);
-    throw error;
-  }
+  await saveArchive(context, jobData, archiveStream);
 }
 
 /** Runs after the last attempt, also when that attempt's worker was killed. */
