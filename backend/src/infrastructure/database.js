@@ -1,16 +1,12 @@
 import pg from 'pg';
+import { convertToCamelCase } from './letterCase.js';
 
 const { builtins } = pg.types;
-const UNIQUE_VIOLATION = '23505';
 const STARTUP_LOCK_ID = 7_333_532;
 
 // A calendar date stays a string, so that no time zone can move it.
 pg.types.setTypeParser(builtins.DATE, (text) => text);
-const DATE_ARRAY_OID = 1182;
-const TEXT_ARRAY_OID = 1009;
-pg.types.setTypeParser(DATE_ARRAY_OID, pg.types.getTypeParser(TEXT_ARRAY_OID));
 pg.types.setTypeParser(builtins.INT8, Number);
-pg.types.setTypeParser(builtins.NUMERIC, Number);
 
 export function createDatabasePool({ databaseUrl, poolSize = 10, logger }) {
   const pool = new pg.Pool({
@@ -37,9 +33,6 @@ function getStatement(sql) {
   if (!statementsBySql.has(sql)) statementsBySql.set(sql, { name: `s${statementsBySql.size}` });
   return statementsBySql.get(sql);
 }
-
-export const convertToCamelCase = (name) =>
-  name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 
 /** Runs `sql` as a prepared statement, so `sql` must be constant. Row keys are in camelCase. */
 export async function queryRows(database, sql, values) {
@@ -98,8 +91,4 @@ export function runWithStartupLock(databasePool, callback) {
     await database.query('select pg_advisory_xact_lock($1)', [STARTUP_LOCK_ID]);
     return callback(database);
   });
-}
-
-export function isUniqueViolation(error) {
-  return error.code === UNIQUE_VIOLATION;
 }

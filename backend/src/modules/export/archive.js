@@ -1,4 +1,5 @@
 import { ZipFile } from 'yazl';
+import { convertToSnakeCase } from '../../infrastructure/letterCase.js';
 import { formatCsv } from './csv.js';
 
 const README_TEXT = `Your Seedleaf data
@@ -12,8 +13,6 @@ reports/      Your lab reports, exactly as you uploaded them.
 Dates are written year-month-day, and timestamps are in UTC.
 These files are not encrypted, so keep them somewhere private.
 `;
-
-const convertToSnakeCase = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
 /**
  * Streams a ZIP of `records`, from `buildExportRecords`. `openReportFile(index)` resolves to a

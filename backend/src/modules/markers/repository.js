@@ -1,4 +1,5 @@
-import { convertToCamelCase, queryRow, queryRows } from '../../infrastructure/database.js';
+import { queryRow, queryRows } from '../../infrastructure/database.js';
+import { convertToCamelCase, convertToSnakeCase } from '../../infrastructure/letterCase.js';
 
 const WRITABLE_COLUMNS = `
   report_id, measured_on, lab_name, marker_code, printed_name, value, comparator, unit,
@@ -14,13 +15,11 @@ const ALIASED_COLUMNS = WRITABLE_COLUMNS.replace(
   (name) => `${name} as "${convertToCamelCase(name)}"`,
 );
 
-const toColumnName = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
-
 /** Serialises `results` for jsonb_populate_recordset, which matches keys to column names. */
 function serializeResults(results) {
   const toRecord = (result) =>
     Object.fromEntries(
-      Object.entries(result).map(([field, value]) => [toColumnName(field), value]),
+      Object.entries(result).map(([field, value]) => [convertToSnakeCase(field), value]),
     );
   return JSON.stringify(results.map(toRecord));
 }
