@@ -54,7 +54,10 @@ function flagLostSeparators(characters, sample) {
 function restoreDash({ characters, runs }) {
   if (characters.length !== 1 || runs.length !== 1 || !/[\dIil|]/.test(characters[0].text)) return;
   const [{ left, top, right, bottom }] = runs;
-  if (right - left > MIN_DASH_ASPECT_RATIO * (bottom - top)) characters[0].text = '-';
+  const aspectRatio = (right - left) / (bottom - top);
+  if (aspectRatio > MIN_DASH_ASPECT_RATIO) characters[0].text = '-';
+  // No digit is as wide as it is high, but a badge with a number in it is.
+  else if (aspectRatio > 1) flagCharacter(characters[0]);
 }
 
 /** Tests for a stretch of ink, wider than any glyph, in which no character was recognised. */

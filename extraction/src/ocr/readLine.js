@@ -16,6 +16,8 @@ const MAX_BADGE_LENGTH = 5;
 const BOX_ASCENT = 0.05;
 const BOX_DESCENT = 0.22;
 
+const ENLARGEMENT_RATIO = 1.8;
+const MAX_ENLARGEMENTS = 2;
 const CERTAIN_CONFIDENCE = 0.9;
 const MIN_DOUBTFUL_WORD_COUNT = 3;
 
@@ -74,6 +76,26 @@ async function readEitherPolarity(line, context) {
   return countCertainCharacters(reversed) > 1 ? reversed : reading;
 }
 
+function enlargeLine(line) {
+  const margin = ((ENLARGEMENT_RATIO - 1) * line.height) / 2;
+  return {
+    ...line,
+    left: line.left - margin,
+    right: line.right + margin,
+    height: ENLARGEMENT_RATIO * line.height,
+  };
+}
+
+/** The detector may mark only a part of a lone number, whose ink then overflows the strip. */
+async function readWholeGlyphs(line, context, remainingAttempts = MAX_ENLARGEMENTS) {
+  const reading = await readEitherPolarity(line, context);
+  const { ink, strip } = reading.sample;
+  const overflows = ink.top <= 1 || ink.bottom >= strip.height - 1;
+  if (!overflows || ink.runs.length > 2 || remainingAttempts === 0) return reading;
+  const enlarged = await readWholeGlyphs(enlargeLine(line), context, remainingAttempts - 1);
+  return countCertainCharacters(enlarged) > countCertainCharacters(reading) ? enlarged : reading;
+}
+
 /** Counts the certain characters in one fast reading of `line`. */
 export const probeLine = async (line, context) =>
   countCertainCharacters({
@@ -85,7 +107,7 @@ export const probeLine = async (line, context) =>
  * page frame, and `top` and `bottom` relative to the centre line.
  */
 export async function readLine(line, context) {
-  const { sample, words: candidates } = await readEitherPolarity(line, context);
+  const { sample, words: candidates } = await readWholeGlyphs(line, context);
   const words = candidates.filter((word) => word.characters.length > 0);
   checkInk(words, sample);
   const { top, capHeight } = sample.ink;

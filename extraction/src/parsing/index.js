@@ -1,7 +1,7 @@
 import { detectDateOrder, findCollectionDate, listDates } from './context/collectionDate.js';
 import { readReportContext } from './context/reportContext.js';
 import { buildResult } from './results/buildResult.js';
-import { rateConfidence } from './results/confidence.js';
+import { isFlaggedByLab, rateConfidence } from './results/confidence.js';
 import { readBlock } from './results/readBlock.js';
 import { reconcileResults } from './results/reconcile.js';
 import { readSentences } from './sentences/readSentences.js';
@@ -38,7 +38,7 @@ export function parseReport(pages) {
 
   const blockReadings = findBlocks(lines, dateOrder).map((block) => readBlock(block, dateOrder));
   const readings = [...blockReadings.filter(Boolean), ...readSentences(paragraphs)];
-  const pagesWithFlags = new Set(readings.filter(({ flag }) => flag).map(({ page }) => page));
+  const pagesWithFlags = new Set(readings.filter(isFlaggedByLab).map(({ page }) => page));
   const context = { ...readReportContext(lines), pagesWithFlags };
   const candidates = readings.map((reading) => buildResult(reading, context)).filter(Boolean);
   const results = reconcileResults(candidates, dateOrder);

@@ -105,17 +105,18 @@ export function findCollectionDate(dates, readings, dateOrder) {
     date && !date.isApproximate && (!date.labelKind || hasCollectionLabel(date));
   const listReadingDates = (getDate) => readings.map(getDate).filter(isUsable);
   const labelledDates = dates.filter(hasCollectionLabel);
-  const hasSeveralSpecimens = new Set(labelledDates.map(getDateKey)).size > 1;
+  const areSeveral = (tokens) =>
+    new Set(tokens.map((date) => resolveDate(date, dateOrder ?? 'dayFirst'))).size > 1;
   const candidates = [
     listReadingDates(
       ({ valueToken, isLayoutUncertain }) => !isLayoutUncertain && valueToken.column?.date,
     ),
-    hasSeveralSpecimens
+    areSeveral(labelledDates)
       ? listReadingDates(({ dateToken, dateAbove }) => dateToken ?? dateAbove)
       : labelledDates,
     listReadingDates(({ dateToken }) => dateToken),
   ].find(({ length }) => length > 0);
-  if (!candidates?.some(isLegibleDate) || new Set(candidates.map(getDateKey)).size > 1) return null;
+  if (!candidates?.some(isLegibleDate) || areSeveral(candidates)) return null;
   const date = resolveDate(candidates[0], dateOrder);
   return labelledDates.some((other) => resolveDate(other, dateOrder) > date) ? null : date;
 }

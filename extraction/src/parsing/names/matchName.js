@@ -21,7 +21,7 @@ const REFLEX_PATTERN = /(?:with|w\/?)? ?(?:reflex|rflx?|rfx).{0,80}/;
 const CYCLE_DAY_PATTERN = /\b(?:days?|jours?|j|tag|dias?|cd) ?\d{1,2}(?: ?- ?\d{1,2})?/;
 
 // British practice systems print a Read code after the name.
-const READ_CODE_PATTERN = /\(4[a-z\d.]{4}\)/;
+const READ_CODE_PATTERN = /\([4x][a-z\d.]{4}\)/;
 
 export const hasAnalyte = (term) => term.tags.some((tag) => ANALYTE_TAGS.has(tag));
 

@@ -12,7 +12,7 @@ const NAMES = {
   SHBG: ['Sex Horm Binding Glob, Serum|Sex Hormone Bind. Globu|Sexualhormonbindendes Globulin', 'Testosterone/SHBG ratio|Thyroxine binding globulin|Globulin'],
   TSH: ['T. S. H.|TSH with Reflex to Free T4|TSHus|Tirotropina', 'TSH receptor antibody|Neonatal TSH|TSH after TRH|Thyroid stimulating immunoglobulin'],
   FREE_T4: ['T4, Free (Direct)|T4L|Freies Thyroxin', 'T4|Thyroxine|Gesamt-T4|Free thyroxine index|Free T3'],
-  VITAMIN_D: ['25(OH)D|25 Hydroxy (OH) Vit D|Calcidiol|25-Hydroxyvitamin D3', '1,25-Dihydroxyvitamin D|1.25-OH Vitamin D|1,25(OH)2D|Vitamin D (1,25)|25-Hydroxyvitamin D2|Vitamin D binding protein'],
+  VITAMIN_D: ['25(OH)D|25 Hydroxy (OH) Vit D|Calcidiol|Serum vitamin D level (XE2e7)|25-Hydroxyvitamin D3', '1,25-Dihydroxyvitamin D|1.25-OH Vitamin D|1,25(OH)2D|Vitamin D (1,25)|25-Hydroxyvitamin D2|Vitamin D binding protein'],
   VITAMIN_B12: ['Vitamin B-12|Cianocobalamina|Total B12', 'Vitamin B12 - Active|Holotranscobalamin|Vitamin B1|Vitamin B2'],
   FOLATE: ['Vitamin B9/Folic Acid|Folsaeure|Serum folate level (42U5.)|Ácido fólico', 'Folate, RBC|Whole blood folate|Folates érythrocytaires|Folinic acid'],
   FERRITIN: ['S. Ferritin|Fertine|Ferritin (iron stores)|Ferritinémie', 'Transferrin|Ferritin index|Serum iron'],

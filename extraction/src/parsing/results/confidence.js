@@ -41,6 +41,10 @@ function getPosition({ value, comparator, labRefLow, labRefHigh }) {
   return value > (labRefHigh ?? Infinity) ? 'high' : 'within';
 }
 
+/** Tests for a printed H or L that the value and its range bear out. */
+export const isFlaggedByLab = ({ flag, valueToken: { value }, ranges: { labRange } }) =>
+  flag === 'high' ? value > (labRange?.high ?? Infinity) : flag === 'low' && value < labRange?.low;
+
 function hasUnclearText({ valueToken, unitToken, ranges, isUnitRepaired, page }) {
   const rangeTokens = ranges.usedRanges.map(({ token }) => token);
   const isBroken = ({ cell, start, end }) =>

@@ -1,7 +1,7 @@
-import { convertToCanonical, getMarker } from '@seedleaf/domain';
+import { getMarker } from '@seedleaf/domain';
 import { getHeight } from '../../layout/geometry.js';
-import { getPrintedText, isNumeric, isPlainNumber } from '../tokens/token.js';
-import { resolveUnit } from '../tokens/units.js';
+import { isNumeric, isPlainNumber } from '../tokens/token.js';
+import { convertPrintedValue } from '../tokens/units.js';
 
 const MAX_BOUND_RATIO = 2.5;
 // The ratio of the limits that is assumed for a default range with no upper one.
@@ -28,8 +28,7 @@ export function readRangeBar({ entries }, { token: valueToken, markerCode }, uni
     isPlainNumber(token) && !token.column && getHeight(token) < getHeight(valueToken);
   if (!markerCode || !unitToken || ticks.length !== 2 || !ticks.every(isTick)) return null;
   const [low, high] = ticks;
-  const { unit } = resolveUnit(markerCode, getPrintedText(unitToken));
-  const bounds = ticks.map(({ value }) => convertToCanonical(markerCode, value, unit));
+  const bounds = ticks.map(({ value }) => convertPrintedValue(markerCode, value, unitToken));
   if (low.bottom < high.top || !resemblesDefaultRange(markerCode, bounds)) return null;
   const usedRanges = ticks.map((token) => ({ low: low.value, high: high.value, token }));
   return { labRange: usedRanges[0], printedRanges: [], usedRanges };

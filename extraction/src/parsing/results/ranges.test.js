@@ -237,3 +237,9 @@ Test      Result    Optimal    Moderate    High     Units
 HbA1c     5.5       <5.7       5.7-6.4     >6.4     %`,
   ['HBA1C 5.5 % ..5.7 (3 ranges)'],
 );
+
+test('after a result in two units, the size of a range shows its unit', () => {
+  const readUnit = (text) => parseText(text).rows[0].labRefUnit;
+  assert.equal(readUnit('Vitamin D     12 ng/mL (30 nmol/L)     30 - 100'), 'ng/mL');
+  assert.equal(readUnit('Vitamin D     12 ng/mL (30 nmol/L)     75 - 250'), 'nmol/L');
+});

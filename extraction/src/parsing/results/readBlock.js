@@ -14,6 +14,7 @@ import { isDuration } from '../tokens/units.js';
 import { FLAG_TERMS } from '../vocabulary/rangeTerms.js';
 import { NO_SPERM_TERMS } from '../vocabulary/reportTerms.js';
 import { readRangeBar } from './rangeBar.js';
+import { findRangeUnit } from './rangeUnit.js';
 import { readRanges } from './ranges.js';
 import { selectRanges } from './selectRanges.js';
 import { selectValue } from './selectValue.js';
@@ -52,7 +53,10 @@ function findUnitToken(value, entries) {
     token && isPlainNumber(token) && token.role !== 'previous' && !isRangeRole(token.role);
   const isMeasure = (token) => isUnit(token) && !isDuration(token) && !isOtherValue(token.previous);
   const lines = [value.entry, ...entries.slice(0, MAX_LINES_TO_UNIT)].map((entry) => entry.line);
-  const tokens = lines.flatMap((line) => line.tokens).filter((token) => !token.cell.isProse);
+  const tokens = lines
+    .filter((line, index) => index < 2 || !line.isHeading)
+    .flatMap((line) => line.tokens)
+    .filter((token) => !token.cell.isProse);
   return tokens.find(isMeasure) ?? value.token.column?.unit;
 }
 
@@ -91,17 +95,6 @@ function getUnitText(unit, nameLine) {
   return unit.cell.text.slice(isJoined ? unit.previous.start : unit.start, unit.end);
 }
 
-/** With a result in two units and one range without a unit, the range has the nearer value's. */
-function findRangeUnit({ token, secondValue }, range) {
-  if (!range || range.unit || !secondValue) return range?.unit;
-  const getDistance = ({ value }) => Math.abs(Math.log(value / (range.high ?? range.low)));
-  const followsSecondValue =
-    range.entry === secondValue.entry && range.token.left > secondValue.token.left;
-  return followsSecondValue && getDistance(secondValue.token) < getDistance(token)
-    ? secondValue.unit
-    : undefined;
-}
-
 function readReferenceTable({ referenceEntries }, value, unitToken) {
   const units = referenceEntries.flatMap(({ line }) => line.tokens.filter(isUnit));
   if (units.some(({ text, cell }) => !cell.isProse && text !== unitToken?.text)) return [];
@@ -137,7 +130,7 @@ export function readBlock(block, dateOrder) {
   const ranges =
     (allRanges.length === 0 && readRangeBar(block, value, unitToken)) ||
     selectRanges(allRanges, { ...value, unit: unitToken }, entries);
-  const rangeUnit = findRangeUnit(value, ranges.labRange ?? ranges.usedRanges[0]);
+  const rangeUnit = findRangeUnit(value, ranges);
   const { line } = value.entry;
   const rowDate = line.columns?.some(({ role }) => role === 'previous')
     ? undefined

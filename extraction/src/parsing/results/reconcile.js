@@ -53,6 +53,8 @@ function reconcileMarker(results, dateOrder) {
   const strongest = [
     (result) => getCondition(result) !== 'noTotal',
     ({ reading }) => reading.name.match.unbracketedUnknownCount === 0,
+    // Reference limits are printed for the fresh sample, not for the prepared one.
+    (result) => getCondition(result) !== 'semen' || result.reading.hasOwnRange,
     (result) =>
       getCondition(result) !== 'fasting' ||
       readFastingState(result.reading.nearbyText) === 'fasting',

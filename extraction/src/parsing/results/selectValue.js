@@ -1,16 +1,9 @@
-import { convertToCanonical, getMarker } from '@seedleaf/domain';
+import { getMarker } from '@seedleaf/domain';
 import { getHeight, getHeightRatio, isLeftAligned } from '../../layout/geometry.js';
 import { hasOutcome, hasValue } from '../structure/entries.js';
 import { findNewestDate } from '../tokens/dates.js';
-import {
-  getPrintedText,
-  isBracketed,
-  isDate,
-  isFootnoteCode,
-  isUnit,
-  isWord,
-} from '../tokens/token.js';
-import { resolveUnit } from '../tokens/units.js';
+import { isBracketed, isDate, isFootnoteCode, isUnit, isWord } from '../tokens/token.js';
+import { convertPrintedValue } from '../tokens/units.js';
 import { preferMatches } from './preferMatches.js';
 
 const MAX_LINES_TO_VALUE = 7;
@@ -38,10 +31,8 @@ const countWords = ({ token }) => token.cell.tokens.filter(isWord).length;
 const isMisreadBracket = ({ token, entry: { tokens, line } }) =>
   line.page.isOcr && token.text === '1' && tokens[tokens.indexOf(token) - 1]?.type === 'range';
 
-function convertCandidate({ token, unit }, markerCode) {
-  const resolved = unit && resolveUnit(markerCode, getPrintedText(unit), true);
-  return convertToCanonical(markerCode, token.value, resolved?.unit);
-}
+const convertCandidate = ({ token, unit }, markerCode) =>
+  convertPrintedValue(markerCode, token.value, unit);
 
 /** A row of a semen analysis may give a percentage, a concentration and a total. */
 function isOtherQuantity({ token, unit = token.column?.unit }, markerCode) {
@@ -85,7 +76,8 @@ function selectEntries({ entries }, dateOrder) {
 function isIncidental({ token, entry, unit }, block) {
   if (isFootnoteCode(token) && !unit) return true;
   if (isBracketed(token)) return true;
-  if (entry === block.entries[0]) return token.role !== 'result' && token.right < block.name.left;
+  if (entry === block.entries[0])
+    return token.role !== 'result' && token.right < block.name.left && !isUnit(token.next);
   const isBareLine = entry.tokens.every(({ type }) => type === 'number');
   const isBound = (other) =>
     other !== token &&
@@ -150,6 +142,7 @@ export function selectValue(block, dateOrder) {
     chosen.token.column?.isUncertain ||
     chosen.token.isMisaligned ||
     chosen.token.role === 'previous' ||
+    (chosen.token.role === 'unknown' && chosen.entry.line.isInTable) ||
     (isIncidental(chosen, block) && chosen.token.role !== 'result') ||
     !rivals.every(isRuledOut);
   return {

@@ -157,3 +157,14 @@ Total motility (a+b)     52 %
 Motility (a+b)           41 %`,
   ['SPERM_MOTILITY_TOTAL 52 % !uncertain_name', 'SPERM_MOTILITY_PROGRESSIVE 41 %'],
 );
+
+testLayout(
+  'a repeated parameter without a reference limit is of the prepared sample',
+  `
+Seminograma
+Concentración     14,2 mill/ml     (≥ 16 mill/ml)
+
+Gradientes
+Concentración     12,0 mill/ml`,
+  ['SPERM_CONCENTRATION 14.2 mill/ml 16..', '"Concentración" 12 mill/ml'],
+);

@@ -1,4 +1,9 @@
-import { getHeightRatio, getHorizontalGap, getVerticalGap } from '../../layout/geometry.js';
+import {
+  getHeightRatio,
+  getHorizontalGap,
+  getVerticalGap,
+  isLeftAligned,
+} from '../../layout/geometry.js';
 import { isExactMarker } from '../names/matchName.js';
 import { getPrintedText, isNumeric, isUnit } from '../tokens/token.js';
 import { resolveUnit } from '../tokens/units.js';
@@ -30,6 +35,20 @@ function findValueEntry(entry, followingEntries) {
   return next && !isTestName(next.name) && !isModifier(next.name) ? next : undefined;
 }
 
+/** A row whose result is a word, or was not read, keeps its range from the test above it. */
+function isRowWithoutValue({ line, tokens, hasNoResult }, block) {
+  if (hasNoResult) return line.cells.length > 1;
+  const isOwnRange = (token) =>
+    isNumeric(token) && !token.captionTokens.some(({ cell }) => cell.label?.kind === 'caption');
+  return (
+    line.cells.length > 2 &&
+    !needsValue(block) &&
+    tokens.some(isOwnRange) &&
+    Boolean(block) &&
+    isLeftAligned(line, block.entries[0].line)
+  );
+}
+
 /**
  * Classifies a name outside the vocabulary as a new 'test', as 'text' within `block`, or as an
  * 'interruption': probably a subtitle or method between the block's name and its value.
@@ -37,7 +56,7 @@ function findValueEntry(entry, followingEntries) {
 function classifyUnknownName(entry, followingEntries, block) {
   if (block && /^\(.*\)$/.test(entry.name.text)) return 'text';
   const valueEntry = findValueEntry(entry, followingEntries);
-  if (!valueEntry) return entry.hasNoResult && entry.line.cells.length > 1 ? 'test' : 'text';
+  if (!valueEntry) return isRowWithoutValue(entry, block) ? 'test' : 'text';
   const hasOwnValue = valueEntry === entry;
   if (!needsValue(block)) {
     // A citation or a median in the comment under a table's row is not divided into columns.

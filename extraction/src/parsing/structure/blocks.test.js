@@ -153,3 +153,20 @@ AMH                                   FSH
 Your range: 0.89 - 9.85 ng/mL         Your range: 3.85 - 8.78 mIU/mL`,
   ['AMH 3.42 ng/mL 0.89..9.85', 'FSH 6.05 mIU/mL 3.85..8.78'],
 );
+
+testLayout(
+  'each part of a result may be a labelled field',
+  `
+      Test Name: FSH
+         Result: 2.9
+          Units: mIU/mL
+Reference Range: (1.4-18.1)`,
+  ['FSH 2.9 mIU/mL 1.4..18.1'],
+);
+
+testLayout(
+  'a value with its unit may stand before the name',
+  `
+98 mg/dL       Fasting Glucose`,
+  ['GLUCOSE_FASTING 98 mg/dL'],
+);

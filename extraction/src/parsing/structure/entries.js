@@ -16,9 +16,10 @@ const isUnderOtherTitle = (cell, { columns, isInTable }) =>
 function findNameCells(line) {
   const cells = line.cells.filter((cell) => cell.label && !cell.isProse);
   const nameColumn = line.columns?.find(({ role }) => role === 'name');
+  const titledCell = cells.find((cell) => nameColumn && getHorizontalGap(cell, nameColumn) < 0);
   const nameCell =
-    cells.find((cell) => cell.label.kind === 'analyte') ??
-    cells.find((cell) => nameColumn && getHorizontalGap(cell, nameColumn) < 0) ??
+    [titledCell, ...cells].find((cell) => cell?.label.kind === 'analyte') ??
+    titledCell ??
     cells.find(
       (cell) =>
         (cell === line.cells[0] || isTestName(cell.label)) && !isUnderOtherTitle(cell, line),
@@ -26,10 +27,17 @@ function findNameCells(line) {
   if (!nameCell) return [];
   // A specimen or fraction may have a column of its own: "Glucose | Urine". A lone letter is a flag.
   const index = line.cells.indexOf(nameCell);
-  const isNamePart = ({ label, tokens, text }) =>
-    !tokens.some(isNumeric) &&
-    text.length > 2 &&
-    ((isModifier(label) && !label.match.tags.has('normal')) || label?.kind === 'analyte');
+  // A column before the names holds the code of the test or its panel.
+  const isCode = (cell) =>
+    nameCell === titledCell &&
+    cell.right < nameColumn.left &&
+    nameCell.label.match.rule?.condition !== 'semen';
+  const isNamePart = (cell) =>
+    !cell.tokens.some(isNumeric) &&
+    cell.text.length > 2 &&
+    (cell.label?.kind === 'analyte'
+      ? !isCode(cell)
+      : isModifier(cell.label) && !cell.label.match.tags.has('normal'));
   const isExtensible = nameCell.label.kind === 'analyte' && !nameCell.tokens.some(isNumeric);
   return line.cells
     .slice(Math.max(0, index - 1), index + 2)

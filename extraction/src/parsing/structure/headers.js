@@ -13,6 +13,7 @@ const ROLE_PRECEDENCE =
   );
 const ROLES_BY_TAG = { current: 'result', value: 'result', tier: 'range' };
 const RANGE_ROLES = ['range', 'low', 'high', 'optimal'];
+const MIN_TIER_COUNT = 3;
 // In text heights.
 const MAX_TITLE_GAP = 1;
 
@@ -107,6 +108,8 @@ export function readHeader(line) {
   const units = titles.filter(isBareUnit).map(({ unit }) => unit.text);
   if (units.includes('%') && units.some((unit) => unit.endsWith('/ml'))) return titles;
   const roles = new Set(titles.map(({ tags }) => getRole(tags)).filter(Boolean));
+  const hasField = line.tokens.some(({ labelKind }) => labelKind === 'other');
+  if (hasField && !roles.has('range')) return null;
   const knownCount = titles.filter(({ tags, date }) => getRole(tags) || date).length;
   const hasCompanion = roles.has('name') || roles.has('unit') || titles.some(isBareDate);
   const hasValueColumn =
@@ -186,7 +189,15 @@ function markTierColumns(columns) {
   const getTier = ({ cell }) =>
     cell && segmentRangeLabel(cell.foldedText).find(({ tags }) => /Tier$/.test(tags[0]))?.tags[0];
   if (!columns.some((column) => getTier(column) === 'abnormalTier')) return;
-  for (const column of columns.filter(getTier)) column.tierTokens = column.cell.tokens;
+  const tierColumns = columns.filter(getTier);
+  for (const [index, column] of tierColumns.entries()) {
+    column.tierTokens = column.cell.tokens;
+    // Where the tiers are listed twice, the first list holds the results.
+    const isRepeated = tierColumns
+      .slice(index + 1)
+      .some(({ cell }) => cell.text === column.cell.text);
+    if (isRepeated && tierColumns.length >= 2 * MIN_TIER_COUNT) column.role = 'result';
+  }
 }
 
 /** Converts a header's titles to columns: boxes with a `role`. */

@@ -31,6 +31,11 @@ const UNKNOWN_MATCH = matchName('unknown');
 const METADATA_PATTERN = createTermPattern(METADATA_TERMS);
 const IDENTIFIER_LABEL_PATTERN = /\b(?:id|id ?no|n[or]\.)[ .:]{0,3}$/;
 export const NO_RESULT_PATTERN = createTermPattern(NO_RESULT_TERMS);
+const createFieldPattern = (terms) => new RegExp(`^${createTermPattern(terms).source} ?:`);
+const NAME_FIELD_PATTERN = createFieldPattern(HEADER_TERMS.name);
+const RESULT_FIELD_PATTERN = createFieldPattern(
+  [HEADER_TERMS.result, HEADER_TERMS.value, HEADER_TERMS.unit].join(),
+);
 const METHOD_PATTERN = createTermPattern(METHOD_LABEL_TERMS);
 const [POSITION, STANDARD, RANGE] = Object.values(STATUS_TERMS).map(
   (terms) => createTermPattern(terms).source,
@@ -48,6 +53,7 @@ function classifyLabel(text, match) {
   if (match.isAnalyte)
     return isMetadata && match.terms[0].tags.length === 0 ? 'metadata' : 'analyte';
   if (startsWith(text, NO_RESULT_PATTERN) || STATUS_PATTERN.test(text)) return 'caption';
+  if (RESULT_FIELD_PATTERN.test(text)) return 'caption';
   if (match.unknownCount === 0) return 'qualifier';
   if (isFullyKnown(segmentRangeLabel(text)) || isFullyKnown(segmentHeader(text))) return 'caption';
   return isMetadata ? 'metadata' : 'unknown';
@@ -135,9 +141,14 @@ function isEnumerator(token) {
   );
 }
 
-function findLabelTokens(tokens, lastNumber) {
+function findLabelTokens({ tokens, foldedText }, lastNumber) {
+  // In "Test name: TSH" the name follows the colon, but "Name:" introduces the member.
+  const field = NAME_FIELD_PATTERN.exec(foldedText)?.[0] ?? '';
+  const offset = field.startsWith('name') || field === foldedText ? 0 : field.length;
   const start = tokens.findIndex(
-    (token) => !/^(?:code|date|time|symbol)$/.test(token.type) || token.text === '(',
+    (token) =>
+      token.start >= offset &&
+      (!/^(?:code|date|time|symbol)$/.test(token.type) || token.text === '('),
   );
   if (start === -1) return [];
   const endsLabel = (token, index) =>
@@ -154,7 +165,7 @@ export function labelCells({ cells, tokens: lineTokens }) {
   for (const cell of cells) {
     // Only the first cell's label can start with a number, as in "2 hour glucose".
     if (cell !== cells[0] && isNumeric(cell.tokens[0])) continue;
-    const tokens = findLabelTokens(cell.tokens, lastNumber);
+    const tokens = findLabelTokens(cell, lastNumber);
     if (!tokens.some(isWord) && !(tokens.some(isDuration) && tokens.some(isNumeric))) continue;
     for (const token of tokens.filter(isNumeric)) token.type = 'code';
     cell.labelTokens = tokens;

@@ -31,7 +31,9 @@ function findRowAnchors({ cells, tokens }) {
     const isName = isNameCell(cell) && !cell.text.startsWith(':');
     if (isName && hasValue) {
       const following = cells.slice(index, index + 3).flatMap((other) => other.tokens);
-      const numberIndex = following.findIndex(isPlainNumber);
+      const numberIndex = following.findIndex(
+        cell.label.kind === 'analyte' ? isNumber : isPlainNumber,
+      );
       const hasMeasurement = numberIndex !== -1 && isUnit(following[numberIndex + 1]);
       const hasColon = cell.text.includes(':') || cells[index + 1]?.text.startsWith(':');
       const precedesName = !hasNumber(cell) && cells[index + 1]?.label?.kind === 'analyte';

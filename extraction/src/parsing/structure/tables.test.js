@@ -275,3 +275,28 @@ TSH
 Reference Range: 0.45 mIU/L - 5.33 mIU/L`,
   ['TSH 2.44 mIU/L 0.45..5.33'],
 );
+
+testLayout(
+  'a code before the column of names is not part of the name',
+  `
+Kürzel    Bezeichnung      Wert     Einheit      Normwert
+HBA1I     HbA1c (IFCC)     37       mmol/mol     < 39`,
+  ['HBA1C 37 mmol/mol ..39'],
+);
+
+testLayout(
+  'the line of a form that gives the date of birth is not a header',
+  `
+SEMEN ANALYSIS
+PATIENT NAME     OWEN REED     BIRTH DATE     03/27/1990
+VOLUME (ml)      5.1           WBC CONC.      0.4 M/ml`,
+  ['SEMEN_VOLUME 5.1 ml', '"WBC CONC." 0.4 M/ml'],
+);
+
+testLayout(
+  'a row with a word for its result keeps its range from the row above',
+  `
+AMH             2.3        ng/mL
+Rubella IgG     Immune                 > 10`,
+  ['AMH 2.3 ng/mL'],
+);

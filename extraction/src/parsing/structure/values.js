@@ -49,7 +49,7 @@ function isValue(token, numerics, name) {
   return !token.comparator || isCensoredValue(token, numerics, name);
 }
 
-/** Below the end of a table its columns mean little, and a lone number may still be a result. */
+/** Below the end of a table, or under a title outside the vocabulary, a lone number may still be a result. */
 function findStrayValues(numerics, line) {
   const numbers = numerics.filter(
     (token) => isPlainNumber(token) && !isDuration(token.next) && !isFootnoteCode(token),
@@ -67,6 +67,8 @@ function findStrayValues(numerics, line) {
 export function listValues(numerics, name, line) {
   if (name?.kind === 'metadata') return [];
   const values = numerics.filter((token) => isValue(token, numerics, name));
-  const mayBeStray = values.length === 0 && !line.isInTable && line.tokens.some(isUnit);
+  const isUntitled = Boolean(name?.match.rule) && numerics.some(({ role }) => role === 'unknown');
+  const mayBeStray =
+    values.length === 0 && (!line.isInTable || isUntitled) && line.tokens.some(isUnit);
   return mayBeStray ? findStrayValues(numerics, line) : values;
 }

@@ -1,5 +1,6 @@
-import { findUnit } from '@seedleaf/domain';
+import { convertToCanonical, findUnit } from '@seedleaf/domain';
 import { foldText } from '../foldText.js';
+import { getPrintedText } from './token.js';
 
 // A grammar of units over folded text. [il1] and [o0] admit OCR look-alikes.
 const PREFIX = '(?:micro|milli|nano|pico|mc|[munpfk])?';
@@ -62,4 +63,10 @@ export function resolveUnit(markerCode, printedUnit, isOcr) {
   const repairedUnit = isOcr && findUnit(markerCode, applyRewrites(spelling, OCR_REWRITES));
   if (repairedUnit) return { unit: repairedUnit, isKnown: true, isRepaired: true };
   return { unit: printedUnit, isKnown: false };
+}
+
+/** Converts `value` from the unit that `unitToken` prints, or returns null. */
+export function convertPrintedValue(markerCode, value, unitToken) {
+  const resolved = unitToken && resolveUnit(markerCode, getPrintedText(unitToken), true);
+  return convertToCanonical(markerCode, value, resolved?.unit);
 }

@@ -3,9 +3,9 @@
 /** Headings, keyed by the kind of section that they open, in order of precedence. */
 export const SECTION_TERMS = {
   processedSemen: `post wash, post prep[a-z]*, post processing, post thaw, after wash[a-z]*,
-    after prep[a-z]*, after processing, (?:washed|prepared|processed) (?:sample|specimen), swim up,
+    after prep[a-z]*, after processing, (?:washed|prepared|processed|final) (?:sample|specimen), swim up,
     nach aufbereitung, apres (?:preparation|migration|lavage), test de migration,
-    post capacitacion, (?:tras|post) lavado, capacitad[oa]`,
+    (?:tras|post|despues del?) (?:la )?(?:capacitacion|lavado|preparacion), capacitad[oa]`,
   history: `(?:previous|prior|earlier|past|historical) (?:results?|values?), vorbefunde?, vorwerte,
     resultats anterieurs, resultados (?:anteriores|previos)`,
   otherSpecimen: `urin[a-z]*, orina, uroanalisis, harn[a-z]*, ecbu, saliva[a-z]*, speichel[a-z]*,
@@ -61,6 +61,6 @@ export const DATE_LABEL_TERMS = {
   nonEnglishCollection: `[a-z]*(?:ent|ab)nahme[a-z]*, entnommen, abgenommen, [a-z]*gewinnung,
     [a-z]*abgabe[a-z]*, probendatum, prelevee?s?, prelevement, recueil(?:li)?, prise de sang, toma,
     tomada, extracci[a-z]*, extraida, recogida, recolecci[a-z]*, obtenci[a-z]*, muestra, muestreo`,
-  collection: `co[il][il]?ec[tli](?:ed(?:on)?|[il]on), coll, drawn?, taken, sampled, sampling, obtained,
+  collection: `co[il][il]?e?c[tli](?:e?d(?:on)?|[il]?on), coll, extracted, drawn?, taken, sampled, sampling, obtained,
     produced, (?:sample|specimen|test) date, date of (?:sample|specimen|test|service)`,
 };
