@@ -8,11 +8,13 @@ const createClosedError = () => new Error('Extractor is closed');
 /**
  * Creates a pool of `processCount` extraction processes, each with a memory limit and a timeout
  * per job. A process starts at `warmUp()` or with its first job, and is replaced when it dies.
+ * `priority` is the processes' nice value, as in `os.constants.priority`.
  * Throws at once when `modelDirectory` lacks a model file.
  */
 export function createExtractor({
   modelDirectory,
   processCount = 1,
+  priority,
   timeoutMs = DEFAULT_TIMEOUT_MS,
 } = {}) {
   resolveModelFiles(modelDirectory);
@@ -25,7 +27,7 @@ export function createExtractor({
   async function runInSlot(slot, request) {
     if (isClosed) throw createClosedError();
     const isNewProcess = !slot.child?.isRunning();
-    if (isNewProcess) slot.child = startProcess();
+    if (isNewProcess) slot.child = startProcess(priority);
     try {
       return await slot.child.sendRequest(...request);
     } catch (error) {

@@ -3,6 +3,7 @@ import { spawn } from 'node:child_process';
 import { subscribe } from 'node:diagnostics_channel';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
+import { constants, getPriority } from 'node:os';
 import { Readable } from 'node:stream';
 import { buffer, text } from 'node:stream/consumers';
 import { test } from 'node:test';
@@ -42,6 +43,15 @@ test('a warm process returns rows with crops, and survives a bad file', async (t
   assert.deepEqual(summarizeRows(report), TABLE_RESULTS);
   assert.ok(report.rows.every((row) => Buffer.isBuffer(row.crop)));
   assert.equal(startedProcesses.length, 1);
+});
+
+test('a process runs at the given priority', async (testContext) => {
+  const priority = constants.priority.PRIORITY_BELOW_NORMAL;
+  const extractor = createTestExtractor(testContext, { priority });
+  const rejection = assert.rejects(extractor.extract([pdf]), /closed/);
+  assert.equal(getPriority(startedProcesses[0].pid), Math.max(priority, getPriority()));
+  await extractor.close();
+  await rejection;
 });
 
 test('jobs beyond processCount queue, and each gets its own result', async (testContext) => {

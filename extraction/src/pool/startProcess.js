@@ -1,4 +1,5 @@
 import { fork } from 'node:child_process';
+import { getPriority, setPriority } from 'node:os';
 import { ExtractionError } from '../ExtractionError.js';
 import { MAX_PROCESS_BYTES } from '../limits.js';
 
@@ -21,12 +22,14 @@ function createExitError(exitCode, signal) {
 }
 
 /** Starts one extraction process. It takes one request at a time while `isRunning()`. */
-export function startProcess() {
+export function startProcess(priority) {
   const child = fork(
     new URL('./childMain.js', import.meta.url),
     [String(process.pid)],
     FORK_OPTIONS,
   );
+  // An unprivileged process can only increase the nice value that its child inherits.
+  if (child.pid && priority > getPriority()) setPriority(child.pid, priority);
   const exitPromise = new Promise((resolve) => child.once('exit', resolve).once('error', resolve));
   let pendingRequest = null;
   let isRunning = true;

@@ -88,3 +88,14 @@ URINES DE 24 HEURES
 Glucose        0,05 g/L`,
   ['"Plaquettes" 264000 /mm3 150000..400000', '"Glucose" 0.05 g/L'],
 );
+
+testLayout(
+  'a routine urinalysis does not include the hormones after it',
+  `
+URINALYSIS
+Glucose            Negative
+
+SPECIAL TESTS
+Estradiol          48     pg/mL    12-166`,
+  ['ESTRADIOL 48 pg/mL 12..166'],
+);

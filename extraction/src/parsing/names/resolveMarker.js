@@ -1,17 +1,16 @@
 import { getMarker, isMarkerForSex } from '@seedleaf/domain';
 import { readFastingState } from '../context/reportContext.js';
+import { isOtherSpecimen } from '../structure/sections.js';
 import { resolveUnit } from '../tokens/units.js';
 import { EXCLUDED_UNITS } from '../vocabulary/markerRules.js';
 import { segmentName } from './matchName.js';
 
 const MAX_UNKNOWN_WORDS = 2;
 // These are also measured in urine or saliva, under the same name.
-const MULTI_SPECIMEN_MARKERS = [
-  'GLUCOSE_FASTING',
-  'ESTRADIOL',
-  'PROGESTERONE',
-  'TESTOSTERONE_TOTAL',
-];
+const AMBIGUOUS_MARKERS_BY_SECTION = {
+  urinalysis: ['GLUCOSE_FASTING'],
+  otherSpecimen: ['GLUCOSE_FASTING', 'ESTRADIOL', 'PROGESTERONE', 'TESTOSTERONE_TOTAL'],
+};
 const BLOOD_PATTERN = /serum|plasma|blood|blut|glycemie|glucemia|suero/;
 
 function isSemenResult({ name, section, printedUnit }, hasKnownUnit, context) {
@@ -19,7 +18,7 @@ function isSemenResult({ name, section, printedUnit }, hasKnownUnit, context) {
   if (!context.hasSemenAnalysis || section === 'processedSemen') return false;
   // "Volume", "count" and "concentration" name many other tests.
   const isSpecific = tags.has('semen') || !(tags.has('volume') || tags.has('concentration'));
-  if (!isSpecific && (section === 'otherSpecimen' || unbracketedUnknownCount > 0)) return false;
+  if (!isSpecific && (isOtherSpecimen(section) || unbracketedUnknownCount > 0)) return false;
   const mayBeTotalCount = tags.has('concentration') && !/[ck]on[cz]/.test(name.text);
   return hasKnownUnit || (!printedUnit && !mayBeTotalCount);
 }
@@ -29,10 +28,9 @@ function isBloodResult({ name, section, unitToken, nearbyText, ranges }, hasKnow
   if (context.sex && !isMarkerForSex(rule.markerCode, context.sex)) return false;
   // Urine glucose has no lower limit.
   const hasBloodRange = rule.markerCode === 'GLUCOSE_FASTING' && ranges.labRange?.low > 0;
-  const isOtherSpecimen =
+  const isOtherFluid =
     !hasBloodRange &&
-    section === 'otherSpecimen' &&
-    MULTI_SPECIMEN_MARKERS.includes(rule.markerCode) &&
+    AMBIGUOUS_MARKERS_BY_SECTION[section]?.includes(rule.markerCode) &&
     !BLOOD_PATTERN.test(name.text);
   const hasOtherUnit = Boolean(unitToken) && !hasKnownUnit;
   const isOtherQuantity =
@@ -40,7 +38,7 @@ function isBloodResult({ name, section, unitToken, nearbyText, ranges }, hasKnow
     (unbracketedUnknownCount > 0 ||
       isCorrected ||
       ['%', 'percent', ...(EXCLUDED_UNITS[rule.markerCode] ?? [])].includes(unitToken.text));
-  if (isOtherSpecimen || isOtherQuantity) return false;
+  if (isOtherFluid || isOtherQuantity) return false;
   if (rule.condition === 'highSensitivity') {
     return segmentName(nearbyText).some(({ tags }) => tags.includes('highSensitivity'));
   }

@@ -124,3 +124,11 @@ HbA1c        5.5     %         5.7-6.4
 Vitamin D    14      ng/mL     <12`,
   ['HBA1C 5.5 % 5.7..6.4 !uncertain_range', 'VITAMIN_D 14 ng/mL ..12 !uncertain_range'],
 );
+
+testLayout(
+  'a value that is dated before the collection is flagged',
+  `
+Prélevé le 12/01/2026
+FSH                    UI/l       8,7 le 17/03/25`,
+  ['FSH 8.7 UI/l !uncertain_layout'],
+);

@@ -33,6 +33,9 @@ function isUnitlessResult(reading) {
   return hasOwnCell && (isInResultColumn(reading) || UNITLESS_NAME_PATTERN.test(reading.name.text));
 }
 
+/** "Losing 5% of body weight lowers risk" */
+const isInPhrase = ({ cell, next }) => /^ [a-z]{2,} \w+ /.test(cell.text.slice(next?.end));
+
 function isOtherResult(reading) {
   const { name, hasOwnUnit, hasOwnRange } = reading;
   const isName =
@@ -46,6 +49,7 @@ function isOtherResult(reading) {
   const isProportion = Boolean(name.match.rule) && reading.unitToken?.text === '%';
   if (reading.isSentence && (!reading.isAboutMember || isProportion)) return false;
   if (reading.isCommentary) return hasOwnUnit && hasOwnRange && reading.isOnNameLine;
+  if (!hasOwnRange && !reading.isSentence && isInPhrase(reading.valueToken)) return false;
   if (!reading.valueToken.comparator) return hasOwnUnit || isUnitlessResult(reading);
   return [hasOwnUnit, hasOwnRange, isInResultColumn(reading)].filter(Boolean).length > 1;
 }

@@ -133,7 +133,7 @@ function readEntryRanges(entry, value) {
 export function readRanges(entries, value) {
   let heading = { sex: null, cyclePhase: null, hasKeyword: false };
   let isAgeTable = false;
-  return entries.flatMap((entry) => {
+  const allRanges = entries.flatMap((entry) => {
     isAgeTable ||= /\b(?:age|alter|edad)\b/.test(entry.line.text);
     const ranges = mergeAdjacentRanges(readEntryRanges(entry, value), isAgeTable);
     if (ranges.length === 0) {
@@ -154,4 +154,9 @@ export function readRanges(entries, value) {
       return { ...qualified, isQualified: hasQualifier(qualified) };
     });
   });
+  // A narrow column wraps a range at its dash.
+  const isWrapped = [allRanges[0]?.token.next, allRanges[1]?.token.previous].some(
+    (token) => token?.text === '-',
+  );
+  return isWrapped ? mergeAdjacentRanges(allRanges) : allRanges;
 }

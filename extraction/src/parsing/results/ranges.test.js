@@ -243,3 +243,31 @@ test('after a result in two units, the size of a range shows its unit', () => {
   assert.equal(readUnit('Vitamin D     12 ng/mL (30 nmol/L)     30 - 100'), 'ng/mL');
   assert.equal(readUnit('Vitamin D     12 ng/mL (30 nmol/L)     75 - 250'), 'nmol/L');
 });
+
+testLayout(
+  'the tiers of a scale may stand above its ranges',
+  `
+TSH                          Your result: 2.1 mIU/L
+      Low            Normal            High
+   0 - 0.27        0.27 - 4.2        4.2 - 10`,
+  ['TSH 2.1 mIU/L 0.27..4.2 (3 ranges)'],
+);
+
+testLayout(
+  'a tier may repeat the name of its test',
+  `
+Vitamin D                   41 nmol/L
+   Vitamin D deficient      <25 nmol/L
+   Vitamin D adequate       >50 nmol/L
+Vitamin D                   1 ng/mL = 2.5 nmol/L`,
+  ['VITAMIN_D 41 nmol/L 50.. (2 ranges)'],
+);
+
+testLayout(
+  'a range may be wrapped at its dash, and a LOINC code is not a range',
+  `
+Code       Test            Result     Units     Reference
+2132-9     Vitamin B12     412        pg/mL     232 -
+                                                1245`,
+  ['VITAMIN_B12 412 pg/mL 232..1245'],
+);

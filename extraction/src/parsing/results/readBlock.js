@@ -2,6 +2,7 @@ import { mergeBoxes } from '../../boxes.js';
 import { getHorizontalGap } from '../../layout/geometry.js';
 import { createTermPattern, splitTerms } from '../lexicon.js';
 import { isRangeRole } from '../structure/headers.js';
+import { resolveDate } from '../tokens/dates.js';
 import {
   getPrintedText,
   isDate,
@@ -135,6 +136,10 @@ export function readBlock(block, dateOrder) {
   const rowDate = line.columns?.some(({ role }) => role === 'previous')
     ? undefined
     : line.tokens.find(isDate);
+  const [rowDay, collectionDay] = [rowDate, line.dateAbove].map(
+    (date) => date && resolveDate(date, dateOrder),
+  );
+  const isEarlier = rowDate?.cell === value.token.cell && rowDay < collectionDay;
   return {
     name: block.name,
     valueToken: value.token,
@@ -151,11 +156,12 @@ export function readBlock(block, dateOrder) {
     page: line.page,
     section: line.section,
     isCommentary:
-      line.isCommentary && !(line.isInTable && value.token.role === 'result' && value.unit),
+      line.isCommentary &&
+      !(line.isInTable && value.token.role === 'result' && line.tokens.includes(unitToken)),
     isInTable: line.isInTable,
     hasOwnRange: ranges.usedRanges.some((range) => range.entry === value.entry || range.hasKeyword),
     isOnNameLine: value.entry === block.entries[0],
-    isLayoutUncertain: value.isUncertain || Boolean(block.isInterrupted),
+    isLayoutUncertain: value.isUncertain || Boolean(block.isInterrupted) || isEarlier,
     nearbyText: block.entries
       .slice(0, 3)
       .flatMap((entry) =>

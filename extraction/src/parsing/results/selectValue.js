@@ -2,12 +2,13 @@ import { getMarker } from '@seedleaf/domain';
 import { getHeight, getHeightRatio, isLeftAligned } from '../../layout/geometry.js';
 import { hasOutcome, hasValue } from '../structure/entries.js';
 import { findNewestDate } from '../tokens/dates.js';
-import { isBracketed, isDate, isFootnoteCode, isUnit, isWord } from '../tokens/token.js';
+import { isBracketed, isDate, isFootnoteCode, isNumber, isUnit, isWord } from '../tokens/token.js';
 import { convertPrintedValue } from '../tokens/units.js';
 import { preferMatches } from './preferMatches.js';
 
 const MAX_LINES_TO_VALUE = 7;
 const MIN_EMPHASIS_RATIO = 1.2;
+const MIN_DISPLAY_RATIO = 1.5;
 // Each unit's value is rounded separately.
 const SECOND_UNIT_TOLERANCE = 0.06;
 
@@ -103,6 +104,18 @@ function startsScale(token, entry, { entries }) {
   );
 }
 
+/** Whatever the columns say, a much larger number with a unit may be the result. */
+const hasLargerNumber = ({ entries }, chosen) =>
+  entries
+    .slice(0, entries.indexOf(chosen.entry) + 1)
+    .flatMap(({ tokens }) => tokens)
+    .some(
+      (token) =>
+        isNumber(token) &&
+        isUnit(token.next) &&
+        getHeightRatio(token, chosen.token) > MIN_DISPLAY_RATIO,
+    );
+
 /**
  * Chooses the result among a block's numbers. Returns `{ token, entry, unit, secondValue,
  * isUncertain }` or null; `isUncertain` means that another number could not be ruled out.
@@ -122,7 +135,8 @@ export function selectValue(block, dateOrder) {
     (candidate) =>
       !isIncidental(candidate, block) ||
       getHeightRatio(candidate.token, block.name) > MIN_EMPHASIS_RATIO,
-    ({ token, entry }) => token.role === 'result' && (entry.line.isInTable || entry.name),
+    ({ token, entry }) =>
+      token.role === 'result' && (!token.column || entry.line.isInTable || entry.name),
     ({ token, entry }) =>
       entry === block.entries[0] || getHeight(token) * MIN_EMPHASIS_RATIO > maxHeight,
     ({ entry }) => entry.tokens.some(isUnit),
@@ -141,6 +155,7 @@ export function selectValue(block, dateOrder) {
     selection.isUncertain ||
     chosen.token.column?.isUncertain ||
     chosen.token.isMisaligned ||
+    hasLargerNumber(block, chosen) ||
     chosen.token.role === 'previous' ||
     (chosen.token.role === 'unknown' && chosen.entry.line.isInTable) ||
     (isIncidental(chosen, block) && chosen.token.role !== 'result') ||

@@ -168,3 +168,11 @@ Gradientes
 Concentración     12,0 mill/ml`,
   ['SPERM_CONCENTRATION 14.2 mill/ml 16..', '"Concentración" 12 mill/ml'],
 );
+
+testLayout(
+  '"% motile" and "mls" are units',
+  `
+Progressive motility    41     % motile     >32
+Volume                  2.5    mls          >1.5`,
+  ['SPERM_MOTILITY_PROGRESSIVE 41 % 32..', 'SEMEN_VOLUME 2.5 mL 1.5..'],
+);

@@ -170,3 +170,11 @@ testLayout(
 98 mg/dL       Fasting Glucose`,
   ['GLUCOSE_FASTING 98 mg/dL'],
 );
+
+testLayout(
+  'a comparison beside the value does not separate it from its name',
+  `
+FSH
+You: 6.1 IU/L         Others your age: 7.0 IU/L`,
+  ['FSH 6.1 IU/L'],
+);

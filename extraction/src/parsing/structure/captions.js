@@ -1,4 +1,4 @@
-import { isLeftAligned } from '../../layout/geometry.js';
+import { getHorizontalGap } from '../../layout/geometry.js';
 import { collectTags } from '../lexicon.js';
 import {
   isBracketed,
@@ -9,34 +9,37 @@ import {
   joinWords,
 } from '../tokens/token.js';
 import { getRole } from './headers.js';
-import { segmentHeader } from './labels.js';
+import { isRangeCaption, segmentHeader } from './labels.js';
 
 const MAX_CAPTION_TOKENS = 6;
 const CAPTION_ROLES = ['result', 'range', 'change'];
 export const STATUS_PATTERN = /(?:in|of|within|outside|above|below)(?: normal| reference)? ?range$/;
 const NORMAL_PATTERN = /\bnormale?s?\b(?! (?:range|val))/;
 
-/** A narrow column wraps "Deficiency: <20" after its colon. */
-function findWrappedCaption(token, lineAbove) {
-  if (token.previous || isPlainNumber(token)) return undefined;
-  return lineAbove?.cells.find(
+/** A caption may be wrapped after its colon, or be one of a row above the ranges of a scale. */
+function findCaptionAbove(token, lineAbove, rangeCount) {
+  if (token.previous || isPlainNumber(token) || !lineAbove || lineAbove.isHeader) return undefined;
+  const isCaption = (cell) => isRangeCaption(cell.label) && !cell.tokens.some(isNumeric);
+  const isScale = rangeCount > 1 && lineAbove.cells.filter(isCaption).length === rangeCount;
+  return lineAbove.cells.find(
     (cell) =>
-      cell.label?.kind === 'caption' && /^\D+:$/.test(cell.text) && isLeftAligned(cell, token),
+      getHorizontalGap(cell, token) < 0 && (isScale || cell.text.endsWith(':')) && isCaption(cell),
   )?.tokens;
 }
 
 /** Sets `captionTokens` on each numeric token: the text between it and the number before it. */
 export function attachCaptions(tokens, lineAbove) {
+  const rangeCount = tokens.filter((token) => isNumeric(token) && !isPlainNumber(token)).length;
   let captionTokens = [];
   for (const token of tokens) {
     if (isNumeric(token))
-      token.captionTokens = findWrappedCaption(token, lineAbove) ?? captionTokens;
+      token.captionTokens = findCaptionAbove(token, lineAbove, rangeCount) ?? captionTokens;
     if (isNumeric(token) || (isUnit(token) && !isBracketed(token))) captionTokens = [];
     else captionTokens.push(token);
   }
 }
 
-/** Sets `role` from a caption such as "Result:". "Previous:" also overrides the token's column. */
+/** Sets `role` from a caption such as "Result:". "Previous:" and "Range:" override the token's column. */
 export function applyCaptionRole(token) {
   const caption = joinWords(token.captionTokens.slice(-MAX_CAPTION_TOKENS));
   const title = caption.replace(STATUS_PATTERN, '').replace(NORMAL_PATTERN, '');
@@ -44,7 +47,8 @@ export function applyCaptionRole(token) {
   // "Low: 20" is a limit, but "Low 20" may be a flag and its value.
   const isField = token.previous?.text === ':' || /limit|min|max/.test(caption);
   const isLimit = isField && (role === 'low' || role === 'high');
-  if (role === 'previous') token.role = role;
+  const isOwnRangeField = role === 'range' && token.previous?.text === ':';
+  if (role === 'previous' || isOwnRangeField) token.role = role;
   else if (isLimit || CAPTION_ROLES.includes(role)) token.role ??= role;
 }
 

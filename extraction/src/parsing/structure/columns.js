@@ -75,7 +75,11 @@ export function assignColumns(numericTokens, columns) {
     const distance = getDistance(token, column);
     // Where the results have no title, a number that is under none of the titles is a result.
     if (!hasResultColumn && distance > MAX_UNTITLED_GAP) return;
-    if (TEXT_ROLES.has(column.role) || (column.role === 'unknown' && !hasResultColumn)) return;
+    if (
+      TEXT_ROLES.has(column.role) ||
+      (!hasResultColumn && /^(?:unknown|other)$/.test(column.role))
+    )
+      return;
     token.column = column;
     token.role = column.role;
     const isNearPrevious = (other) =>

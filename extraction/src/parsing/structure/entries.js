@@ -1,8 +1,15 @@
 import { getHorizontalGap } from '../../layout/geometry.js';
-import { isNumeric } from '../tokens/token.js';
+import { listUnknownTerms } from '../lexicon.js';
+import { isNumeric, isPlainNumber } from '../tokens/token.js';
 import { applyCaptionRole, attachCaptions, markDatedValues } from './captions.js';
 import { assignColumns } from './columns.js';
-import { isModifier, isTestName, joinLabels, NO_RESULT_PATTERN } from './labels.js';
+import {
+  isModifier,
+  isTestName,
+  joinLabels,
+  NO_RESULT_PATTERN,
+  segmentRangeLabel,
+} from './labels.js';
 import { listValues } from './values.js';
 
 const isUnderOtherTitle = (cell, { columns, isInTable }) =>
@@ -12,6 +19,13 @@ const isUnderOtherTitle = (cell, { columns, isInTable }) =>
     (column) =>
       /^(?:other|flag|unit|range)$/.test(column.role) && getHorizontalGap(cell, column) < 0,
   );
+
+/** "Vitamin D deficient  <25 nmol/L" is a range of the test above it. */
+function isTierOfMarker({ cells: [{ label }], tokens }) {
+  if (!label?.match.rule || tokens.some(isPlainNumber)) return false;
+  const isTier = ({ text }) => /Tier$/.test(segmentRangeLabel(text)[0].tags[0]);
+  return tokens.filter(isNumeric).length === 1 && listUnknownTerms(label.match.terms).some(isTier);
+}
 
 function findNameCells(line) {
   const cells = line.cells.filter((cell) => cell.label && !cell.isProse);
@@ -50,7 +64,7 @@ function findNameCells(line) {
  */
 export function createEntry(line, lineAbove) {
   if (line.isHeader) return { line, name: null, tokens: [], values: [], hasNoResult: false };
-  const nameCells = findNameCells(line);
+  const nameCells = isTierOfMarker(line) ? [] : findNameCells(line);
   const name = nameCells.length > 0 ? nameCells.map((cell) => cell.label).reduce(joinLabels) : null;
   // The words of any other label may be the caption of a range.
   const nameTokens = name?.kind === 'analyte' ? nameCells.flatMap((cell) => cell.labelTokens) : [];

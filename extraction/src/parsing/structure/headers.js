@@ -113,7 +113,9 @@ export function readHeader(line) {
   const knownCount = titles.filter(({ tags, date }) => getRole(tags) || date).length;
   const hasCompanion = roles.has('name') || roles.has('unit') || titles.some(isBareDate);
   const hasValueColumn =
-    roles.has('result') || roles.has('previous') || (roles.has('range') && hasCompanion);
+    roles.has('result') ||
+    roles.has('previous') ||
+    ((roles.has('range') || (roles.has('low') && roles.has('high'))) && hasCompanion);
   const tableRoles = [...roles].filter((role) => role !== 'other');
   const hasSeveralRoles = tableRoles.length + Number(titles.some(isBareDate)) >= 2;
   return hasValueColumn &&

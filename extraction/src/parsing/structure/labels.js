@@ -27,15 +27,12 @@ export const segmentRangeLabel = createLexicon(RANGE_TERMS);
 
 const MAX_LABEL_LENGTH = 120;
 const MAX_LABEL_WORDS = 13;
+const MAX_FIELD_LENGTH = 30;
 const UNKNOWN_MATCH = matchName('unknown');
 const METADATA_PATTERN = createTermPattern(METADATA_TERMS);
 const IDENTIFIER_LABEL_PATTERN = /\b(?:id|id ?no|n[or]\.)[ .:]{0,3}$/;
 export const NO_RESULT_PATTERN = createTermPattern(NO_RESULT_TERMS);
-const createFieldPattern = (terms) => new RegExp(`^${createTermPattern(terms).source} ?:`);
-const NAME_FIELD_PATTERN = createFieldPattern(HEADER_TERMS.name);
-const RESULT_FIELD_PATTERN = createFieldPattern(
-  [HEADER_TERMS.result, HEADER_TERMS.value, HEADER_TERMS.unit].join(),
-);
+const NAME_FIELD_PATTERN = new RegExp(`^${createTermPattern(HEADER_TERMS.name).source} ?:`);
 const METHOD_PATTERN = createTermPattern(METHOD_LABEL_TERMS);
 const [POSITION, STANDARD, RANGE] = Object.values(STATUS_TERMS).map(
   (terms) => createTermPattern(terms).source,
@@ -47,13 +44,20 @@ const STATUS_PATTERN = new RegExp(
 const isFullyKnown = (terms) => listUnknownTerms(terms).length === 0;
 const startsWith = (text, pattern) => text.replace(/^[^a-z]{1,4}/, '').search(pattern) === 0;
 
+/** "Result:", "Observed concentration" or "Units: ng/mL" */
+function isResultField(text) {
+  const terms = segmentHeader(text.split(':')[0]);
+  const isFieldTerm = ({ tags }) => tags.length === 1 && /^(?:result|value|unit)$/.test(tags[0]);
+  return terms.every(isFieldTerm) && terms.some((term) => !METADATA_PATTERN.test(term.text));
+}
+
 function classifyLabel(text, match) {
   if (startsWith(text, METHOD_PATTERN)) return 'method';
+  if (text.length < MAX_FIELD_LENGTH && isResultField(text)) return 'caption';
   const isMetadata = startsWith(text, METADATA_PATTERN) || IDENTIFIER_LABEL_PATTERN.test(text);
   if (match.isAnalyte)
     return isMetadata && match.terms[0].tags.length === 0 ? 'metadata' : 'analyte';
   if (startsWith(text, NO_RESULT_PATTERN) || STATUS_PATTERN.test(text)) return 'caption';
-  if (RESULT_FIELD_PATTERN.test(text)) return 'caption';
   if (match.unknownCount === 0) return 'qualifier';
   if (isFullyKnown(segmentRangeLabel(text)) || isFullyKnown(segmentHeader(text))) return 'caption';
   return isMetadata ? 'metadata' : 'unknown';
@@ -80,6 +84,9 @@ export function createLabel(printedText, foldedText, { left, top, right, bottom 
     kind,
   };
 }
+
+export const isRangeCaption = (label) =>
+  Boolean(label) && isFullyKnown(segmentRangeLabel(label.text));
 
 export const isTestName = (label) => label?.kind === 'analyte' || label?.kind === 'unknown';
 
@@ -165,6 +172,8 @@ export function labelCells({ cells, tokens: lineTokens }) {
   for (const cell of cells) {
     // Only the first cell's label can start with a number, as in "2 hour glucose".
     if (cell !== cells[0] && isNumeric(cell.tokens[0])) continue;
+    // "% motile" is a unit.
+    if (cell !== cells[0] && /^% ?[a-z ]+$/.test(cell.text)) continue;
     const tokens = findLabelTokens(cell, lastNumber);
     if (!tokens.some(isWord) && !(tokens.some(isDuration) && tokens.some(isNumeric))) continue;
     for (const token of tokens.filter(isNumeric)) token.type = 'code';

@@ -52,7 +52,11 @@ function findRowAnchors({ cells, tokens }) {
     index === 0 ||
     tokens.some((token) => isNumber(token) && token.left > anchor.left) ||
     anchor !== cells.at(-1);
-  return anchors.filter(isComplete);
+  // "You: 6.1 IU/L    Others: 7.0 IU/L" belongs to the name above it.
+  const isUnderName =
+    (cells[0].label?.kind ?? 'caption') === 'caption' &&
+    !anchors.some(({ label }) => label?.kind === 'analyte');
+  return isUnderName ? [] : anchors.filter(isComplete);
 }
 
 /** A row of cards, or the header of a transposed table: names side by side, values below them. */

@@ -9,6 +9,8 @@ export const SECTION_PATTERNS = Object.fromEntries(
   Object.entries(SECTION_TERMS).map(([kind, terms]) => [kind, createTermPattern(terms)]),
 );
 
+export const isOtherSpecimen = (section) => section === 'urinalysis' || section === 'otherSpecimen';
+
 /** False for the numbers in "24 hour urine" and "WHO 2021". */
 const isMeasurement = (token) =>
   isNumeric(token) && !isDuration(token.next) && !/^20\d\d$/.test(token.text);
@@ -19,7 +21,7 @@ function readHeading({ cells, tokens, text }) {
   const isShort = tokens.filter(isWord).length <= MAX_HEADING_WORDS && !tokens.some(isMeasurement);
   if (!isShort || cells[0].isProse || (cells.length > 1 && !isSpecimenField)) return undefined;
   const kinds = Object.keys(SECTION_PATTERNS).filter((kind) => SECTION_PATTERNS[kind].test(text));
-  const listsBothSpecimens = kinds[0] === 'otherSpecimen' && /serum|blood|plasma/.test(text);
+  const listsBothSpecimens = isOtherSpecimen(kinds[0]) && /serum|blood|plasma/.test(text);
   return listsBothSpecimens ? 'blood' : kinds[0];
 }
 

@@ -300,3 +300,11 @@ AMH             2.3        ng/mL
 Rubella IgG     Immune                 > 10`,
   ['AMH 2.3 ng/mL'],
 );
+
+testLayout(
+  'results may be titled by their sample',
+  `
+Test          Sample 1      Normal Range      Units
+Ferritin      41            15-150            ng/mL`,
+  ['FERRITIN 41 ng/mL 15..150'],
+);

@@ -1,4 +1,4 @@
-import { getHorizontalGap } from '../../layout/geometry.js';
+import { getHeightRatio, getHorizontalGap } from '../../layout/geometry.js';
 import {
   isBracketed,
   isFootnoteCode,
@@ -10,6 +10,8 @@ import {
 import { isDuration } from '../tokens/units.js';
 import { STATUS_PATTERN } from './captions.js';
 import { segmentRangeLabel } from './labels.js';
+
+const MIN_EMPHASIS_RATIO = 1.4;
 
 function hasRangeCaption({ captionTokens }) {
   const mayBeFlag = (text) => /^(?:low|high)$/.test(text) && captionTokens.at(-1).text !== ':';
@@ -23,6 +25,15 @@ function hasRangeCaption({ captionTokens }) {
 
 /** Decides whether "<0.2" is a result or a one-sided range. */
 function isCensoredValue(token, numerics, name) {
+  const isInResultCell =
+    token.column?.role === 'result' && !token.previous && getHorizontalGap(token, token.column) < 0;
+  const neighbors = [...numerics, ...token.captionTokens.map(({ cell }) => cell)].filter(
+    (box) => box !== token,
+  );
+  const isEmphasized =
+    neighbors.length > 0 &&
+    neighbors.every((box) => getHeightRatio(token, box) > MIN_EMPHASIS_RATIO);
+  if ((isInResultCell && name?.kind === 'analyte') || isEmphasized) return true;
   // "4.0-5.6   5.7-6.4   >6.4" is a scale.
   const tierCount = numerics.filter(
     ({ type, left }) => type === 'range' && left < token.left,
@@ -65,7 +76,9 @@ function findStrayValues(numerics, line) {
 
 /** Lists those of a line's `numerics` that could be the result of the test `name`. */
 export function listValues(numerics, name, line) {
-  if (name?.kind === 'metadata') return [];
+  // "1 ng/mL = 2.5 nmol/L"
+  const isConversion = numerics[0]?.text === '1' && numerics[0].next?.next?.text === '=';
+  if (name?.kind === 'metadata' || isConversion) return [];
   const values = numerics.filter((token) => isValue(token, numerics, name));
   const isUntitled = Boolean(name?.match.rule) && numerics.some(({ role }) => role === 'unknown');
   const mayBeStray =

@@ -67,6 +67,8 @@ const TOKEN_RULES = [
   ],
   ['code', /[$£€]/, String.raw`[$£€] ?\d[\d.,]{0,12}`],
   ['code', /\d/, TRANSLATION],
+  // A LOINC code.
+  ['code', /\d/, String.raw`\d{4,6}-\d(?![.,]?\d)`],
   // A footnote mark after a value.
   ['code', /[*^]/, String.raw`(?<=\d [hl]? ?)[*^]\d(?![.,]?\d)`],
   ['unit', /[a-z1*/%]/, String.raw`(?!(?<!\d ?)1[ue])${UNIT}`],

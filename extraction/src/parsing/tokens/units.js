@@ -13,7 +13,7 @@ const RATIO = `(?:(?:${NUMERATOR})(?: (?:sperm[a-z]{0,9}|esperm[a-z]{0,9}|spz|ce
 const PERCENT = String.raw`(?:m?g ?)?%(?: ?(?:of total h[a-z]{1,10}|ngsp|dcct))?|per ?cent(?![a-z])`;
 const DURATION =
   'min(?:ute[sn]?|utos|s)?|sec(?:onds|s)?|h(?:ou)?rs?|heures?|horas?|stunden?|std|days?|weeks?|months?|tagen?|jours?|dias?';
-const STANDALONE = `${POWER}|${MILLION}|millilit(?:re|er)s?|m[l1]|cc|fl|pg|mm(?:hg)?|cm3?|kg|${DURATION}`;
+const STANDALONE = `${POWER}|${MILLION}|millilit(?:re|er)s?|m[l1]s?|cc|fl|pg|mm(?:hg)?|cm3?|kg|${DURATION}`;
 
 export const UNIT = `(?!/ ?\\d)(?:(?:${RATIO}|${STANDALONE})(?![a-z])|${PERCENT})`;
 /** Also matches when OCR has dropped the space after the unit. */
@@ -33,7 +33,7 @@ const SPELLING_REWRITES = [
   [/^(?:[x*]?10(?:\^|\*{1,2}|e)?[6⁶]|mil[li]?(?:ions?|ionen|ones|on)?|mio)(?=\/)/, 'million'],
   [/micro/, 'u'],
   [/(m)illi(?!on)|(n)ano|(p)ico|(d)eci/g, '$1$2$3$4'],
-  [/lit(?:re|er)s?/, 'l'],
+  [/lit(?:re|er)s?|(?<=m)ls$/, 'l'],
   [/(?:grams?|gr?m?s?)\//, 'g/'],
   [/m[o0][il1](?:es?)?/g, 'mol'],
   [/(?:(?:int'?l?|i)?units?|[l1][ue]|u[l1])\//, 'iu/'],

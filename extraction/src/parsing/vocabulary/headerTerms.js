@@ -7,7 +7,7 @@ export const HEADER_TERMS = {
     prueba, pruebas, parametro, parametros, determinacion, determinaciones, analisis, estudio,
     analito, magnitud`,
   result: `result, results, observed, observation, finding, findings, in range, out of range,
-    within range, outside range, your, patient, measured, reading, ergebnis, ergebnisse, resultat,
+    within range, outside range, observed concentration, you, your, patient, measured, reading, ergebnis, ergebnisse, resultat,
     resultats, messwert, befund, istwert, resultado, resultados, obtenido, hallado, paciente`,
   'result current': `current, latest, most recent, today, this test, this visit, new, now, initial specimen,
     initial sample, follow up, retest, repeat, aktuell,

@@ -1,7 +1,7 @@
 // A lone letter or digit beside a blood test's name is a footnote mark.
 const BLOOD_TAGS = 'fasting basal normal abnormal concentration gradeA gradeB gradeC';
 const INSULIN_TAGS = `${BLOOD_TAGS} total highSensitivity`;
-const SIMPLE_TAGS = `${INSULIN_TAGS} nonFasting d2 d3`;
+const SIMPLE_TAGS = `${INSULIN_TAGS} nonFasting rapid d2 d3`;
 const MOTILITY_TAGS = 'semen motility firstHour';
 const GRADE_TAGS = `${MOTILITY_TAGS} progressive gradeA gradeB`;
 
