@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import Activity from 'lucide-react-native/icons/activity';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import House from 'lucide-react-native/icons/house';
@@ -8,12 +9,14 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glass } from '../shared/components';
 import { useServices } from '../shared/services';
-import { spacing, useTheme } from '../shared/theme';
+import { spacing, useTheme, withOpacity } from '../shared/theme';
 import { QuickAddMenu } from './QuickAddMenu';
 import { TabBarItem } from './TabBarItem';
 
 export const TAB_BAR_HEIGHT = 60;
 const LEADING_TAB_COUNT = 2;
+// Content fades out behind the bar, so that none shows in the gap below it.
+const FADE_LOCATIONS = [0, 0.7];
 const TAB_ICONS = { Home: House, Markers: Activity, Protocol: ListChecks, Cycle: CalendarHeart };
 
 /** The distance from the bottom of the window to the tab bar. */
@@ -63,7 +66,12 @@ export function TabBar({ state, navigation }) {
   );
 
   return (
-    <View role="navigation" style={[styles.container, { bottom }]}>
+    <View role="navigation" style={[styles.container, { paddingBottom: bottom }]}>
+      <LinearGradient
+        colors={[withOpacity(colors.background, 0), colors.background]}
+        locations={FADE_LOCATIONS}
+        style={[StyleSheet.absoluteFill, styles.fade]}
+      />
       <View style={[styles.bar, styles.corners, shadows.toast, { borderColor: colors.border }]}>
         <Glass style={styles.corners} />
         {renderTabs(state.routeNames.slice(0, LEADING_TAB_COUNT))}
@@ -77,11 +85,15 @@ export function TabBar({ state, navigation }) {
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.card,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  fade: { pointerEvents: 'none' },
   bar: {
     flexDirection: 'row',
     width: '100%',

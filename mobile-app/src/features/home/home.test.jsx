@@ -63,7 +63,7 @@ it('shows an error rather than the empty state when results fail to load', async
 
 it('summarises tasks, markers and the cycle', async () => {
   const { tasks, navigatedRoutes } = await renderHomeWithPlan();
-  await pressButton(`Tasks done today: 0 of ${tasks.length}`);
+  await pressButton(`Tasks today: 0 of ${tasks.length}`);
   await pressButton('Markers in range: 1 of 2');
   await pressButton(/fertile window: Day 12$/);
   expect(navigatedRoutes.map(({ params }) => params.screen)).toEqual([

@@ -19,6 +19,6 @@ export function getStatusStyle(status) {
 export const CATEGORY_COLORS = {
   hormone: 'violet',
   vitamin: 'green',
-  metabolic: 'amber',
+  metabolic: 'rose',
   reproductive: 'blue',
 };

@@ -1,16 +1,21 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { uploadAndExtract } from '../../../../backend/testing/reportUploads';
 import { saveResults } from '../../../../backend/testing/results';
 import { createExtractedRow } from '../../../../dev/fake-server/extractor';
 import { reviewResult } from '../../../../dev/fake-server/resultStore';
-import { createFakeServer, renderScreen } from '../../../testing';
-import { HealthRingsCard, markersScreens, ReferralNotices } from '.';
+import {
+  createFakeServer,
+  createTestServices,
+  fillField,
+  pressButton,
+  renderScreen,
+} from '../../../testing';
+import { HealthRingsCard, MarkerPickerSheet, markersScreens, ReferralNotices } from '.';
 
 const { Markers, MarkerDetail } = markersScreens;
 const PRIVACY_MODE = { isPrivacyModeEnabled: true };
 
 const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => fireEvent.press(await findButton(name));
 
 async function createRetestedMember(profile) {
   const server = createFakeServer();
@@ -95,6 +100,23 @@ describe('MarkerDetail', () => {
     expect(await screen.findByText(/This is above the reference range/)).toBeOnTheScreen();
   });
 
+  it.each([
+    ['de-DE', 12.8, '12,8'],
+    ['de-DE', 1.125, '1,1250'],
+    ['en-US', 1.125, '1.1250'],
+  ])('in %s, edits %d as "%s" and saves it unchanged', async (locale, value, expectedText) => {
+    const options = await createRetestedMember();
+    const services = createTestServices(options.server);
+    services.localization.getLocale.mockReturnValue(locale);
+    await saveResults(options.client, '2026-12-20', { FERRITIN: value });
+    await renderScreen(MarkerDetail, { ...options, services, params: { markerCode: 'FERRITIN' } });
+    await pressButton(/^Edit the result.*ng\/mL/);
+    expect(screen.getByLabelText('Value')).toHaveDisplayValue(expectedText);
+    await pressButton('Save');
+    await waitFor(() => expect(screen.queryByLabelText('Value')).toBeNull());
+    expect((await options.client.get('/results')).body.results[0].value).toBe(value);
+  });
+
   it('does not call an upper limit high', async () => {
     const options = await createRetestedMember();
     await saveResults(options.client, '2026-12-20', { HS_CRP: '<5' });
@@ -122,10 +144,34 @@ describe('MarkerDetail', () => {
       params: { markerCode: 'TSH' },
     });
     await pressButton(/^Edit the result/);
-    await pressButton('Delete');
+    await pressButton('Delete this result');
     await pressButton('Delete result');
     expect(await screen.findByText('Not tested yet')).toBeOnTheScreen();
     expect(screen.getByText(/tells your thyroid to work/)).toBeOnTheScreen();
+  });
+});
+
+it('lists a changed result that needs attention before one that stayed optimal', async () => {
+  const server = createFakeServer();
+  const client = await server.createMember();
+  await saveResults(client, '2026-06-01', { TSH: 2.2, FERRITIN: 60, AMH: 2 });
+  const { TSH } = await saveResults(client, '2026-12-14', { TSH: 1.8, FERRITIN: 14, AMH: 2.6 });
+  await renderScreen(Markers, { server, client, params: { confirmedReportId: TSH.reportId } });
+  const rows = await screen.findAllByRole('button', { name: /, from .* to / });
+  expect(rows).toHaveLength(3);
+  expect(rows[0]).toHaveAccessibleName(/^Ferritin/);
+});
+
+describe('MarkerPickerSheet', () => {
+  it.each([
+    ['vit b-12', 'Vitamin B12'],
+    ['anti mullerian', 'AMH'],
+    ['hsCRP', 'hs-CRP'],
+  ])('finds "%s" as %s', async (searchText, name) => {
+    await renderScreen(() => <MarkerPickerSheet isVisible selectedCodes={[]} />);
+    await fillField('Search markers', searchText);
+    expect(await findButton(name)).toBeOnTheScreen();
+    expect(screen.queryByText('Ferritin')).toBeNull();
   });
 });
 

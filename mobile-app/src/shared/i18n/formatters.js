@@ -68,6 +68,7 @@ export function createFormatters({ locale, clock, t }) {
   }
 
   return {
+    decimalSeparator: formatNumber(0.5).includes(',') ? ',' : '.',
     formatDate,
     formatNumber,
     formatMonth: (month) => formatDate(`${month}-01`, 'month'),

@@ -36,7 +36,7 @@ const lightColors = {
   rose: '#BE185D',
   neutral: '#475569',
   onTone: WHITE,
-  rings: { violet: VIOLET, green: '#0EA170', amber: '#C57F08', blue: '#2D94DA', rose: '#EC4899' },
+  rings: { violet: VIOLET, green: '#0EA170', blue: '#2D94DA', rose: '#EC4899' },
 };
 
 const darkColors = {
@@ -61,7 +61,6 @@ const darkColors = {
   rings: {
     violet: '#A78BFA',
     green: '#10B981',
-    amber: '#F59E0B',
     blue: '#3498DB',
     rose: '#F472B6',
   },

@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { Avatar, Card, Row, Stack, StatusChip, Text } from '../../../shared/components';
 import { useUser } from '../../../shared/session';
-import { useIsCompactLayout } from '../../../shared/theme';
+import { useIsCompactLayout, useIsLargeText } from '../../../shared/theme';
 
 export function ProfileCard() {
   const { t } = useTranslation();
   const { displayName, email, role } = useUser();
   const isCompact = useIsCompactLayout();
+  const isLargeText = useIsLargeText();
   return (
     <Card>
       <Row gap="md">
-        <Avatar name={displayName} size={isCompact ? 48 : 72} />
+        {!isLargeText && <Avatar name={displayName} size={isCompact ? 48 : 72} />}
         <Stack gap="xs" isFlexible>
           {displayName && <Text variant="h3">{displayName}</Text>}
           <Text variant="small" color="textSecondary">

@@ -22,7 +22,13 @@ export function PrivacyScreen() {
       <Notice tone="success" icon={ShieldCheck} message={t('account.privacy.summary')} />
       {Object.entries(TOPIC_ICONS).map(([topic, icon]) => (
         <Card key={topic} icon={icon} title={t(`account.privacy.${topic}.title`)}>
-          <Text color="textSecondary">{t(`account.privacy.${topic}.body`)}</Text>
+          {t(`account.privacy.${topic}.body`)
+            .split('\n')
+            .map((paragraph) => (
+              <Text key={paragraph} variant="small" color="textSecondary">
+                {paragraph}
+              </Text>
+            ))}
         </Card>
       ))}
     </Screen>

@@ -55,7 +55,11 @@ export const CycleCalendar = memo(function CycleCalendar({ marks, onSelectDate }
   const [monthOffset, setMonthOffset] = useState(0);
   const month = getMonth(addMonths(today, monthOffset));
   const weeks = listMonthWeeks(month, localization.getFirstWeekday());
-  const visibleMarks = isMasked ? [] : marks;
+  const visibleMarks = isMasked
+    ? []
+    : marks.filter(
+        ({ startDate, endDate }) => getMonth(startDate) <= month && month <= getMonth(endDate),
+      );
 
   return (
     <Card padding="xs" style={[styles.card, { minWidth }]}>

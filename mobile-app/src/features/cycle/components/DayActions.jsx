@@ -57,7 +57,7 @@ export function DayActions({ date, cycle, onEditPeriod, onDone }) {
           hasChevron={false}
           icon={DropletOff}
           tone="rose"
-          title={t('cycle.day.endPeriod')}
+          title={entryToEnd.periodEnd ? t('cycle.day.moveEnd') : t('cycle.day.endPeriod')}
           onPress={() => savePeriod({ ...entryToEnd, periodEnd: date })}
         />
       )}

@@ -73,7 +73,7 @@ export function PeriodSheet({ entry, isVisible, onClose }) {
       </FieldContainer>
       {id && (
         <Button
-          variant="secondary"
+          variant="dangerText"
           icon={Trash2}
           title={t('cycle.period.delete')}
           onPress={deletionSheet.open}

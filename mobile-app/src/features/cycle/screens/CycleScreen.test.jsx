@@ -27,7 +27,9 @@ it('shows the status, the estimates and a calendar whose states are spoken', asy
   expect(screen.getByText(/average 30 days.*not contraception/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/ 5 January 2027, Period$/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/21 January 2027, Likely ovulation$/)).toBeOnTheScreen();
+  expect(screen.getByText('Likely ovulation')).toBeOnTheScreen();
   await pressButton('Next month');
+  expect(screen.queryByText('Likely ovulation')).toBeNull();
   expect(screen.getByLabelText(/ 4 February 2027, Expected period$/)).toBeOnTheScreen();
 });
 

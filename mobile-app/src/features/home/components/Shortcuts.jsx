@@ -4,11 +4,10 @@ import Heart from 'lucide-react-native/icons/heart';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card, IconTile, Pressable, Row, Section, Text } from '../../../shared/components';
-import { spacing } from '../../../shared/theme';
+import { spacing, useIsLargeText } from '../../../shared/theme';
 
-const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
 const SHORTCUTS = [
   { routeName: 'Reports', icon: FileText, tone: 'primary' },
   { routeName: 'Partner', icon: Heart, tone: 'rose' },
@@ -19,7 +18,7 @@ const SHORTCUTS = [
 export function Shortcuts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const minWidth = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE ? '49%' : '24%';
+  const minWidth = useIsLargeText() ? '49%' : '24%';
   return (
     <Section title={t('home.shortcuts.title')}>
       <Card padding="ms">

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { getMarker } from '@seedleaf/domain';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useTranslation } from 'react-i18next';
-import { Card, IconTile, Row, Text, usePrivacyMask } from '../../../shared/components';
+import { Card, IconTile, Row, Stack, Text, usePrivacyMask } from '../../../shared/components';
 import { useFormatters } from '../../../shared/i18n';
 import { TREND_STYLES } from '../../markers';
 import { useInsights } from '../queries';
@@ -32,32 +31,38 @@ export function LatestInsightCard() {
     return formatList([...shownNames, t('insights.latest.more', { hiddenCount })]);
   }
 
-  function listLines(mask) {
-    const lines = Object.entries(LIST_STYLES)
-      .filter(([listName]) => insight[listName].length > 0)
-      .map(([listName, listStyle]) => ({
-        ...listStyle,
-        text: t(`insights.latest.${listName}`, { names: mask(formatNames(insight[listName])) }),
-      }));
-    const count = insight.newResultCount;
-    const text = count === 0 ? t('insights.noNewData') : t('insights.firstResults', { count });
-    return lines.length > 0 ? lines : [{ icon: CalendarDays, tone: 'neutral', text }];
-  }
-
+  const lines = Object.entries(LIST_STYLES)
+    .filter(([listName]) => insight[listName].length > 0)
+    .map(([listName, listStyle]) => ({
+      ...listStyle,
+      label: t(`insights.latest.${listName}`),
+      names: formatNames(insight[listName]),
+    }));
+  const count = insight.newResultCount;
+  const emptyText = count === 0 ? t('insights.noNewData') : t('insights.firstResults', { count });
+  const spokenText = lines.map(({ label, names }) => `${label}: ${maskLabel(names)}`).join('. ');
   const title = t('insights.latest.title', { month: formatMonth(insight.month) });
   return (
     <Card
       title={title}
       icon={Lightbulb}
-      label={[title, ...listLines(maskLabel).map(({ text }) => text)].join('. ')}
+      label={`${title}. ${spokenText || emptyText}`}
       onPress={() => navigation.navigate('Insights')}
     >
-      {listLines(maskText).map(({ icon, tone, text }) => (
-        <Row key={text}>
-          <IconTile icon={icon} tone={tone} size={28} isRound />
-          <Text variant="small" color="textSecondary" isFlexible>
-            {text}
-          </Text>
+      {lines.length === 0 && (
+        <Text variant="small" color="textSecondary">
+          {emptyText}
+        </Text>
+      )}
+      {lines.map(({ icon, tone, label, names }) => (
+        <Row key={label} gap="ms">
+          <IconTile icon={icon} tone={tone} size={32} isRound />
+          <Stack gap="none" isFlexible>
+            <Text variant="caption" color="textSecondary">
+              {label}
+            </Text>
+            <Text variant="label">{maskText(names)}</Text>
+          </Stack>
         </Row>
       ))}
     </Card>

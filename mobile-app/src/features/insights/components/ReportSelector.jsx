@@ -10,7 +10,7 @@ export function ReportSelector({ label, report, reports, onChange }) {
   const sheet = useDisclosure();
   const date = formatDate(report.measuredOn, 'long');
   const describeReport = ({ labName, results }) =>
-    [labName, t('insights.compare.markerCount', { count: results.length })]
+    [t('insights.compare.markerCount', { count: results.length }), labName]
       .filter(Boolean)
       .join(' · ');
 
@@ -29,7 +29,7 @@ export function ReportSelector({ label, report, reports, onChange }) {
         label={[label, date, describeReport(report)].join(', ')}
         onPress={sheet.open}
       />
-      <Sheet isVisible={sheet.isVisible} onClose={sheet.close} title={t('insights.compare.choose')}>
+      <Sheet isVisible={sheet.isVisible} onClose={sheet.close} title={label}>
         <ChoiceRows
           label={label}
           isLabelHidden

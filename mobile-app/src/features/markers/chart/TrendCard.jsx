@@ -81,11 +81,12 @@ export function TrendCard({ results }) {
     <Card title={t('markers.chart.title')} icon={ChartLine}>
       <PrivacyGate>
         <Chart results={results} />
+
+        <RangeLegend result={latest} />
+        <Text variant="caption" color="textSecondary">
+          {captions.filter(Boolean).join(' ')}
+        </Text>
       </PrivacyGate>
-      <RangeLegend result={latest} />
-      <Text variant="caption" color="textSecondary">
-        {captions.filter(Boolean).join(' ')}
-      </Text>
     </Card>
   );
 }

@@ -1,7 +1,9 @@
+import { MARKER_STATUSES } from '@seedleaf/domain';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Equal from 'lucide-react-native/icons/equal';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useTranslation } from 'react-i18next';
+import { usePrivacyMask } from '../../../shared/components';
 import { ComparisonRow } from './ComparisonRow';
 import { RowGroup } from './RowGroup';
 
@@ -11,12 +13,17 @@ export const TREND_STYLES = {
   unchanged: { icon: Equal, tone: 'neutral' },
 };
 
+const getStatusRank = ({ latest }) => MARKER_STATUSES.indexOf(latest.status);
+
+/** Within a trend, results that need attention come first, unless privacy mode hides statuses. */
 export function ComparisonGroups({ comparisons }) {
+  const { isMasked } = usePrivacyMask();
   const { t } = useTranslation();
   return Object.entries(TREND_STYLES).map(([trend, trendStyle]) => (
     <RowGroup key={trend} title={t(`markers.comparison.trends.${trend}`)} {...trendStyle}>
       {comparisons
         .filter((comparison) => comparison.trend === trend)
+        .sort((a, b) => (isMasked ? 0 : getStatusRank(a) - getStatusRank(b)))
         .map((comparison) => (
           <ComparisonRow key={comparison.markerCode} comparison={comparison} />
         ))}

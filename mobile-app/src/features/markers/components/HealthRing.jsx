@@ -5,9 +5,9 @@ import { useFormatters } from '../../../shared/i18n';
 import { useTheme } from '../../../shared/theme';
 import { CATEGORY_COLORS } from '../markerStyles';
 
-const MIN_SIZE_FOR_LARGE_FIGURE = 72;
+const MIN_SIZE_FOR_LARGE_FIGURE = 80;
 
-export function HealthRing({ category, ring, size = 64, ownerName, hasLabel = true }) {
+export function HealthRing({ category, ring, size, ownerName, hasLabel = true }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatPercent } = useFormatters();

@@ -7,13 +7,24 @@ import { Icon, ListGroup, Sheet, Text, TextField } from '../../../shared/compone
 import { useUser } from '../../../shared/session';
 import { MarkerNameRow } from './MarkerNameRow';
 
+/** The words of `text`, without case, accents or punctuation. */
+function listWords(text) {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[^\w\s]/g, '')
+    .split(/\s+/);
+}
+
 function MarkerOptions({ selectedCodes, onSelect }) {
   const { t } = useTranslation();
   const { sexAtBirth } = useUser();
   const [searchText, setSearchText] = useState('');
-  const markers = listMarkersForSex(sexAtBirth).filter(({ name, fullName }) =>
-    `${name} ${fullName}`.toLowerCase().includes(searchText.trim().toLowerCase()),
-  );
+  const searchTerms = listWords(searchText);
+  const markers = listMarkersForSex(sexAtBirth).filter(({ name, fullName }) => {
+    const searchableText = listWords(name + fullName).join('');
+    return searchTerms.every((term) => searchableText.includes(term));
+  });
   const listMarkers = (category) => markers.filter((marker) => marker.category === category);
 
   return (

@@ -1,8 +1,14 @@
 import { findUnit, getMarker, listUnits, SCORING_PHASES } from '@seedleaf/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
-import { FormChoiceChips, FormTextField, Row, Section } from '../../../shared/components';
+import { Platform } from 'react-native';
+import {
+  Columns,
+  FormChoiceChips,
+  FormTextField,
+  Section,
+  Stack,
+} from '../../../shared/components';
 import { useUser } from '../../../shared/session';
 
 // The iOS decimal pad has only the region's separator, but "1,125" has to be retyped as "1.125".
@@ -12,10 +18,17 @@ const NUMBER_INPUT_PROPS = Platform.select({
 });
 const UNIT_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false };
 
+/** Three decimals read like digit grouping, which the form refuses, so they get a fourth. */
+function formatEditableFigure(figure, decimalSeparator) {
+  return String(figure ?? '')
+    .replace(/^[1-9]\d{0,2}\.\d{3}$/, '$&0')
+    .replace('.', decimalSeparator);
+}
+
 /** The default values of the fields that ResultFields binds. */
-export function getResultFormValues(row = {}) {
+export function getResultFormValues(row, decimalSeparator) {
   const [value, labRefLow, labRefHigh] = [row.value, row.labRefLow, row.labRefHigh].map((figure) =>
-    String(figure ?? ''),
+    formatEditableFigure(figure, decimalSeparator),
   );
   const hasLabRange = labRefLow !== '' || labRefHigh !== '' || row.printedRanges?.length > 0;
   // A unit that was misread for the value was misread for its range, so one correction fixes both.
@@ -44,26 +57,27 @@ function LabRangeFields({ control, markerCode }) {
 
   return (
     <Section title={t('markers.fields.labRange')}>
-      <Row gap="ms" align="flex-start">
-        {['labRefLow', 'labRefHigh'].map((name) => (
-          <FormTextField
-            key={name}
-            control={control}
-            name={name}
-            label={t(`markers.fields.${name}`)}
-            {...NUMBER_INPUT_PROPS}
-            style={styles.column}
-          />
-        ))}
-      </Row>
-      <FormTextField
-        control={control}
-        name="labRefUnit"
-        label={t('markers.fields.labRefUnit')}
-        placeholder={t('markers.fields.sameUnit')}
-        hint={getUnitHint()}
-        {...UNIT_INPUT_PROPS}
-      />
+      <Stack>
+        <Columns>
+          {['labRefLow', 'labRefHigh'].map((name) => (
+            <FormTextField
+              key={name}
+              control={control}
+              name={name}
+              label={t(`markers.fields.${name}`)}
+              {...NUMBER_INPUT_PROPS}
+            />
+          ))}
+        </Columns>
+        <FormTextField
+          control={control}
+          name="labRefUnit"
+          label={t('markers.fields.labRefUnit')}
+          placeholder={t('markers.fields.sameUnit')}
+          hint={getUnitHint()}
+          {...UNIT_INPUT_PROPS}
+        />
+      </Stack>
     </Section>
   );
 }
@@ -76,22 +90,21 @@ export function ResultFields({ control, markerCode }) {
   const knownUnit = findUnit(markerCode, unit);
   return (
     <>
-      <Row gap="ms" align="flex-start">
+      <Columns>
         <FormTextField
           control={control}
           name="value"
           label={t('markers.fields.value')}
           {...NUMBER_INPUT_PROPS}
-          style={styles.column}
         />
         <FormTextField
           control={control}
           name="unit"
           label={t('markers.fields.unit')}
-          style={styles.column}
+
           {...UNIT_INPUT_PROPS}
         />
-      </Row>
+      </Columns>
       {Boolean(markerCode) && (
         <FormChoiceChips
           control={control}
@@ -129,5 +142,3 @@ export function ResultFields({ control, markerCode }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ column: { flex: 1 } });

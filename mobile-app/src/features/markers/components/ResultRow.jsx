@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Pressable, Row, Stack, Text } from '../../../shared/components';
 import { useFormatters } from '../../../shared/i18n';
-import { spacing, useIsCompactLayout } from '../../../shared/theme';
+import { spacing, useIsCompactLayout, useIsLargeText } from '../../../shared/theme';
 import { useMarkerFormat } from '../useMarkerFormat';
 import { MarkerStatusChip } from './MarkerStatusChip';
 
@@ -13,6 +13,7 @@ import { MarkerStatusChip } from './MarkerStatusChip';
 export function ResultRow({ result, notes = [], graphic, accessory, ...overrides }) {
   const navigation = useNavigation();
   const isCompact = useIsCompactLayout();
+  const isLargeText = useIsLargeText();
   const { formatDate } = useFormatters();
   const { getName, getStatusLabel, formatValue, formatSpokenValue } = useMarkerFormat();
   const { markerCode, measuredOn, status } = result;
@@ -47,7 +48,13 @@ export function ResultRow({ result, notes = [], graphic, accessory, ...overrides
             </View>
             {!isCompact && graphic}
           </Row>
-          <Stack gap="xs" style={[styles.reading, !isCompact && styles.alignedReading]}>
+          <Stack
+            gap="xs"
+            style={[
+              isLargeText ? styles.fullWidthReading : styles.reading,
+              !isCompact && styles.alignedReading,
+            ]}
+          >
             <Text variant="label" isTabular align="right">
               {value}
             </Text>
@@ -76,6 +83,13 @@ const styles = StyleSheet.create({
   summary: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
   titles: { flex: 1, gap: 2 },
   reading: { alignItems: 'flex-end', maxWidth: '100%' },
+  fullWidthReading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    width: '100%',
+  },
   // As wide as the widest status chip, so that the graphics of adjacent rows line up.
   alignedReading: { minWidth: 128 },
 });

@@ -54,9 +54,9 @@ function EditResultSheet({ result, form, isVisible, onClose }) {
         <ResultFields control={form.control} markerCode={result.markerCode} />
       </PrivacyGate>
       <Button
-        variant="secondary"
+        variant="dangerText"
         icon={Trash2}
-        title={t('common.delete')}
+        title={t('markers.edit.delete')}
         isDisabled={isSubmitting}
         onPress={deletionSheet.open}
       />
@@ -76,10 +76,11 @@ function EditResultSheet({ result, form, isVisible, onClose }) {
 export function useResultEditor() {
   const [result, setResult] = useState(null);
   const { isVisible, open, close } = useDisclosure();
-  const form = useSchemaForm(resultChangesSchema, getResultFormValues());
+  const { decimalSeparator } = useFormatters();
+  const form = useSchemaForm(resultChangesSchema, getResultFormValues({}));
 
   function openEditor(selectedResult) {
-    form.reset(getResultFormValues(selectedResult));
+    form.reset(getResultFormValues(selectedResult, decimalSeparator));
     setResult(selectedResult);
     open();
   }

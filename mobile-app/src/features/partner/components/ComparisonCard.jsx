@@ -2,13 +2,32 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Row, Stack, Text } from '../../../shared/components';
-import { radii, spacing, useTheme } from '../../../shared/theme';
+import { radii, spacing, useIsLargeText, useTheme } from '../../../shared/theme';
 import { SHARED_PARTS } from '../sharedParts';
 
 export const SIDE_TONES = { self: 'primary', partner: 'info' };
 
-/** Two equal columns filled by `renderCell('self' | 'partner')`, with an optional `center` between. */
-export function ComparisonRow({ renderCell, center }) {
+/**
+ * Two equal columns filled by `renderCell('self' | 'partner')`, with an optional `center` between.
+ * With large text the cells are stacked, each below its member's name.
+ */
+export function ComparisonRow({ couple, renderCell, center }) {
+  if (useIsLargeText()) {
+    return Object.entries(SIDE_TONES).map(([side, tone]) => {
+      const cell = renderCell(side);
+      return (
+        cell && (
+          <Stack key={side} gap="xs">
+            <Text variant="label" color={tone} numberOfLines={1}>
+              {couple[side].name}
+            </Text>
+            {cell}
+          </Stack>
+        )
+      );
+    });
+  }
+
   return (
     <Row align="stretch">
       <View style={styles.column}>{renderCell('self')}</View>
@@ -55,17 +74,23 @@ export function ComparisonCard({ couple, setting, children, ...cardProps }) {
   const { t } = useTranslation();
   const hasOwnData = setting !== 'shareCycle' || couple.self.cycle !== null;
   const isPrivate = hasOwnData && !couple.self.shareSettings[setting];
+  const note = isPrivate && t('partner.onlyYou');
+  const isLargeText = useIsLargeText();
   return (
     <Card {...SHARED_PARTS[setting]} padding="md" {...cardProps}>
-      <ComparisonRow
-        renderCell={(side) => (
-          <ColumnHeader
-            side={side}
-            name={couple[side].name}
-            note={side === 'self' && isPrivate ? t('partner.onlyYou') : null}
-          />
-        )}
-      />
+      {isLargeText ? (
+        note && (
+          <Text variant="caption" color="textSecondary">
+            {note}
+          </Text>
+        )
+      ) : (
+        <ComparisonRow
+          renderCell={(side) => (
+            <ColumnHeader side={side} name={couple[side].name} note={side === 'self' && note} />
+          )}
+        />
+      )}
       {children}
     </Card>
   );

@@ -27,7 +27,7 @@ function CycleCell({ member: { sexAtBirth, cycle } }) {
   if (cycle.entries.length === 0) return <EmptyCell message={t('cycle.shared.emptyTitle')} />;
   const { prediction } = cycle;
   if (!prediction)
-    return <EmptyCell message={isMasked ? t('common.hidden') : t('cycle.headline.paused')} />;
+    return <EmptyCell message={isMasked ? t('common.hiddenLabel') : t('cycle.headline.paused')} />;
   return (
     <Stack gap="sm">
       <DateFigure
@@ -50,7 +50,7 @@ export function CycleComparison({ couple }) {
   const { self, partner } = couple;
   return (
     <ComparisonCard couple={couple} setting="shareCycle" title={t('cycle.title')}>
-      <ComparisonRow renderCell={(side) => <CycleCell member={couple[side]} />} />
+      <ComparisonRow couple={couple} renderCell={(side) => <CycleCell member={couple[side]} />} />
       {[self, partner].some(({ cycle }) => cycle?.prediction) && (
         <Text variant="caption" color="textSecondary" align="center">
           {t('cycle.estimates.notContraception')}

@@ -75,10 +75,12 @@ export function MarkersComparison({ couple }) {
       {[self, partner].every(hasMarkers) ? (
         <CategoryGroups
           groups={groups}
-          renderRow={(row) => <ComparisonRow renderCell={(side) => renderMarker(row, side)} />}
+          renderRow={(row) => (
+            <ComparisonRow couple={couple} renderCell={(side) => renderMarker(row, side)} />
+          )}
         />
       ) : (
-        <ComparisonRow renderCell={renderColumn} />
+        <ComparisonRow couple={couple} renderCell={renderColumn} />
       )}
       {hasPhaseFreeStatuses && (
         <Text variant="caption" color="textSecondary">

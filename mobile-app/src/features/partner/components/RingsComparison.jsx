@@ -2,7 +2,7 @@ import { MARKER_CATEGORIES } from '@seedleaf/domain';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../shared/components';
+import { Stack, Text } from '../../../shared/components';
 import { useIsCompactLayout } from '../../../shared/theme';
 import { HealthRing, useMarkerFormat } from '../../markers';
 import { ComparisonCard, ComparisonRow, EmptyCell } from './ComparisonCard';
@@ -22,10 +22,18 @@ export function RingsComparison({ couple }) {
         ring={rings[category]}
         size={RING_SIZE}
         ownerName={name}
-        hasLabel={isCompact}
+        hasLabel={false}
       />
     );
   }
+
+  const renderLabel = (category, style) => (
+    <View aria-hidden style={style}>
+      <Text variant="label" align="center">
+        {getCategoryLabel(category)}
+      </Text>
+    </View>
+  );
 
   return (
     <ComparisonCard
@@ -35,19 +43,14 @@ export function RingsComparison({ couple }) {
       title={t('partner.rings.title')}
     >
       {MARKER_CATEGORIES.map((category) => (
-        <ComparisonRow
-          key={category}
-          renderCell={(side) => renderRing(couple[side], category)}
-          center={
-            !isCompact && (
-              <View aria-hidden style={styles.category}>
-                <Text variant="label" align="center">
-                  {getCategoryLabel(category)}
-                </Text>
-              </View>
-            )
-          }
-        />
+        <Stack key={category} gap="sm">
+          {isCompact && renderLabel(category)}
+          <ComparisonRow
+            couple={couple}
+            renderCell={(side) => renderRing(couple[side], category)}
+            center={!isCompact && renderLabel(category, styles.category)}
+          />
+        </Stack>
       ))}
       <Text variant="caption" color="textSecondary" align="center">
         {t('partner.rings.explanation')}

@@ -38,7 +38,7 @@ export function TasksComparison({ couple }) {
 
   return (
     <ComparisonCard couple={couple} setting="shareProtocol" title={t('partner.tasks.title')}>
-      <ComparisonRow renderCell={renderRate} />
+      <ComparisonRow couple={couple} renderCell={renderRate} />
     </ComparisonCard>
   );
 }

@@ -28,7 +28,7 @@ function PreparationList({ preparations }) {
   const { colors } = useTheme();
   return (
     <Stack gap="sm" style={[styles.preparations, { backgroundColor: colors.fill }]}>
-      <Text variant="label">{t('planner.howToPrepare')}</Text>
+      {preparations.length > 0 && <Text variant="label">{t('planner.howToPrepare')}</Text>}
       {(preparations.length > 0 ? preparations : ['none']).map((code) => (
         <Row key={code} align="flex-start">
           <Icon icon={Check} size={18} color="success" />
@@ -110,10 +110,16 @@ function VisitDetails({ item }) {
 }
 
 export function VisitCard({ item }) {
+  const { t } = useTranslation();
+  const { formatWindow } = useVisitFormat();
   const { isMasked } = usePrivacyMask();
   return (
     <Card>
-      <VisitHeading item={item} />
+      <VisitHeading
+        kind={item.kind}
+        title={formatWindow(item)}
+        subtitle={t(`planner.kinds.${item.kind}`)}
+      />
       {!isMasked && <VisitDetails item={item} />}
     </Card>
   );

@@ -1,9 +1,8 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Microscope from 'lucide-react-native/icons/microscope';
-import { useTranslation } from 'react-i18next';
 import { IconTile, PrivateText, Row, Stack, usePrivacyMask } from '../../../shared/components';
-import { useVisitFormat } from '../useVisitFormat';
+import { useIsLargeText } from '../../../shared/theme';
 
 const KIND_STYLES = {
   any_day: { icon: FlaskConical, tone: 'primary' },
@@ -12,17 +11,16 @@ const KIND_STYLES = {
   semen: { icon: Microscope, tone: 'info' },
 };
 
-export function VisitHeading({ item }) {
-  const { t } = useTranslation();
-  const { formatWindow } = useVisitFormat();
+export function VisitHeading({ kind, title, titleVariant = 'h3', subtitle }) {
   const { isMasked } = usePrivacyMask();
+  const isLargeText = useIsLargeText();
   return (
     <Row gap="ms">
-      <IconTile {...KIND_STYLES[isMasked ? 'any_day' : item.kind]} />
+      {!isLargeText && <IconTile {...KIND_STYLES[isMasked ? 'any_day' : kind]} />}
       <Stack gap="none" isFlexible>
-        <PrivateText variant="h3">{formatWindow(item)}</PrivateText>
+        <PrivateText variant={titleVariant}>{title}</PrivateText>
         <PrivateText variant="small" color="textSecondary">
-          {t(`planner.kinds.${item.kind}`)}
+          {subtitle}
         </PrivateText>
       </Stack>
     </Row>

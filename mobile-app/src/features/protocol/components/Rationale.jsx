@@ -14,9 +14,11 @@ export function Rationale({ item: { why, evidence, source } }) {
       <Text variant="small" color="textSecondary">
         {isMasked ? t('protocol.hidden') : why}
       </Text>
-      <Text variant="caption" color="textMuted">
-        {attribution.filter(Boolean).join(' · ')}
-      </Text>
+      {!isMasked && (
+        <Text variant="caption" color="textMuted">
+          {attribution.filter(Boolean).join(' · ')}
+        </Text>
+      )}
     </>
   );
 }

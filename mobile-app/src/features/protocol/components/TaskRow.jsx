@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { Checkbox, Chevron, Pressable, Row, Stack, Text } from '../../../shared/components';
 import { useServices } from '../../../shared/services';
-import { MIN_TOUCH_SIZE, spacing } from '../../../shared/theme';
+import { MIN_TOUCH_SIZE, spacing, useIsLargeText } from '../../../shared/theme';
 import { MarkerLinks } from './MarkerLinks';
 import { Rationale } from './Rationale';
 
@@ -13,6 +13,7 @@ const waitForPaint = () =>
 
 const WhyButton = memo(function WhyButton({ title, isExpanded, onChange }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <Pressable
       label={t('protocol.task.whyLabel', { title })}
@@ -20,9 +21,11 @@ const WhyButton = memo(function WhyButton({ title, isExpanded, onChange }) {
       onPress={() => onChange(!isExpanded)}
       style={styles.expander}
     >
-      <Text variant="caption" color="textSecondary">
-        {t('protocol.task.why')}
-      </Text>
+      {!isLargeText && (
+        <Text variant="caption" color="textSecondary">
+          {t('protocol.task.why')}
+        </Text>
+      )}
       <Chevron isExpanded={isExpanded} />
     </Pressable>
   );

@@ -5,6 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   ActionRow,
   Button,
@@ -18,6 +19,7 @@ import {
 } from '../../../shared/components';
 import { useFormatters } from '../../../shared/i18n';
 import { useToday } from '../../../shared/session';
+import { spacing } from '../../../shared/theme';
 
 function MonthPicker({ value, onChange }) {
   const { t } = useTranslation();
@@ -26,8 +28,12 @@ function MonthPicker({ value, onChange }) {
   const [yearStart, setYearStart] = useState(`${(value ?? today).slice(0, 4)}-01-01`);
   const nextYearStart = addMonths(yearStart, 12);
   const options = Array.from({ length: 12 }, (_, index) => addMonths(yearStart, index))
-    .filter((date) => date <= today)
-    .map((date) => ({ value: getMonth(date), label: formatDate(date, 'monthShort') }));
+
+    .map((date) => ({
+      value: getMonth(date),
+      label: formatDate(date, 'monthShort'),
+      isDisabled: date > today,
+    }));
   return (
     <>
       <Row justify="space-between">
@@ -50,6 +56,7 @@ function MonthPicker({ value, onChange }) {
         label={t('protocol.profile.month')}
         isLabelHidden
         options={options}
+        chipStyle={styles.month}
         value={value}
         onChange={onChange}
       />
@@ -96,3 +103,7 @@ export function TryingSinceField({ control }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  month: { flexGrow: 1, minWidth: '31%', paddingHorizontal: spacing.xs },
+});

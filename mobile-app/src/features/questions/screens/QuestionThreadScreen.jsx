@@ -1,10 +1,17 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, QueryState, Screen, Text, usePrivacyMask } from '../../../shared/components';
+import {
+  Button,
+  Notice,
+  QueryState,
+  Screen,
+  Text,
+  usePrivacyMask,
+} from '../../../shared/components';
 import { Thread } from '../components/Thread';
 import { useMarkAnswersRead, useQuestions } from '../queries';
 
-function MemberThread({ question }) {
+function MemberThread({ question, onAskAgain }) {
   const { t } = useTranslation();
   const { isMasked } = usePrivacyMask();
   const { mutate: markAnswersRead } = useMarkAnswersRead(question.id);
@@ -18,14 +25,17 @@ function MemberThread({ question }) {
   return (
     <>
       <Thread question={question} isOwn />
-      <Text variant="small" color="textSecondary" align="center">
+      <Text variant="caption" color="textSecondary" align="center">
         {t(`questions.thread.notes.${answerCount > 0 ? 'answered' : question.status}`)}
       </Text>
+      {question.status !== 'open' && (
+        <Button variant="secondary" title={t('questions.thread.askAgain')} onPress={onAskAgain} />
+      )}
     </>
   );
 }
 
-export function QuestionThreadScreen({ route }) {
+export function QuestionThreadScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = useQuestions();
   const question = query.data?.find(({ id }) => id === route.params.questionId);
@@ -36,7 +46,12 @@ export function QuestionThreadScreen({ route }) {
         isEmpty={() => !question}
         empty={<Notice message={t('questions.thread.notFound')} />}
       >
-        {() => <MemberThread question={question} />}
+        {() => (
+          <MemberThread
+            question={question}
+            onAskAgain={() => navigation.navigate('ComposeQuestion')}
+          />
+        )}
       </QueryState>
     </Screen>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import {
   Button,
-  ButtonRow,
+  Columns,
   FormError,
   FormTextField,
   QueryState,
@@ -44,14 +44,14 @@ export function SpecialistQuestionScreen({ navigation, route }) {
   const footer = question && (
     <>
       <FormError control={form.control} />
-      <ButtonRow>
+      <Columns>
         <CloseQuestionButton
           question={question}
           hasUnsentAnswer={isDirty}
           onClosed={leaveQuestion}
         />
         <Button title={t('questions.answer.send')} isBusy={isSubmitting} onPress={submitAnswer} />
-      </ButtonRow>
+      </Columns>
     </>
   );
 

@@ -6,7 +6,7 @@ import { useEffect, useReducer, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  ButtonRow,
+  Columns,
   EmptyState,
   FormError,
   navigateToTab,
@@ -81,7 +81,7 @@ export function ResultsEditor({ title, report, initialDetails = report, onSave }
   const footer = drafts.length > 0 && (
     <>
       <FormError control={form.control} />
-      <ButtonRow>
+      <Columns>
         <Button
           variant="secondary"
           title={t('reports.editor.add')}
@@ -89,7 +89,7 @@ export function ResultsEditor({ title, report, initialDetails = report, onSave }
           onPress={testPicker.open}
         />
         <Button title={t('reports.editor.save')} isBusy={isSubmitting} onPress={handleSubmit} />
-      </ButtonRow>
+      </Columns>
     </>
   );
 

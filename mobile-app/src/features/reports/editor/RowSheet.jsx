@@ -10,6 +10,7 @@ import {
   useDisclosure,
   useSchemaForm,
 } from '../../../shared/components';
+import { useFormatters } from '../../../shared/i18n';
 import { getResultFormValues, ResultFields } from '../../markers';
 import { RowCrop } from '../components/RowCrop';
 import { getCropUrl } from '../queries';
@@ -25,11 +26,12 @@ export function RowSheet({
 }) {
   const { t } = useTranslation();
   const testPicker = useDisclosure();
+  const { decimalSeparator } = useFormatters();
   const form = useSchemaForm(submittedRowSchema, {
     printedName: '',
     sourceRowIndex: null,
     ...row,
-    ...getResultFormValues(row),
+    ...getResultFormValues(row, decimalSeparator),
   });
   const { control } = form;
   const markerCode = useWatch({ control, name: 'markerCode' });

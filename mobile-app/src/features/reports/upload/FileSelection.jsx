@@ -24,6 +24,8 @@ import { useServices } from '../../../shared/services';
 import { radii, spacing, useIsCompactLayout, useTheme } from '../../../shared/theme';
 import { useFileSizeFormat } from '../useFileSizeFormat';
 
+const isImageFile = ({ mimeType }) => mimeType.startsWith('image/');
+
 function SourceTile({ icon, title, ...pressableProps }) {
   const { colors } = useTheme();
   return (
@@ -43,8 +45,9 @@ function SourceTile({ icon, title, ...pressableProps }) {
 function SourceChoices({ selection }) {
   const { t } = useTranslation();
   const [Container, Choice] = useIsCompactLayout() ? [Stack, ActionRow] : [Row, SourceTile];
-  const cameraTitle =
-    selection.files.length > 0 ? t('reports.upload.takeNextPhoto') : t('reports.upload.takePhoto');
+  const cameraTitle = selection.files.some(isImageFile)
+    ? t('reports.upload.takeNextPhoto')
+    : t('reports.upload.takePhoto');
   const sources = [
     { icon: FileUp, title: t('reports.upload.chooseFile'), onPress: selection.pickDocuments },
     { icon: Camera, title: cameraTitle, onPress: selection.takePhoto },
@@ -64,7 +67,7 @@ function FileRow({ file, pageNumber, onRemove }) {
   const { colors } = useTheme();
   const { isMasked } = usePrivacyMask();
   const formatFileSize = useFileSizeFormat();
-  const isImage = file.mimeType.startsWith('image/');
+  const isImage = isImageFile(file);
   const name = isImage ? t('reports.upload.page', { number: pageNumber }) : file.name;
   return (
     <ListRow

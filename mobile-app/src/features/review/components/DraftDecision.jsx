@@ -3,7 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  ButtonRow,
+  Columns,
   ConfirmationSheet,
   useSheetRequest,
   useToast,
@@ -50,7 +50,7 @@ export function DraftDecision({ data: draft, isDisabled, onDecided }) {
           onPress={() => open(RegenerationSheet)}
         />
       ) : (
-        <ButtonRow>
+        <Columns>
           <Button
             variant="secondary"
             title={t('review.rejection.reject')}
@@ -63,7 +63,7 @@ export function DraftDecision({ data: draft, isDisabled, onDecided }) {
             isDisabled={isDisabled}
             onPress={() => open(ApprovalSheet)}
           />
-        </ButtonRow>
+        </Columns>
       )}
       {DecisionSheet && (
         <DecisionSheet

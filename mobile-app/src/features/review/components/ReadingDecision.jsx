@@ -3,7 +3,7 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  ButtonRow,
+  Columns,
   ConfirmationSheet,
   FormSheet,
   useDisclosure,
@@ -11,13 +11,18 @@ import {
   useSheetRequest,
   useToast,
 } from '../../../shared/components';
+import { useFormatters } from '../../../shared/i18n';
 import { getResultFormValues, ResultFields } from '../../markers';
 import { useReviewAction } from '../queries';
 import { ReadingCrop } from './ReadingDetails';
 
 function CorrectionSheet({ reading, isVisible, onClose, onSave }) {
   const { t } = useTranslation();
-  const form = useSchemaForm(resultChangesSchema, getResultFormValues(reading.result));
+  const { decimalSeparator } = useFormatters();
+  const form = useSchemaForm(
+    resultChangesSchema,
+    getResultFormValues(reading.result, decimalSeparator),
+  );
   return (
     <FormSheet
       isVisible={isVisible}
@@ -51,7 +56,7 @@ export function ReadingDecision({ data: reading, isDisabled, onDecided }) {
 
   return (
     <>
-      <ButtonRow>
+      <Columns>
         <Button
           variant="secondary"
           title={t('review.reading.correct')}
@@ -63,7 +68,7 @@ export function ReadingDecision({ data: reading, isDisabled, onDecided }) {
           isDisabled={isDisabled}
           onPress={verification.open}
         />
-      </ButtonRow>
+      </Columns>
       <ConfirmationSheet
         isVisible={verification.isVisible}
         onClose={verification.close}

@@ -2,7 +2,7 @@ import { Text as NativeText, StyleSheet } from 'react-native';
 import { typography, useTheme } from '../../theme';
 
 // Large type is already legible and would break mid-word at the full font scale.
-const MAX_FONT_SCALES = { display: 1.3, h1: 1.4, h2: 1.5 };
+const MAX_FONT_SCALES = { display: 1.3, h1: 1.4, h2: 1.6, h3: 1.8 };
 
 export function Text({
   variant = 'body',

@@ -1,9 +1,7 @@
-import { Children } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, radii, spacing, useIsCompactLayout, useTheme } from '../../theme';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { MIN_TOUCH_SIZE, radii, spacing, useIsLargeText, useTheme } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
-import { Row, Stack } from '../layout/Stack';
 import { Pressable } from './Pressable';
 
 const VARIANT_COLORS = {
@@ -12,6 +10,7 @@ const VARIANT_COLORS = {
   outline: { border: 'primary', foreground: 'primary' },
   text: { foreground: 'primary' },
   danger: { background: 'error', foreground: 'onTone' },
+  dangerText: { foreground: 'error' },
 };
 
 export function Button({
@@ -27,6 +26,8 @@ export function Button({
 }) {
   const { colors } = useTheme();
   const { background, border, foreground } = VARIANT_COLORS[variant];
+  const isTextOnly = !background && !border;
+  const isLargeText = useIsLargeText();
   return (
     <Pressable
       {...pressableProps}
@@ -38,14 +39,14 @@ export function Button({
         { backgroundColor: colors[background] },
         border && [styles.outline, { borderColor: colors[border] }],
         isCompact && styles.compact,
-        variant === 'text' && styles.text,
+        isTextOnly && styles.text,
         style,
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden size="small" color={colors[foreground]} />}
-      {icon && !isBusy && <Icon icon={icon} size={18} color={foreground} />}
+      {icon && !isBusy && !isLargeText && <Icon icon={icon} size={18} color={foreground} />}
       <Text
-        variant={isCompact || variant === 'text' ? 'label' : 'bodyStrong'}
+        variant={isCompact || isTextOnly ? 'label' : 'bodyStrong'}
         color={foreground}
         align="center"
         style={styles.title}
@@ -53,20 +54,6 @@ export function Button({
         {title}
       </Text>
     </Pressable>
-  );
-}
-
-/** Buttons of equal width, stacked in a compact layout. */
-export function ButtonRow({ children }) {
-  if (useIsCompactLayout()) return <Stack gap="sm">{children}</Stack>;
-  return (
-    <Row gap="ms">
-      {Children.toArray(children).map((button) => (
-        <View key={button.key} style={styles.column}>
-          {button}
-        </View>
-      ))}
-    </Row>
   );
 }
 
@@ -78,13 +65,16 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: 50,
     maxWidth: '100%',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    padding: spacing.sm,
     borderRadius: radii.md,
   },
   outline: { borderWidth: 2 },
-  compact: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, alignSelf: 'flex-start' },
-  text: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.sm },
+  compact: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    alignSelf: 'flex-start',
+    paddingHorizontal: spacing.md,
+  },
+  text: { minHeight: MIN_TOUCH_SIZE },
   title: { flexShrink: 1 },
-  column: { flex: 1 },
 });

@@ -9,7 +9,7 @@ import { Pressable } from './Pressable';
 import { useChoices } from './useChoices';
 
 // Paper's Chip truncates to one line and has no checked state, so it cannot serve here.
-export function ChoiceChips({ options, value, onChange, isMultiple, ...fieldProps }) {
+export function ChoiceChips({ options, value, onChange, isMultiple, chipStyle, ...fieldProps }) {
   const { colors } = useTheme();
   const choices = useChoices({ options, value, onChange, isMultiple });
   const selectedStyle = { backgroundColor: colors.tints.primary, borderColor: colors.primary };
@@ -21,7 +21,7 @@ export function ChoiceChips({ options, value, onChange, isMultiple, ...fieldProp
           <Pressable
             key={key}
             {...pressableProps}
-            style={[styles.chip, isSelected ? selectedStyle : unselectedStyle]}
+            style={[styles.chip, isSelected ? selectedStyle : unselectedStyle, chipStyle]}
           >
             {isSelected && <Icon icon={Check} size={16} color="primary" strokeWidth={2.5} />}
             <Text

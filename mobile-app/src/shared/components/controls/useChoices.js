@@ -18,6 +18,7 @@ export function useChoices({ options, value, onChange, isMultiple }) {
       label: option.label,
       accessibilityHint: option.description,
       'aria-checked': isSelected,
+      isDisabled: option.isDisabled,
       onPress: handlePress,
     };
     return { ...option, key: String(option.value), isSelected, pressableProps };

@@ -36,5 +36,5 @@ export function EmptyState({ icon, title, message, action, tone, children }) {
 const styles = StyleSheet.create({
   container: { alignItems: 'center', paddingVertical: spacing.xl },
   texts: { width: '100%', maxWidth: 320 },
-  action: { paddingHorizontal: spacing.lg },
+  action: { paddingHorizontal: spacing.card },
 });

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, useIsCompactLayout, useTheme } from '../../theme';
+import { radii, spacing, useIsCompactLayout, useIsLargeText, useTheme } from '../../theme';
 import { Icon, IconTile } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Pressable } from '../controls/Pressable';
@@ -13,7 +13,8 @@ export function ListRow({
   icon,
   isDestructive,
   tone = isDestructive ? 'error' : 'primary',
-  left = icon && <IconTile icon={icon} tone={tone} size={36} />,
+  iconSize = 36,
+  left,
   right,
   onPress,
   label = [title, value, subtitle].filter(Boolean).join(', '),
@@ -23,6 +24,7 @@ export function ListRow({
   ...viewProps
 }) {
   const isCompact = useIsCompactLayout();
+  const isLargeText = useIsLargeText();
   const valueText = Boolean(value) && (
     <Text variant="small" color="textSecondary" style={!isCompact && styles.value}>
       {value}
@@ -31,6 +33,7 @@ export function ListRow({
   const content = (
     <>
       {left}
+      {icon && !isLargeText && <IconTile icon={icon} tone={tone} size={iconSize} />}
       <View style={styles.texts}>
         <Text variant={titleVariant} color={isDestructive ? 'error' : 'text'}>
           {title}
@@ -66,13 +69,13 @@ export function ListRow({
 }
 
 /** A free-standing row of a menu. */
-export function ActionRow({ icon, tone, ...rowProps }) {
+export function ActionRow(rowProps) {
   const { colors } = useTheme();
   return (
     <ListRow
       {...rowProps}
       titleVariant="bodyStrong"
-      left={<IconTile icon={icon} tone={tone} />}
+      iconSize={44}
       style={[styles.action, { backgroundColor: colors.surface, borderColor: colors.border }]}
     />
   );

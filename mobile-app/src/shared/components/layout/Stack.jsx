@@ -1,5 +1,6 @@
+import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, useTheme } from '../../theme';
+import { spacing, useIsLargeText, useTheme } from '../../theme';
 
 export function Stack({ gap = 'md', isFlexible, style, ...viewProps }) {
   return (
@@ -11,6 +12,20 @@ export function Row({ gap = 'sm', align = 'center', justify, isWrapping, style, 
   const rowStyle = { gap: spacing[gap], alignItems: align, justifyContent: justify };
   return (
     <View {...viewProps} style={[styles.row, rowStyle, isWrapping && styles.wrapping, style]} />
+  );
+}
+
+/** Children of equal width, stacked when the text is large. */
+export function Columns({ children }) {
+  if (useIsLargeText()) return <Stack gap="sm">{children}</Stack>;
+  return (
+    <Row gap="ms" align="flex-start">
+      {Children.toArray(children).map((child) => (
+        <View key={child.key} style={styles.flexible}>
+          {child}
+        </View>
+      ))}
+    </Row>
   );
 }
 

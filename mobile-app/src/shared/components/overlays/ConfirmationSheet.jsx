@@ -6,10 +6,10 @@ import { useServices } from '../../services';
 import { spacing } from '../../theme';
 import { IconTile } from '../basics/Icon';
 import { Text } from '../basics/Text';
-import { Button, ButtonRow } from '../controls/Button';
+import { Button } from '../controls/Button';
 import { getErrorMessage } from '../feedback/getErrorMessage';
 import { Notice } from '../feedback/Notice';
-import { Stack } from '../layout/Stack';
+import { Columns, Stack } from '../layout/Stack';
 import { BaseSheet } from './BaseSheet';
 
 /** Locked while `onConfirm` runs, and shows what it throws. The owner closes it on success. */
@@ -62,7 +62,7 @@ export function ConfirmationSheet({
       title={title}
       isTitleHidden
       footer={
-        <ButtonRow>
+        <Columns>
           <Button
             variant="secondary"
             title={cancelLabel ?? t('common.cancel')}
@@ -76,7 +76,7 @@ export function ConfirmationSheet({
             isDisabled={isConfirmDisabled}
             onPress={handleConfirm}
           />
-        </ButtonRow>
+        </Columns>
       }
     >
       <Stack gap="ms" style={styles.summary}>

@@ -75,7 +75,11 @@ export function SheetPanel({ title, isTitleHidden, onClose, footer, isMenu, chil
       >
         {children}
       </ScrollView>
-      {Boolean(footer) && <View style={[styles.content, styles.footer]}>{footer}</View>}
+      {Boolean(footer) && (
+        <View style={[styles.content, styles.footer, { borderColor: colors.border }]}>
+          {footer}
+        </View>
+      )}
     </Animated.View>
   );
 }
@@ -97,5 +101,10 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.card,
   },
-  footer: { gap: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.ms,
+    paddingBottom: spacing.ms,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });

@@ -1,20 +1,21 @@
-import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MIN_TOUCH_SIZE, radii, spacing, useTheme } from '../../theme';
+import { MIN_TOUCH_SIZE, radii, spacing, useTheme, withOpacity } from '../../theme';
 import { FadeIn } from '../basics/FadeIn';
-import { IconTile } from '../basics/Icon';
+import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
-import { IconButton } from '../controls/IconButton';
+import { Pressable } from '../controls/Pressable';
 import { getToneIcon } from '../feedback/toneIcons';
 import { useAnnouncement } from '../feedback/useAnnouncement';
-import { Row } from '../layout/Stack';
 import { dismissToast, useToastStore } from './toastStore';
 
 const DURATION_MS = 3500;
 const ERROR_DURATION_MS = 7000;
+const HEADER_BUTTON_INSET = spacing.card + MIN_TOUCH_SIZE + spacing.xs;
+// The window width that each character needs for a message to fit between the header's buttons.
+const WINDOW_WIDTH_PER_CHARACTER = 10;
 
 /** Announces and expires toasts. Mounted once, whereas Toast moves to the topmost layer. */
 export function ToastController() {
@@ -39,25 +40,32 @@ export function Toast() {
   const { colors, shadows } = useTheme();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
+  const { width, fontScale } = useWindowDimensions();
   if (!toast) return null;
 
-  const colorStyle = { backgroundColor: colors.surface, borderColor: colors[toast.tone] };
+  const fitsHeader = toast.message.length * fontScale * WINDOW_WIDTH_PER_CHARACTER <= width;
+  const positionStyle = {
+    top: insets.top + spacing.sm,
+    paddingHorizontal: fitsHeader ? HEADER_BUTTON_INSET : spacing.md,
+  };
+  const colorStyle = {
+    backgroundColor: colors.tints[toast.tone],
+    borderColor: withOpacity(colors[toast.tone], 0.4),
+  };
   return (
-    <View role="alert" style={[styles.container, { top: insets.top + spacing.sm }]}>
-      <FadeIn key={toast.message} style={[styles.toast, colorStyle, shadows.toast]}>
-        <Row gap="ms" style={styles.content}>
-          <IconTile icon={getToneIcon(toast.tone)} tone={toast.tone} size={32} />
-          <Text variant="label" isFlexible>
+    <View role="alert" style={[styles.container, positionStyle]}>
+      <FadeIn key={toast.message} style={styles.frame}>
+        <Pressable
+          label={toast.message}
+          accessibilityHint={t('common.dismiss')}
+          onPress={dismissToast}
+          style={[styles.toast, colorStyle, shadows.toast]}
+        >
+          <Icon icon={getToneIcon(toast.tone)} color={toast.tone} />
+          <Text variant="label" style={styles.message}>
             {toast.message}
           </Text>
-        </Row>
-        <IconButton
-          isPlain
-          icon={X}
-          color="textSecondary"
-          label={t('common.dismiss')}
-          onPress={dismissToast}
-        />
+        </Pressable>
       </FadeIn>
     </View>
   );
@@ -66,22 +74,22 @@ export function Toast() {
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    // Covers the header's title, but neither the back button nor a notice that the action raised.
-    left: spacing.card + MIN_TOUCH_SIZE + spacing.sm,
-    right: spacing.md,
+    left: 0,
+    right: 0,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  frame: { width: '100%', maxWidth: 480 },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    width: '100%',
-    maxWidth: 480,
+    justifyContent: 'center',
+    gap: spacing.sm,
     minHeight: 52,
-    paddingRight: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radii.lg,
     borderWidth: 1,
-    borderLeftWidth: 4,
   },
-  content: { flex: 1, paddingVertical: spacing.sm, paddingLeft: spacing.ms },
+  message: { flexShrink: 1 },
 });

@@ -64,7 +64,7 @@ it('renders a toast once, inside the topmost modal', async () => {
 
   await pressButton('Close');
   expect(screen.getByText('Not saved')).toBeOnTheScreen();
-  await pressButton('Dismiss');
+  await pressButton('Not saved');
   expect(screen.queryByText('Not saved')).toBeNull();
 });
 
