@@ -1,3 +1,4 @@
+import { constants } from 'node:os';
 import { createExtractor } from '@seedleaf/extraction';
 import { buildApp } from './buildApp.js';
 import { buildWorker } from './buildWorker.js';
@@ -5,7 +6,11 @@ import { systemClock } from './infrastructure/clock.js';
 import { attributeErrorTo, openStorage } from './openStorage.js';
 
 async function startWorker(dependencies) {
-  const extractor = createExtractor({ modelDirectory: dependencies.config.ocrModelDirectory });
+  const extractor = createExtractor({
+    modelDirectory: dependencies.config.ocrModelDirectory,
+    // OCR occupies two cores for seconds, and must not delay requests on the same machine.
+    priority: constants.priority.PRIORITY_BELOW_NORMAL,
+  });
   await extractor.warmUp().catch(attributeErrorTo('OCR_MODEL_DIRECTORY'));
   const worker = buildWorker({ ...dependencies, extractor });
   worker.start();
