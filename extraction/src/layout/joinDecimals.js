@@ -12,9 +12,9 @@ const FRACTION_PATTERN = /^\d{1,3}(?:$|-[\d.]{1,8}$)/;
 const listProbabilities = ({ text, confidence, characterConfidences }) =>
   characterConfidences ?? Array.from(text, () => confidence);
 
-const replacePoint = (word, index) => ({
+const markPoint = (word, index) => ({
   ...word,
-  text: `${word.text.slice(0, index)}.${word.text.slice(index + 1)}`,
+  text: word.text.replace(MISREAD_POINT_PATTERN, '.'),
   characterConfidences: listProbabilities(word).with(index, REPAIRED_POINT_PROBABILITY),
 });
 
@@ -24,7 +24,7 @@ export function joinDecimals(lineWords) {
   for (const word of lineWords) {
     const previous = words.at(-1);
     const isFraction =
-      /\d\.$/.test(previous?.text) &&
+      /^[^a-z]*\d[.,]$/i.test(previous?.text) &&
       FRACTION_PATTERN.test(word.text) &&
       getHorizontalGap(previous, word) < MAX_GAP;
     // The first word of a line may be a row number: "1. 25 OH vitamin D".
@@ -34,10 +34,10 @@ export function joinDecimals(lineWords) {
         text: previous.text + word.text,
         characterConfidences: [previous, word].flatMap(listProbabilities),
       };
-      words.push(replacePoint(joinedWord, previous.text.length - 1));
+      words.push(markPoint(joinedWord, previous.text.length - 1));
     } else {
       const index = word.text.search(MISREAD_POINT_PATTERN);
-      words.push(index === -1 ? word : replacePoint(word, index));
+      words.push(index === -1 ? word : markPoint(word, index));
     }
   }
   return words;

@@ -97,12 +97,13 @@ function measureTopCentroid({ left, right }, { strip: { data, width }, ink }) {
   return moment / mass / (right - left);
 }
 
-/** A blurred "≥" reads as "2", but its top leans to the left where the digit's is centred. */
+/** A blurred "≥" reads as "2" and ">" as "V", but the top of the sign leans to the left. */
 function restoreComparator({ characters, runs: [run] }, sample) {
   const [first, second] = characters;
-  if (first.text !== '2' || !run || second?.column < run.right) return;
+  const mayBeSign = /^(?:2(?![.,])|[Vv]\d)/.test(first.text + (second?.text ?? ''));
+  if (!mayBeSign || !run || second?.column < run.right) return;
   if (measureTopCentroid(run, sample) > MAX_COMPARATOR_CENTROID) return;
-  first.text = '≥';
+  first.text = first.text === '2' ? '≥' : '>';
   // Within a number, the correction changes the value, so the member must check it.
   if (second) flagCharacter(first);
 }

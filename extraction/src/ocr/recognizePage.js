@@ -1,7 +1,7 @@
 import { containsCenter } from '../boxes.js';
 import { sampleColumns } from '../image/sampleColumns.js';
-import { getHeightRatio } from '../layout/geometry.js';
-import { getMean } from '../statistics.js';
+import { getHeight, getHeightRatio } from '../layout/geometry.js';
+import { getMean, getMedian } from '../statistics.js';
 import { detectLines } from './detectLines.js';
 import { findMissedMarks } from './findMissedMarks.js';
 import { createPageGeometry } from './pageGeometry.js';
@@ -10,6 +10,7 @@ import { isVertical } from './textLines.js';
 
 const MARK_PATTERN = /^(?:[HL]|[<>≤≥]?\d?(?:[.,]?\d)?)$/;
 const MIN_MARK_CONFIDENCE = 0.8;
+const MIN_RELATIVE_HEIGHT = 0.4;
 
 function positionWord(word, line, segmentIndex, { mapFrameToPage }) {
   const centerY = getMean(line.knots.map((knot) => mapFrameToPage(knot).y));
@@ -38,6 +39,12 @@ function removeFragments(words) {
           getHeightRatio(other, word) < 2,
       ),
   );
+}
+
+/** The recogniser sees each line at one size, so it reads a lone dot as "0" or "o". */
+function removeSpecks(words) {
+  const minHeight = MIN_RELATIVE_HEIGHT * getMedian(words.map(getHeight));
+  return words.filter((word) => getHeight(word) >= minHeight || /^-$|\w.*\w.*\w/.test(word.text));
 }
 
 function renderPageBox(image, { mapBoxColumns }, box, scale) {
@@ -81,7 +88,7 @@ export async function recognizePage(sourceImage, engine) {
     width: geometry.width,
     height: geometry.height,
     source: 'ocr',
-    words: removeFragments(words),
+    words: removeFragments(removeSpecks(words)),
     renderBox: (box, scale) => renderPageBox(image, geometry, box, scale),
   };
 }

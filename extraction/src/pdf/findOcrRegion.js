@@ -50,7 +50,7 @@ export function findOcrRegion(page, { images, pathCount, textCount }) {
   if (words.length === 0) return images.length + pathCount + textCount > 0 ? pageBox : null;
   const hasOutlinedText = words.length < SPARSE_WORD_COUNT && pathCount > OUTLINED_TEXT_PATH_COUNT;
   const hasCoveredText = images.some(
-    (image) => image.isAboveText && getCoverage(image) > FULL_PAGE_COVERAGE,
+    (image) => getCoverage(image) > FULL_PAGE_COVERAGE && image.coversText(),
   );
   if (hasOutlinedText || hasCoveredText || hasBrokenEncoding(words)) return pageBox;
 

@@ -76,7 +76,8 @@ export async function openPdf(fileBuffer) {
       words: groupGlyphs(glyphs).filter((word) => containsCenter(pageBox, word)),
       renderBox: (box, scale) => renderPage({ box, scale }),
     };
-    const region = findOcrRegion(textPage, readGraphics(pdfium, loadPage(pageIndex), viewport));
+    const handles = { documentHandle, pageHandle: loadPage(pageIndex) };
+    const region = findOcrRegion(textPage, readGraphics(pdfium, handles, viewport));
     if (!region) return { textPage, image: null };
 
     const words = textPage.words.filter((word) => !containsCenter(region, word));

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import sharp from 'sharp';
 import {
   createPdf,
   drawTable,
@@ -11,6 +12,7 @@ import { openPdf } from './openPdf.js';
 
 const [WIDTH, HEIGHT] = PAGE_SIZE;
 const tableImage = await renderPdf(await createPdf(), 1);
+const watermarkImage = await sharp(tableImage).ensureAlpha(0.1).toBuffer();
 
 async function readFirstPage(pdfBuffer) {
   const document = await openPdf(pdfBuffer);
@@ -148,6 +150,10 @@ describe('choice between the text layer and OCR', () => {
       ['ocr'],
     ],
     'a scan painted over its text': [(document) => drawScan(drawProse(document)), ['ocr']],
+    'a translucent watermark over the text': [
+      (document) => drawProse(document).image(watermarkImage, 0, 0),
+      ['text'],
+    ],
     'a text header above a scan': [
       (document) =>
         document.text('Collected 2026-03-17', 20, 5).image(tableImage, 20, 40, { height: 150 }),

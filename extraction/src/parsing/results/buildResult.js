@@ -28,7 +28,9 @@ function findOnlyUnit(markerCode) {
 }
 
 const trimName = (text) =>
-  text.replace(/(?: 0\d|(?<=\p{L}{6})\.)?[\s:=,;([*–→-]{0,8}$/u, '').replace(/^([^(]*)\)$/, '$1');
+  text
+    .replace(/(?: 0\d|(?<=\p{L}{6})\.)?[\s:=,;([*–→\uFFFD-]{0,8}$/u, '')
+    .replace(/^([^(]*)\)$/, '$1');
 
 /** Returns `{ row, reading, reasons }`, or null when `reading` is not a test result. */
 export function buildResult(reading, context) {

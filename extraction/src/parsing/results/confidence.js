@@ -137,8 +137,7 @@ export function listFlagReasons(row, reading, context) {
       (match.unbracketedUnknownCount > 0 ||
         // Laboratories letter the grades in two ways.
         (row.markerCode === 'SPERM_MOTILITY_TOTAL' && match.tags.has('gradeSum')) ||
-        (match.isCorrected && !hasLabRange) ||
-        (match.unknownCount > 0 && reading.ranges.usedRanges.length === 0)),
+        ((match.isCorrected || match.unknownCount > 0) && reading.ranges.usedRanges.length === 0)),
     uncertain_layout: reading.isLayoutUncertain || mayBeThreshold(reading),
     flag_mismatch: hasFlagMismatch(row, reading, context),
     uncertain_range: hasUncertainRange(row, reading),

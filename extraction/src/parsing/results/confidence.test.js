@@ -132,3 +132,20 @@ Prélevé le 12/01/2026
 FSH                    UI/l       8,7 le 17/03/25`,
   ['FSH 8.7 UI/l !uncertain_layout'],
 );
+
+testLayout(
+  'vitamin D3 is flagged where vitamin D2 is reported and the total is not',
+  `
+Vitamin D, 25-OH, D3     27 ng/mL
+Vitamin D, 25-OH, D2     7 ng/mL`,
+  ['VITAMIN_D 27 ng/mL !uncertain_name', '"Vitamin D, 25-OH, D2" 7 ng/mL'],
+);
+
+testLayout(
+  'a range confirms a percent sign or a slash that OCR has lost',
+  `
+HbA1c     5.4                4.8-5.6
+TSH       2.31 μUVmL         0.55-4.78`,
+  ['HBA1C 5.4 % 4.8..5.6', 'TSH 2.31 µIU/mL 0.55..4.78'],
+  'ocr',
+);

@@ -29,7 +29,9 @@ function isUnitlessResult(reading) {
   // In "Plot 55-56, Phase 4", the range comes first.
   if (reading.hasOwnRange) return !cell.tokens.some((token) => token.high && token.start < start);
   const hasOwnCell =
-    reading.isOnNameLine && /^:? ?$/.test(cell.text.slice(0, start)) && cell.text[end] !== ',';
+    reading.isOnNameLine &&
+    /^:? ?$/.test(cell.text.slice(0, start)) &&
+    !/[,+]/.test(cell.text[end]);
   return hasOwnCell && (isInResultColumn(reading) || UNITLESS_NAME_PATTERN.test(reading.name.text));
 }
 

@@ -271,3 +271,11 @@ Code       Test            Result     Units     Reference
                                                 1245`,
   ['VITAMIN_B12 412 pg/mL 232..1245'],
 );
+
+testLayout(
+  'ranges whose captions cannot be told apart are flagged',
+  `
+Estradiol      48     pg/mL    Women, days 1-10      21-251
+                               Women, days 11-20     38-649`,
+  ['ESTRADIOL 48 pg/mL (2 ranges) !uncertain_range'],
+);

@@ -86,6 +86,14 @@ function filterSentences(results) {
   return results.filter(({ reading }) => !reading.isSentence || reading.isAboutMember);
 }
 
+/** Beside a row for vitamin D2, vitamin D3 is only a part of the total. */
+function checkVitaminFractions(results) {
+  const isD2 = ({ reading: { name } }) =>
+    name.match.tags.has('vitaminD') && name.match.tags.has('d2');
+  if (!results.some(isD2)) return;
+  results.find((result) => getCondition(result) === 'noTotal')?.reasons.push('uncertain_name');
+}
+
 /** Applies the rules that compare a report's results with each other. Keeps their order. */
 export function reconcileResults(allResults, dateOrder) {
   const results = filterSentences(allResults);
@@ -103,5 +111,6 @@ export function reconcileResults(allResults, dateOrder) {
   );
   const reconciled = results.filter((result) => keptResults.has(result));
   checkMotility(reconciled);
+  checkVitaminFractions(reconciled);
   return reconciled;
 }

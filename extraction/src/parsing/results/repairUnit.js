@@ -4,13 +4,14 @@ import { listDeletionKeys } from '../names/spelling.js';
 import { isUnusualRange } from './confidence.js';
 import { preferMatches } from './preferMatches.js';
 
-const PERCENT_LOOKALIKE_PATTERN = /^(?:[8$&]|9[06]|[0o]\/[0o])$/;
+// A lone percent sign is also often lost altogether.
+const PERCENT_LOOKALIKE_PATTERN = /^(?:|[8$&]|9[ %]?[06]|70|[0o]\/[0o])$/;
 
-// The slash and the strokes beside it are what OCR most often loses or merges into an "A".
+// The slash and the strokes beside it are what OCR most often loses or merges into an "A" or a "V".
 const toSkeleton = (unit) =>
   foldText(unit)
-    .replace(/[i1]|a$/g, 'l')
-    .replace('/', '');
+    .replace(/[i1v]|a$/g, 'l')
+    .replace(/[/.]/g, '');
 
 function isOneEditApart(first, second) {
   const keys = new Set(listDeletionKeys(toSkeleton(first)));
@@ -22,16 +23,17 @@ function isOneEditApart(first, second) {
  * the marker's that is spelt nearly so and suits the value and range.
  */
 export function repairUnit(row) {
-  if (row.unit === null || isKnownUnit(row.unit)) return undefined;
   const { markerCode, value } = row;
+  const text = row.unit ?? '';
+  if (isKnownUnit(text)) return undefined;
   const units = listUnits(markerCode).filter(
     (unit) =>
-      (unit === '%' ? PERCENT_LOOKALIKE_PATTERN.test(row.unit) : isOneEditApart(row.unit, unit)) &&
+      (unit === '%' ? PERCENT_LOOKALIKE_PATTERN.test(text) : isOneEditApart(text, unit)) &&
       isPlausibleValue(markerCode, convertToCanonical(markerCode, value, unit)) &&
       !isUnusualRange({ ...row, labRefUnit: unit }),
   );
   const nearestUnits = preferMatches(units, (unit) =>
-    toSkeleton(unit).startsWith(toSkeleton(row.unit)),
+    toSkeleton(unit).startsWith(toSkeleton(text)),
   );
   const conversions = new Set(nearestUnits.map((unit) => convertToCanonical(markerCode, 1, unit)));
   return conversions.size === 1 ? nearestUnits[0] : undefined;

@@ -1,4 +1,4 @@
-import { isKnownUnit } from '@seedleaf/domain';
+import { isKnownUnit, LOW_CONFIDENCE_THRESHOLD } from '@seedleaf/domain';
 import { hasValue } from '../structure/entries.js';
 import { isRangeRole } from '../structure/headers.js';
 import { isWord } from '../tokens/token.js';
@@ -9,6 +9,7 @@ const MAX_PRINTED_RANGES = 20;
 const MAX_LINES_TO_BARE_RANGE = 2;
 // Laboratories start their adult range at up to this age.
 const MIN_ADULT_AGE = 20;
+const QUALIFIER_KEYS = ['sex', 'cyclePhase', 'ageMin', 'ageMax', 'tier'];
 const NON_CYCLING_PHASES = ['pregnancy', 'postmenopausal'];
 
 const isMemberSpecific = ({ sex, cyclePhase, ageMin, ageMax }) =>
@@ -27,7 +28,10 @@ function belongsToResult(range, value, entries) {
   if (range.isQualified) return true;
   if (range.entry.line.isCommentary && !value.entry.line.isCommentary) return range.hasKeyword;
   const lineDistance = Math.abs(entries.indexOf(range.entry) - entries.indexOf(value.entry));
-  const isBare = !range.token.captionTokens.some(isWord) || isRangeRole(range.token.role);
+  const { captionTokens, cell } = range.token;
+  const isBare =
+    (!captionTokens.some(isWord) && cell.tokens.filter(isWord).length < 2) ||
+    isRangeRole(range.token.role);
   return range.hasKeyword || (isBare && lineDistance <= MAX_LINES_TO_BARE_RANGE);
 }
 
@@ -67,6 +71,19 @@ const isForMembers = ({ cyclePhase, ageMax, tier }) =>
   !NON_CYCLING_PHASES.includes(cyclePhase) &&
   (ageMax ?? Infinity) >= MIN_ADULT_AGE;
 
+/** A caption outside the vocabulary leaves two ranges alike, or one phase without a name. */
+function hasUnreadCaption(ranges) {
+  const candidates = ranges.filter(isForMembers);
+  if (
+    candidates.some(({ cyclePhase }) => cyclePhase) &&
+    !candidates.every(({ isQualified }) => isQualified)
+  )
+    return true;
+  const countDistinct = (...keys) =>
+    new Set(candidates.map((range) => keys.map((key) => range[key]).join())).size;
+  return countDistinct(...QUALIFIER_KEYS, 'low', 'high') > countDistinct(...QUALIFIER_KEYS);
+}
+
 /** Finds the one qualified range that needs no selection: the lab's own choice, or the normal tier. */
 function findCommonRange(ranges, printedRanges, value) {
   const [first] = ranges;
@@ -90,6 +107,8 @@ export function selectRanges(allRanges, value, entries) {
   const ranges = [
     (range, index, list) => !isRestatement(range, list[index - 1]),
     (range, index, list) => !isOuterZone(range, list),
+    // OCR reads digits into the bar beside a range.
+    ({ isBareLimit, token }) => !isBareLimit || token.digitConfidence >= LOW_CONFIDENCE_THRESHOLD,
     ({ token, tier }) => token.role !== 'optimal' || (tier && token.column?.tierTokens),
     ({ unit }) => !unit || !value.unit || unit.text === value.unit.text,
     // A range beside another number belongs to that number: the result in a second unit.
@@ -125,9 +144,11 @@ export function selectRanges(allRanges, value, entries) {
 
   const hasNormalTier = ranges.some(({ tier }) => tier === 'normal');
   const printedRanges = ranges.map((range) => toPrintedRange(range, hasNormalTier));
+  const labRange = findCommonRange(ranges, printedRanges, value);
   return {
-    labRange: findCommonRange(ranges, printedRanges, value),
+    labRange,
     printedRanges,
     usedRanges: ranges,
+    isUncertain: !labRange && hasUnreadCaption(ranges),
   };
 }

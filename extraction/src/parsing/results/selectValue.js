@@ -1,4 +1,4 @@
-import { getMarker } from '@seedleaf/domain';
+import { getMarker, LOW_CONFIDENCE_THRESHOLD } from '@seedleaf/domain';
 import { getHeight, getHeightRatio, isLeftAligned } from '../../layout/geometry.js';
 import { hasOutcome, hasValue } from '../structure/entries.js';
 import { findNewestDate } from '../tokens/dates.js';
@@ -140,6 +140,7 @@ export function selectValue(block, dateOrder) {
     ({ token, entry }) =>
       entry === block.entries[0] || getHeight(token) * MIN_EMPHASIS_RATIO > maxHeight,
     ({ entry }) => entry.tokens.some(isUnit),
+    ({ token, unit }) => Boolean(unit) || token.digitConfidence >= LOW_CONFIDENCE_THRESHOLD,
     (candidate) => !isOtherQuantity(candidate, markerCode),
   ].reduce(preferMatches, allCandidates);
 
@@ -156,6 +157,9 @@ export function selectValue(block, dateOrder) {
     chosen.token.column?.isUncertain ||
     chosen.token.isMisaligned ||
     hasLargerNumber(block, chosen) ||
+    chosen.entry.values.some(
+      (token) => token.left < chosen.token.left && token.digitConfidence < LOW_CONFIDENCE_THRESHOLD,
+    ) ||
     chosen.token.role === 'previous' ||
     (chosen.token.role === 'unknown' && chosen.entry.line.isInTable) ||
     (isIncidental(chosen, block) && chosen.token.role !== 'result') ||

@@ -126,7 +126,12 @@ function readSentence(tokens, page) {
   const listedCount = clauses.filter(
     ({ mention, valueToken }) => mention.name.match.rule || !isBracketed(valueToken),
   ).length;
-  const isAboutMember = isPersonal || (listedCount > 1 && !isCommentary(text));
+  // "Vitamin D is 41 nmol/L, which is a little low."
+  const isStatement = clauses.some(
+    ({ mention: { lead, link }, valueToken }) =>
+      !lead && link === 'is' && isPlainNumber(valueToken),
+  );
+  const isAboutMember = isPersonal || ((listedCount > 1 || isStatement) && !isCommentary(text));
   return clauses.map((clause) => ({ ...createReading(clause), page, isAboutMember }));
 }
 

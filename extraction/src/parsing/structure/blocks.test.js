@@ -175,6 +175,22 @@ testLayout(
   'a comparison beside the value does not separate it from its name',
   `
 FSH
-You: 6.1 IU/L         Others your age: 7.0 IU/L`,
+You: 6.1 IU/L         Similar women:   7.0 IU/L`,
   ['FSH 6.1 IU/L'],
+);
+
+testLayout(
+  "a name in the value's cell completes or replaces the name before it",
+  `
+Testosterone      Free 9.1 ng/dL
+Iron studies      Ferritin 41 ng/mL
+Motility          PR 41 %`,
+  ['"Testosterone Free" 9.1 ng/dL', 'FERRITIN 41 ng/mL', 'SPERM_MOTILITY_PROGRESSIVE 41 %'],
+);
+
+testLayout(
+  'a comparator in words is a result when a range follows',
+  `
+Estradiol        inférieur à 5 pg/mL     (12-166)`,
+  ['ESTRADIOL <5 pg/mL 12..166'],
 );

@@ -48,7 +48,8 @@ export function applyCaptionRole(token) {
   const isField = token.previous?.text === ':' || /limit|min|max/.test(caption);
   const isLimit = isField && (role === 'low' || role === 'high');
   const isOwnRangeField = role === 'range' && token.previous?.text === ':';
-  if (role === 'previous' || isOwnRangeField) token.role = role;
+  if (token.next?.text === '→' && isPlainNumber(token.next.next ?? {})) token.role = 'previous';
+  else if (role === 'previous' || isOwnRangeField) token.role = role;
   else if (isLimit || CAPTION_ROLES.includes(role)) token.role ??= role;
 }
 

@@ -27,6 +27,13 @@ function isTierOfMarker({ cells: [{ label }], tokens }) {
   return tokens.filter(isNumeric).length === 1 && listUnknownTerms(label.match.terms).some(isTier);
 }
 
+/** The second cell of "Motility | PR 41%" or "Testosterone | Free 9.1 ng/dL". */
+function hasNamedValue(cell) {
+  const number = cell?.labelTokens?.at(-1).next;
+  if (!number || cell.isProse || !isPlainNumber(number)) return false;
+  return cell.label.kind === 'analyte' || cell.label.match.tags.has('free');
+}
+
 function findNameCells(line) {
   const cells = line.cells.filter((cell) => cell.label && !cell.isProse);
   const nameColumn = line.columns?.find(({ role }) => role === 'name');
@@ -53,6 +60,14 @@ function findNameCells(line) {
       ? !isCode(cell)
       : isModifier(cell.label) && !cell.label.match.tags.has('normal'));
   const isExtensible = nameCell.label.kind === 'analyte' && !nameCell.tokens.some(isNumeric);
+  const nextCell = line.cells[index + 1];
+  if (isExtensible && hasNamedValue(nextCell)) {
+    const isHeading =
+      nextCell.label.match.rule &&
+      !nextCell.label.match.rule.condition &&
+      !nameCell.label.match.rule;
+    return isHeading ? [nextCell] : [nameCell, nextCell];
+  }
   return line.cells
     .slice(Math.max(0, index - 1), index + 2)
     .filter((cell) => cell === nameCell || (isExtensible && isNamePart(cell)));

@@ -33,6 +33,8 @@ export function getRole(tags) {
 const isTitleNumber = (token) =>
   Boolean(token.previous) && !isUnit(token.next) && /^(?:[1-6]|19\d\d|20\d\d)$/.test(token.text);
 
+const isRowNumber = (token) => /^[1-9]$/.test(token.cell.text);
+
 const isRequestNumber = (token) => /^\d{6,}$/.test(token.text);
 
 const isMemberTerm = ({ text, tags }) =>
@@ -83,7 +85,11 @@ export function readTitles(cell) {
 
 const mayHoldTitles = (line) =>
   line.tokens.every(
-    (token) => !isNumeric(token) || isTitleNumber(token) || isRequestNumber(token),
+    (token, index) =>
+      !isNumeric(token) ||
+      (index === 0 && isRowNumber(token)) ||
+      isTitleNumber(token) ||
+      isRequestNumber(token),
   ) && line.cells.every((cell) => !cell.isProse);
 
 // A date under "Date of birth" or "Reported" is a field of a form.

@@ -3,6 +3,7 @@ import { splitCells } from '../../layout/cells.js';
 import { joinDecimals } from '../../layout/joinDecimals.js';
 import { groupLines } from '../../layout/lines.js';
 import { foldText } from '../foldText.js';
+import { markYearColumns } from '../tokens/dates.js';
 import { detectDecimalSeparator } from '../tokens/numbers.js';
 import { tokenizeCell } from '../tokens/tokenize.js';
 import { labelCells } from './labels.js';
@@ -37,6 +38,7 @@ export function readLines(pages) {
     if (cells.length === 0) return [];
     const line = createLine(cells, row.page);
     if (line.tokens.length > MAX_TOKENS_PER_LINE) return [];
+    markYearColumns(line.tokens);
     labelCells(line);
     return line;
   });

@@ -308,3 +308,20 @@ Test          Sample 1      Normal Range      Units
 Ferritin      41            15-150            ng/mL`,
   ['FERRITIN 41 ng/mL 15..150'],
 );
+
+testLayout(
+  'a row of decision limits is not a result',
+  `
+Test          Result     Range        Units
+Ferritin      41         15-150       ng/mL
+HbA1c         <5.7       5.7-6.4      >6.4`,
+  ['FERRITIN 41 ng/mL 15..150'],
+);
+
+testLayout(
+  'columns may be titled by year alone',
+  `
+Biomarker        2024      2025      2026      Reference
+Ferritin         12        25        41        15-150 ng/mL`,
+  ['FERRITIN 41 ng/mL 15..150'],
+);

@@ -12,6 +12,8 @@ import { STATUS_PATTERN } from './captions.js';
 import { segmentRangeLabel } from './labels.js';
 
 const MIN_EMPHASIS_RATIO = 1.4;
+// As a fraction of the limit.
+const MAX_TIER_GAP = 0.05;
 
 function hasRangeCaption({ captionTokens }) {
   const mayBeFlag = (text) => /^(?:low|high)$/.test(text) && captionTokens.at(-1).text !== ':';
@@ -23,8 +25,28 @@ function hasRangeCaption({ captionTokens }) {
   );
 }
 
+const isContiguous = ({ comparator, value }, range) =>
+  range?.type === 'range' &&
+  Math.abs(range[comparator === '<' ? 'low' : 'high'] / value - 1) < MAX_TIER_GAP;
+
+/** Tests for either end of "<5.7   5.7-6.4   >6.4". */
+function isInScale(token, numerics) {
+  const index = numerics.indexOf(token);
+  return [-1, 1].some((step) => {
+    const farTier = numerics[index + 2 * step];
+    return (
+      isContiguous(token, numerics[index + step]) &&
+      farTier &&
+      (step < 0
+        ? !isPlainNumber(farTier)
+        : (numerics.at(-1).comparator ?? token.comparator) !== token.comparator)
+    );
+  });
+}
+
 /** Decides whether "<0.2" is a result or a one-sided range. */
 function isCensoredValue(token, numerics, name) {
+  if (isInScale(token, numerics)) return false;
   const isInResultCell =
     token.column?.role === 'result' && !token.previous && getHorizontalGap(token, token.column) < 0;
   const neighbors = [...numerics, ...token.captionTokens.map(({ cell }) => cell)].filter(
@@ -34,13 +56,17 @@ function isCensoredValue(token, numerics, name) {
     neighbors.length > 0 &&
     neighbors.every((box) => getHeightRatio(token, box) > MIN_EMPHASIS_RATIO);
   if ((isInResultCell && name?.kind === 'analyte') || isEmphasized) return true;
-  // "4.0-5.6   5.7-6.4   >6.4" is a scale.
-  const tierCount = numerics.filter(
-    ({ type, left }) => type === 'range' && left < token.left,
-  ).length;
-  if (hasRangeCaption(token) || tierCount > 1) return false;
+  if (hasRangeCaption(token)) return false;
   if (token.role === 'result') return !(token.isVerbal && token.cell.label?.kind === 'analyte');
-  const isWrittenAsRange = token.isVerbal || isBracketed(token) || /[=≤≥]/.test(token.text);
+  const [first, second] = numerics;
+  const precedesRange =
+    name?.kind === 'analyte' &&
+    token === first &&
+    numerics.length === 2 &&
+    second.type === 'range' &&
+    !isContiguous(token, second);
+  const isWrittenAsRange =
+    isBracketed(token) || ((token.isVerbal || /[=≤≥]/.test(token.text)) && !precedesRange);
   const isTextResult = ({ cell }) => cell.label?.kind === 'unknown' && cell.label !== name;
   if (isWrittenAsRange || token.captionTokens.some(isTextResult)) return false;
 

@@ -1,4 +1,5 @@
 import { addDays, calendarDateSchema } from '@seedleaf/domain';
+import { isNumeric } from './token.js';
 
 // English, German, French and Spanish, in folded form.
 const MONTH_NAMES = [
@@ -93,6 +94,19 @@ export function matchDate(foldedText, index) {
     if (readings?.dayFirst || readings?.monthFirst) return { length: match[0].length, ...readings };
   }
   return null;
+}
+
+/** Makes dates of the years among a line's `tokens` when it has several and no other number. */
+export function markYearColumns(tokens) {
+  const numerics = tokens.filter(isNumeric);
+  if (numerics.length < 2 || !numerics.every(({ text }) => /^20[1-3]\d$/.test(text))) return;
+  for (const token of numerics.filter(({ cell }) => cell.tokens.length === 1)) {
+    Object.assign(
+      token,
+      { type: 'date', isApproximate: true },
+      createReadings(`${token.text}-01-01`),
+    );
+  }
 }
 
 /** Returns the date of `token`, or null when it has two readings and `dateOrder` is null. */

@@ -51,7 +51,11 @@ function readNumber(groups, decimalSeparator) {
 
 // In order of precedence. The second item is what the token's first character can be.
 const TOKEN_RULES = [
-  ['time', /\d/, String.raw`\d{1,2}[:h]\d\d(?::\d\d)?(?![.,]?\d)(?: ?[ap]m\b)?|\d{1,2} ?a\.?m\b`],
+  [
+    'time',
+    /\d/,
+    String.raw`\d{1,2}[:h]\d\d(?::\d\d)?(?![.,]?\d)(?: ?[ap]m\b)?|\d{1,2}(?: ?a|-\d{1,2} ?[ap])\.?m\b`,
+  ],
   [
     'age',
     /[ae]/,

@@ -89,6 +89,7 @@ export const ANALYTE_TERMS = {
     fructosamine, proinsulin, proinsuline, proinsulina, igf, homa, quicki, peptide, homocystine,
     homocistina, cysteine, protein c, inhibin, fish, lhrh, ldh, pregnenolone, pregnanediol,
     medroxyprogesterone, ohp, tmsc, tmc, vitality, viability, vitalitat, vitalite, vitalidad,
+    total sperm number, gesamtspermienzahl, numeration totale,
     immotile, immobiles, inmoviles, unbeweglich, round cells, leukocyte, leucocytes, wbc,
     cortisol, androstenedione, hcg, iron, eisen, hierro, cholesterol, cholesterin, colesterol,
     triglycerides, triglyceride, trigliceridos, creatinine, kreatinin, creatinina, albumin, calcium,
