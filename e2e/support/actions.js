@@ -7,6 +7,16 @@ export const getButton = (scope, name) => scope.getByRole('button', { name, exac
 export const getVisibleText = (scope, text, options) =>
   scope.getByText(text, options).filter({ visible: true });
 
+export function fillField(page, label, text) {
+  return page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
+}
+
+export async function chooseReportFile(page, buffer) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose a file').click();
+  await (await fileChooser).setFiles({ name: 'report.pdf', mimeType: 'application/pdf', buffer });
+}
+
 export async function signIn(page, { email, password }) {
   if (page.url() === 'about:blank') await page.goto('/');
   await page.getByLabel('Email', { exact: true }).fill(email);
@@ -29,7 +39,10 @@ export const openFromMenu = (page, name) => chooseFromSheet(page, 'Menu', new Re
 export const openFromQuickAdd = (page, name) => chooseFromSheet(page, 'Add', name);
 
 export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
   const descriptions = violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)} ${failureSummary}`),
   );

@@ -3,3 +3,4 @@ export { setAppState } from './appState';
 export * from './interactions';
 export { renderApp, renderScreen } from './render';
 export { createPickedFile, createTestServices } from './testServices';
+export { overrideWindowDimensions } from './windowDimensions';

@@ -10,11 +10,12 @@ export function ErrorScreen(stateProps) {
   const { colors, isDark } = useTheme();
   return (
     <ScrollView
+      role="main"
       style={{ backgroundColor: colors.background }}
       contentContainerStyle={styles.content}
     >
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <EmptyState icon={TriangleAlert} tone="warning" {...stateProps} />
+      <EmptyState icon={TriangleAlert} tone="warning" headingLevel={1} {...stateProps} />
     </ScrollView>
   );
 }

@@ -14,7 +14,8 @@ import { useUser } from '../../shared/session';
 function createMarkerFormat({ t, formatNumber, maskText, maskLabel, unitSystem }) {
   // Grouping would print "1,250", which the app itself treats as ambiguous.
   const formatFigure = (value) => formatNumber(value, { useGrouping: false });
-  const appendUnit = (text, unit) => (unit ? `${text}${unit === '%' ? '' : ' '}${unit}` : text);
+  const appendUnit = (text, unit) =>
+    unit ? `${text}${unit === '%' ? '' : '\u00a0'}${unit}` : text;
   const formatReading = ({ value, comparator, unit }) =>
     appendUnit(`${comparator ?? ''}${formatFigure(value)}`, unit);
   const formatDisplayValue = (result) => formatReading(getDisplayValue(result, unitSystem));

@@ -5,6 +5,7 @@ import { uploadAndExtract } from '../../../../backend/testing/reportUploads';
 import {
   createFakeServer,
   fillField,
+  overrideWindowDimensions,
   pressButton,
   pressControl,
   renderScreen,
@@ -90,5 +91,18 @@ describe('Review console', () => {
       { markerCode: 'TSH', isReviewerVerified: true, correctedFrom: null },
       { markerCode: 'FERRITIN', value: 80, correctedFrom: { value: 30 } },
     ]);
+  });
+});
+
+describe('on a wide screen', () => {
+  overrideWindowDimensions({ width: 1024, fontScale: 1 });
+
+  it('shows a draft beside the queue, and empties both on approval', async () => {
+    await renderDraft();
+    expect(screen.getByText(/^1 waiting/)).toBeOnTheScreen();
+    await pressButton('Approve');
+    await pressButton('Approve plan');
+    await screen.findByText('Nothing is waiting');
+    expect(screen.queryByText(VITAMIN_D)).toBeNull();
   });
 });

@@ -74,20 +74,24 @@ export function ComparisonCard({ couple, setting, children, ...cardProps }) {
   const { t } = useTranslation();
   const hasOwnData = setting !== 'shareCycle' || couple.self.cycle !== null;
   const isPrivate = hasOwnData && !couple.self.shareSettings[setting];
-  const note = isPrivate && t('partner.onlyYou');
+
   const isLargeText = useIsLargeText();
   return (
     <Card {...SHARED_PARTS[setting]} padding="md" {...cardProps}>
       {isLargeText ? (
-        note && (
+        isPrivate && (
           <Text variant="caption" color="textSecondary">
-            {note}
+            {t('partner.ownSideNotShared')}
           </Text>
         )
       ) : (
         <ComparisonRow
           renderCell={(side) => (
-            <ColumnHeader side={side} name={couple[side].name} note={side === 'self' && note} />
+            <ColumnHeader
+              side={side}
+              name={couple[side].name}
+              note={side === 'self' && isPrivate && t('partner.onlyYou')}
+            />
           )}
         />
       )}

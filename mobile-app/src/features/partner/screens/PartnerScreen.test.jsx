@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { linkPartners, SHARE_EVERYTHING } from '../../../../../backend/testing/partners';
 import { saveResults } from '../../../../../backend/testing/results';
-import { createFakeServer, renderScreen } from '../../../../testing';
+import { createFakeServer, overrideWindowDimensions, renderScreen } from '../../../../testing';
 import { fillField, pressButton, pressControl } from '../../../../testing/interactions';
 import { NewPartnerNotice } from '../components/NewPartnerNotice';
 import { PartnerScreen } from './PartnerScreen';
@@ -103,4 +103,16 @@ it('announces a new partner until the Partner screen has been opened', async () 
   await pressButton('See your progress together');
   await screen.findByLabelText('Share markers');
   expect(screen.queryByText(/now linked/, { includeHiddenElements: true })).toBeNull();
+});
+
+describe('with large text', () => {
+  overrideWindowDimensions({ width: 390, fontScale: 2 });
+
+  it('names the member above each stacked cell', async () => {
+    await renderScreen(PartnerScreen, await createCouple(SHARE_EVERYTHING));
+    await screen.findByLabelText('Ada, Ferritin, Needs attention');
+    // Four rings, the tasks, the cycle and one marker.
+    expect(screen.getAllByText('Ada')).toHaveLength(7);
+    expect(screen.getAllByText('Your side is not shared')).toHaveLength(3);
+  });
 });

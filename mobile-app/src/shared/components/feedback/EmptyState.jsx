@@ -5,12 +5,12 @@ import { Text } from '../basics/Text';
 import { Button } from '../controls/Button';
 import { Stack } from '../layout/Stack';
 
-export function EmptyState({ icon, title, message, action, tone, children }) {
+export function EmptyState({ icon, title, message, action, tone, headingLevel = 2, children }) {
   return (
     <Stack style={styles.container}>
       <IconTile icon={icon} tone={tone} size={80} isRound />
       <Stack gap="sm" style={styles.texts}>
-        <Text variant="h3" align="center" isHeading>
+        <Text variant="h3" align="center" isHeading aria-level={headingLevel}>
           {title}
         </Text>
         {Boolean(message) && (
