@@ -169,3 +169,26 @@ describe('bad input fails with a message that names the cause', () => {
     });
   }
 });
+
+test('large lone digits on cards are read', async () => {
+  const cards = [
+    ['FSH', '4', 'IU/L'],
+    ['TSH', '2', 'mIU/L'],
+    ['Folate', '9', 'ng/mL'],
+    ['LH', '7', 'IU/L'],
+  ];
+  const drawCards = (document) =>
+    cards.forEach(([name, value, unit], index) => {
+      const top = 30 + 125 * index;
+      document.fontSize(16).text(name, 28, top);
+      document.fontSize(36).text(value, 28, top + 24);
+      document.fontSize(13).text(unit, 28, top + 70);
+    });
+  const screenshot = await renderPdf(await createPdf(drawCards, { size: [390, 560] }));
+  assert.deepEqual(summarizeRows(await extractReport([screenshot])), [
+    'FSH 4',
+    'TSH 2',
+    'FOLATE 9',
+    'LH 7',
+  ]);
+});

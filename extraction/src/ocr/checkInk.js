@@ -11,6 +11,7 @@ const LOWER_ZONE_TOP = 0.75;
 const MAX_INNER_INK_WIDTH = 1.7;
 const MAX_END_INK_WIDTH = 1.15;
 const MIN_SEPARATOR_GAP = 0.32;
+const MAX_DIGIT_DISTANCE = 3;
 
 const MIN_SEPARATOR_CONTRAST = 45;
 
@@ -27,6 +28,7 @@ function getDarkestLevel({ data, width }, column, top, bottom) {
 
 /** Tests for a mark on the baseline, with blank space above it, between two digits. */
 function hasSeparatorInk(previous, next, { strip, ink: { top, bottom, capHeight } }) {
+  if (next.column - previous.column > MAX_DIGIT_DISTANCE * capHeight) return false;
   const getUpperLevel = (column) =>
     getDarkestLevel(strip, column, top, top + UPPER_ZONE_HEIGHT * capHeight);
   let widest = { length: 0, end: 0 };
@@ -50,14 +52,24 @@ function flagLostSeparators(characters, sample) {
   });
 }
 
-/** The recogniser also knows rotated text, so it reads the dash of an empty cell as a digit. */
-function restoreDash({ characters, runs }) {
-  if (characters.length !== 1 || runs.length !== 1 || !/[\dIil|]/.test(characters[0].text)) return;
+/** Returns the width of a one-glyph word as a multiple of its height, or 0 for any other word. */
+function measureLoneGlyph({ characters, runs }) {
+  if (characters.length !== 1 || runs.length !== 1) return 0;
   const [{ left, top, right, bottom }] = runs;
-  const aspectRatio = (right - left) / (bottom - top);
-  if (aspectRatio > MIN_DASH_ASPECT_RATIO) characters[0].text = '-';
-  // No digit is as wide as it is high, but a badge with a number in it is.
-  else if (aspectRatio > 1) flagCharacter(characters[0]);
+  return (right - left) / (bottom - top);
+}
+
+/** The recogniser also knows rotated text, so it reads the dash of an empty cell as a digit. */
+function restoreDash(word) {
+  const [character] = word.characters;
+  if (/[\dIil|]/.test(character.text) && measureLoneGlyph(word) > MIN_DASH_ASPECT_RATIO)
+    character.text = '-';
+}
+
+/** No digit is as wide as it is high, but a badge with a number in it is. */
+function flagBadge(word) {
+  const [character] = word.characters;
+  if (/\d/.test(character.text) && measureLoneGlyph(word) > 1) flagCharacter(character);
 }
 
 /** Tests for a stretch of ink, wider than any glyph, in which no character was recognised. */
@@ -98,8 +110,10 @@ function measureTopCentroid({ left, right }, { strip: { data, width }, ink }) {
 }
 
 /** A blurred "≥" reads as "2" and ">" as "V", but the top of the sign leans to the left. */
-function restoreComparator({ characters, runs: [run] }, sample) {
-  const [first, second] = characters;
+function restoreComparator({ characters, runs }, sample) {
+  const index = characters.length > 1 && /[([]/.test(characters[0].text) ? 1 : 0;
+  const [first, second] = characters.slice(index);
+  const run = runs[index];
   const mayBeSign = /^(?:2(?![.,])|[Vv]\d)/.test(first.text + (second?.text ?? ''));
   if (!mayBeSign || !run || second?.column < run.right) return;
   if (measureTopCentroid(run, sample) > MAX_COMPARATOR_CENTROID) return;
@@ -115,6 +129,7 @@ export function checkInk(words, sample) {
     restoreDash(word);
     flagBorderContact(word);
     restoreComparator(word, sample);
+    flagBadge(word);
   }
   const characters = words.flatMap((word) => word.characters);
   flagLostSeparators(characters, sample);

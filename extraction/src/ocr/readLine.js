@@ -87,10 +87,15 @@ function enlargeLine(line) {
 }
 
 /** The detector may mark only a part of a lone number, whose ink then overflows the strip. */
-async function readWholeGlyphs(line, context, remainingAttempts = MAX_ENLARGEMENTS) {
+async function readWholeGlyphs(
+  line,
+  context,
+  remainingAttempts = context.maxEnlargements ?? MAX_ENLARGEMENTS,
+) {
   const reading = await readEitherPolarity(line, context);
   const { ink, strip } = reading.sample;
-  const overflows = ink.top <= 1 || ink.bottom >= strip.height - 1;
+  const overflows =
+    ink.top <= 1 || ink.bottom >= strip.height - 1 || reading.words[0]?.characters.length === 0;
   if (!overflows || ink.runs.length > 2 || remainingAttempts === 0) return reading;
   const enlarged = await readWholeGlyphs(enlargeLine(line), context, remainingAttempts - 1);
   return countCertainCharacters(enlarged) > countCertainCharacters(reading) ? enlarged : reading;

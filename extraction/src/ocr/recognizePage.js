@@ -3,12 +3,13 @@ import { sampleColumns } from '../image/sampleColumns.js';
 import { getHeight, getHeightRatio } from '../layout/geometry.js';
 import { getMean, getMedian } from '../statistics.js';
 import { detectLines } from './detectLines.js';
+import { findLargeGlyphs } from './findLargeGlyphs.js';
 import { findMissedMarks } from './findMissedMarks.js';
 import { createPageGeometry } from './pageGeometry.js';
 import { readLine } from './readLine.js';
 import { isVertical } from './textLines.js';
 
-const MARK_PATTERN = /^(?:[HL]|[<>≤≥]?\d?(?:[.,]?\d)?)$/;
+const MARK_PATTERN = /^(?:[HL]|LH|E2|P4|[<>≤≥]?\d?(?:[.,]?\d)?)$/;
 const MIN_MARK_CONFIDENCE = 0.8;
 const MIN_RELATIVE_HEIGHT = 0.4;
 
@@ -57,12 +58,31 @@ function renderPageBox(image, { mapBoxColumns }, box, scale) {
 
 /** A mark that the detector passed over may be an icon, so only a clear reading is kept. */
 async function readMark(line, context) {
-  const words = await readLine(line, context);
+  const words = await readLine(line, { ...context, maxEnlargements: 0 });
   return words.filter(
     ({ text, characterConfidences }) =>
       text === '%' ||
       (MARK_PATTERN.test(text) && Math.min(...characterConfidences) >= MIN_MARK_CONFIDENCE),
   );
+}
+
+/** Reads the large digits that no word accounts for. Each replaces the readings of its parts. */
+async function addLargeDigits(words, glyphLines, context) {
+  const isUnread = (digit) =>
+    !words.some(
+      (word) =>
+        word.text.length > 1 && (containsCenter(word, digit) || containsCenter(digit, word)),
+    );
+  const readings = await Promise.all(
+    glyphLines.map(async (line) =>
+      (await readMark(line, context)).map((word) => positionWord(word, line, -1, context.geometry)),
+    ),
+  );
+  const digits = readings.flat().filter((digit) => /\d/.test(digit.text) && isUnread(digit));
+  return [
+    ...words.filter((word) => !digits.some((digit) => containsCenter(digit, word))),
+    ...digits,
+  ];
 }
 
 /** Reads a greyscale image into a page (see `readPages`), or null when it shows no text. */
@@ -76,7 +96,8 @@ export async function recognizePage(sourceImage, engine) {
   // The search for marks runs while the inference threads read the lines.
   const lineReadings = detectedLines.map((line) => readLine(line, context));
   const marks = findMissedMarks(image, detectedLines, geometry);
-  const wordsByLine = await Promise.all([
+  const [glyphLines, ...wordsByLine] = await Promise.all([
+    findLargeGlyphs(image, detection),
     ...lineReadings,
     ...marks.map((mark) => readMark(mark, context)),
   ]);
@@ -88,7 +109,7 @@ export async function recognizePage(sourceImage, engine) {
     width: geometry.width,
     height: geometry.height,
     source: 'ocr',
-    words: removeFragments(removeSpecks(words)),
+    words: await addLargeDigits(removeFragments(removeSpecks(words)), glyphLines, context),
     renderBox: (box, scale) => renderPageBox(image, geometry, box, scale),
   };
 }

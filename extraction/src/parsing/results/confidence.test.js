@@ -149,3 +149,11 @@ TSH       2.31 μUVmL         0.55-4.78`,
   ['HBA1C 5.4 % 4.8..5.6', 'TSH 2.31 µIU/mL 0.55..4.78'],
   'ocr',
 );
+
+testLayout(
+  'a value whose name OCR has lost does not replace the censored value beside it',
+  `
+hs-CRP      : <1.9 mg/L                    : 6.3 UVL`,
+  ['HS_CRP <1.9 mg/L !uncertain_layout'],
+  'ocr',
+);

@@ -4,9 +4,6 @@ import { listDeletionKeys } from '../names/spelling.js';
 import { isUnusualRange } from './confidence.js';
 import { preferMatches } from './preferMatches.js';
 
-// A lone percent sign is also often lost altogether.
-const PERCENT_LOOKALIKE_PATTERN = /^(?:|[8$&]|9[ %]?[06]|70|[0o]\/[0o])$/;
-
 // The slash and the strokes beside it are what OCR most often loses or merges into an "A" or a "V".
 const toSkeleton = (unit) =>
   foldText(unit)
@@ -20,7 +17,8 @@ function isOneEditApart(first, second) {
 
 /**
  * Returns the unit that OCR has damaged to `row.unit`, as in "nmol/" or "pol/L": the only one of
- * the marker's that is spelt nearly so and suits the value and range.
+ * the marker's that is spelt nearly so and suits the value and range. A lone percent sign is
+ * often lost altogether.
  */
 export function repairUnit(row) {
   const { markerCode, value } = row;
@@ -28,7 +26,7 @@ export function repairUnit(row) {
   if (isKnownUnit(text)) return undefined;
   const units = listUnits(markerCode).filter(
     (unit) =>
-      (unit === '%' ? PERCENT_LOOKALIKE_PATTERN.test(text) : isOneEditApart(text, unit)) &&
+      (unit === '%' ? text === '' : isOneEditApart(text, unit)) &&
       isPlausibleValue(markerCode, convertToCanonical(markerCode, value, unit)) &&
       !isUnusualRange({ ...row, labRefUnit: unit }),
   );

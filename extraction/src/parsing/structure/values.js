@@ -49,13 +49,18 @@ function isCensoredValue(token, numerics, name) {
   if (isInScale(token, numerics)) return false;
   const isInResultCell =
     token.column?.role === 'result' && !token.previous && getHorizontalGap(token, token.column) < 0;
+  const isField =
+    token === numerics[0] &&
+    token.previous?.text === ':' &&
+    !token.previous.previous &&
+    !token.role;
   const neighbors = [...numerics, ...token.captionTokens.map(({ cell }) => cell)].filter(
     (box) => box !== token,
   );
   const isEmphasized =
     neighbors.length > 0 &&
     neighbors.every((box) => getHeightRatio(token, box) > MIN_EMPHASIS_RATIO);
-  if ((isInResultCell && name?.kind === 'analyte') || isEmphasized) return true;
+  if (((isInResultCell || isField) && name?.kind === 'analyte') || isEmphasized) return true;
   if (hasRangeCaption(token)) return false;
   if (token.role === 'result') return !(token.isVerbal && token.cell.label?.kind === 'analyte');
   const [first, second] = numerics;
@@ -65,8 +70,10 @@ function isCensoredValue(token, numerics, name) {
     numerics.length === 2 &&
     second.type === 'range' &&
     !isContiguous(token, second);
+  // OCR, whose probabilities are below 1, often reads "<" as "≤".
+  const isInclusive = (token.confidence < 1 ? /[=≥]/ : /[=≤≥]/).test(token.text);
   const isWrittenAsRange =
-    isBracketed(token) || ((token.isVerbal || /[=≤≥]/.test(token.text)) && !precedesRange);
+    isBracketed(token) || ((token.isVerbal || isInclusive) && !precedesRange);
   const isTextResult = ({ cell }) => cell.label?.kind === 'unknown' && cell.label !== name;
   if (isWrittenAsRange || token.captionTokens.some(isTextResult)) return false;
 

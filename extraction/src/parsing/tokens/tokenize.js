@@ -15,7 +15,7 @@ const AGE_SPAN = String.raw`${COMPARATOR}? ?(?<first>\d{1,3})(?:(?: ?${YEARS})?$
 // Digits that are part of an analyte's name or of a cycle day.
 const NAME_WITH_DIGITS = [
   String.raw`(?:(?:1|24)[.,] ?)?(?:25|17)[ -]{0,3}\(?(?:[o0]h(?:\)2)?|h[yi]droxy?i?|di ?-?(?:h[yi]drox[yi]|oh)|beta|alpha|alfa|[ßβα]|b(?![a-z]))`,
-  String.raw`b[ -]?12(?![.,]\d)|(?:hb ?)?a ?1 ?c|1fcc|f?t-?[34]|t [34](?= )|(?<=vit[a-z.]{0,6} )d[ ,-]{1,2}(?:1,)?25(?= ?$)|(?<=d ?\()1,25`,
+  String.raw`b[ -]?12(?![.,]\d)|(?:hb ?)?a ?1 ?c|1fcc|f?t-?[34]|t [34](?= )|(?<=vit[a-z.]{0,6} )d[ ,-]{1,2}(?:1,)?25(?= ?$)|(?<=d ?\()1,25|1,25(?=-[a-z])`,
   String.raw`(?:days?|jours?|tag|dias?|cd) ?\d{1,2}(?: ?- ?\d{1,2})?(?![.,]?\d)`,
   String.raw`\d{1,2}(?:st|nd|rd|th|eme|ere?|e|[rd][ao]|\.? ?(?=gen|trim)|[a°] (?=gen))(?![a-z\d])|\d\. ?(?:gen|trim)[a-z]{0,9}`,
 ].join('|');

@@ -39,10 +39,11 @@ const SPELLING_REWRITES = [
   [/(?:(?:int'?l?|i)?units?|[l1][ue]|u[l1])\//, 'iu/'],
   [/(?<=[/md])[i1]$/, 'l'],
 ];
-// OCR merges l into a slash, reads µ as p and loses a raised 6. These apply only to a unit that the
+// OCR merges l into a slash, reads µ as p or % as 8, and loses a raised 6. These apply only to a unit that the
 // marker cannot have.
 const OCR_REWRITES = [
   [/\/$/, '/l'],
+  [/^(?:[8$&]|9%?[06]|70|[0o]\/[0o])$/, '%'],
   [/^p(?=g\/l|iu|u|mol)/, 'u'],
   [/^[x*]?10[-a°%'"]?[568]?\/ml$/, 'million/ml'],
 ];
