@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ProgressRing, Stack, Text, usePrivacyMask } from '../../../shared/components';
 import { useFormatters } from '../../../shared/i18n';
 import { useTheme } from '../../../shared/theme';
 import { CATEGORY_COLORS } from '../markerStyles';
 
 const MIN_SIZE_FOR_LARGE_FIGURE = 80;
+const MAX_SCALE = 1.75;
 
 export function HealthRing({ category, ring, size, ownerName, hasLabel = true }) {
   const { t } = useTranslation();
@@ -19,6 +20,7 @@ export function HealthRing({ category, ring, size, ownerName, hasLabel = true })
   const summary = percent
     ? t('markers.rings.summary', { percent: maskLabel(percent) })
     : t('markers.rings.noData');
+  const scaledSize = size * Math.min(useWindowDimensions().fontScale, MAX_SCALE);
   const figureVariant = size >= MIN_SIZE_FOR_LARGE_FIGURE ? 'h3' : 'label';
 
   return (
@@ -31,14 +33,14 @@ export function HealthRing({ category, ring, size, ownerName, hasLabel = true })
     >
       <ProgressRing
         percent={isMasked ? null : fillPercent}
-        size={size}
-        strokeWidth={Math.round(size / 10)}
+        size={scaledSize}
+        strokeWidth={Math.round(scaledSize / 10)}
         color={colors.rings[CATEGORY_COLORS[category]]}
       >
         <Text
           variant={percent ? figureVariant : 'caption'}
           color={percent ? 'text' : 'textSecondary'}
-          allowFontScaling={false}
+          maxFontSizeMultiplier={MAX_SCALE}
           isTabular
         >
           {percent ? maskText(percent) : summary}

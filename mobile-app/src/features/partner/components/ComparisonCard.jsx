@@ -18,7 +18,7 @@ export function ComparisonRow({ couple, renderCell, center }) {
       return (
         cell && (
           <Stack key={side} gap="xs">
-            <Text variant="label" color={tone} numberOfLines={1}>
+            <Text variant="label" color={tone} align="center" numberOfLines={1}>
               {couple[side].name}
             </Text>
             {cell}

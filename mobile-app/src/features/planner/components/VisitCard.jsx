@@ -46,7 +46,7 @@ function ReasonRow({ group, isDismissible }) {
   const names = useVisitFormat().formatNames(group.markerCodes);
   const dismissMutation = useSelectionMutation('dismiss', t('planner.dismissedToast'));
   return (
-    <Row align="flex-start">
+    <Row gap="none" align="flex-start">
       <Stack gap="none" isFlexible>
         <Text variant="bodyStrong">{names}</Text>
         <Text variant="small" color="textSecondary">
