@@ -9,7 +9,7 @@ const MAX_RANGE_PART_GAP = 4;
 const MAX_BLANK_WIDTH = 1.6;
 
 const SEPARATOR_PATTERN = /[.·]{2,}|…+|[-_=]{3,}|[|│┃¦]|^[._]$/g;
-const COMPARATOR_PATTERN = /^[<>≤≥]=?$/;
+const COMPARATOR_PATTERN = /^[([]?(?:[<>≤≥]=?|mind?\.|max\.|bis|ab|hasta)$/;
 const DASH_PATTERN = /^[-–—]$/;
 const NUMBER_PATTERN = /^[([]?\d[\d.,]{0,12}[)\]]?$/;
 

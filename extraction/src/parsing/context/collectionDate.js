@@ -16,7 +16,7 @@ const LABEL_PATTERNS = Object.entries(DATE_LABEL_TERMS).map(([kind, terms]) => [
 
 /** The word nearest to the date decides: "Sample collection received" labels another date. */
 function classifyLabel(labelText) {
-  const text = labelText.replace(/1(?=1?[a-z])/g, 'l');
+  const text = labelText.replace(/1(?=1?[a-z])/g, 'l').replace(/0(?=[a-z]{2})/g, 'o');
   let [nearestKind, nearestEnd] = [undefined, -1];
   for (const [kind, pattern] of LABEL_PATTERNS) {
     for (const match of text.matchAll(pattern)) {

@@ -29,7 +29,7 @@ function findOnlyUnit(markerCode) {
 
 const trimName = (text) =>
   text
-    .replace(/(?: 0\d|(?<=\p{L}{6})\.)?[\s:=,;([*–→\uFFFD-]{0,8}$/u, '')
+    .replace(/(?: 0\d|(?<=\p{L}{6}|\))\.)?[\s:=,;([*–→\uFFFD-]{0,8}$/u, '')
     .replace(/^([^(]*)\)$/, '$1');
 
 /** Returns `{ row, reading, reasons }`, or null when `reading` is not a test result. */

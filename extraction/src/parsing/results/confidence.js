@@ -14,6 +14,7 @@ const MIN_SYMBOL_PROBABILITY = 0.4;
 const MAX_OCR_RANGE_EXCESS = 4;
 const MAX_RANGE_DEVIATION = 4;
 const MAX_STRICT_MORPHOLOGY = 50;
+const MIN_SPERM_CONCENTRATION = 0.001;
 
 // "l.8", "4. 86", "1O" or ".5": OCR may have split the number or read a digit as a letter.
 const BROKEN_NUMBER_PATTERN =
@@ -66,6 +67,13 @@ function isImplausible(row, { page, flag, valueToken, ranges }) {
   // A total of 100% is the sum of the motile and immotile grades.
   if (row.markerCode === 'SPERM_MOTILITY_TOTAL') return row.value === 100;
   if (row.markerCode === 'SPERM_MORPHOLOGY') return row.value > MAX_STRICT_MORPHOLOGY;
+  // "11.8 /mL" has lost its power of ten.
+  if (
+    row.markerCode === 'SPERM_CONCENTRATION' &&
+    row.value > 0 &&
+    row.valueCanonical < MIN_SPERM_CONCENTRATION
+  )
+    return true;
   const isFarAbove =
     row.labRefUnit === row.unit && row.value > MAX_OCR_RANGE_EXCESS * (row.labRefHigh ?? Infinity);
   const hasDecimals = (token) => /\d[.,]\d/.test(token.text);

@@ -27,7 +27,7 @@ function isRepetition({ row: first }, { row: second }) {
 }
 
 const rateResult = ({ reasons, reading }) =>
-  Math.min(reading.ranges.usedRanges.length, 1) - 2 * reasons.length;
+  Math.min(reading.ranges.usedRanges.length, 1) + Number(reading.hasOwnRange) - 3 * reasons.length;
 
 /** Complete table rows on pages of their own were read correctly, although the member must pick one. */
 const areSeparateSpecimens = (results) =>

@@ -76,6 +76,7 @@ function selectEntries({ entries }, dateOrder) {
 /** Tests whether a number looks like a code, a footnote or a label of a range bar. */
 function isIncidental({ token, entry, unit }, block) {
   if (isFootnoteCode(token) && !unit) return true;
+  if (getHeightRatio(token, block.name) > MIN_EMPHASIS_RATIO) return false;
   if (isBracketed(token)) return true;
   if (entry === block.entries[0])
     return token.role !== 'result' && token.right < block.name.left && !isUnit(token.next);
@@ -132,9 +133,7 @@ export function selectValue(block, dateOrder) {
   const markerCode = block.name.match.rule?.markerCode;
   const maxHeight = Math.max(...allCandidates.map(({ token }) => getHeight(token)));
   const [chosen, ...rivals] = [
-    (candidate) =>
-      !isIncidental(candidate, block) ||
-      getHeightRatio(candidate.token, block.name) > MIN_EMPHASIS_RATIO,
+    (candidate) => !isIncidental(candidate, block),
     ({ token, entry }) =>
       token.role === 'result' && (!token.column || entry.line.isInTable || entry.name),
     ({ token, entry }) =>

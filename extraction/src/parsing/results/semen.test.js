@@ -176,3 +176,11 @@ Progressive motility    41     % motile     >32
 Volume                  2.5    mls          >1.5`,
   ['SPERM_MOTILITY_PROGRESSIVE 41 % 32..', 'SEMEN_VOLUME 2.5 mL 1.5..'],
 );
+
+testLayout(
+  'a concentration without its power of ten is flagged, and a limit may be aligned apart from its word',
+  `
+Sperm concentration     11.8 /ml
+Volumen                 3.8 ml       (mind.   1.4)`,
+  ['SPERM_CONCENTRATION 11.8 /ml !implausible_value', 'SEMEN_VOLUME 3.8 ml 1.4..'],
+);

@@ -67,7 +67,7 @@ function statesResult({ mention, valueToken, trailingTokens }, isPersonal) {
   if (link.split(' ').length > MAX_LINK_WORDS || NEW_SUBJECT_PATTERN.test(link)) return false;
   if (/which was/.test(link)) return true;
   const lead = isPersonal ? getOwnLead(mention).split(/[,;]/).at(-1) : getOwnLead(mention);
-  if (isCommentary(`${lead} ${link}`) || LIMIT_PATTERN.test(lead)) return false;
+  if (isCommentary(`${lead} ${link}`) || LIMIT_PATTERN.test(lead.split('(').at(-1))) return false;
   if (REPORTING_PATTERN.test(link)) return true;
   return (
     !valueToken.isVerbal &&

@@ -112,3 +112,11 @@ testLayout(
   'The lower limit for sperm concentration is 16 million/mL and yours was 9 million/mL.',
   ['SPERM_CONCENTRATION 9 million/mL'],
 );
+
+testLayout(
+  'results may be linked by "with", or listed in brackets after a verdict',
+  `
+• Day 2 FSH at 10.4 IU/L with an oestradiol of 176 pmol/L.
+• Normal thyroid function (TSH 1.85 mIU/L, free T4 15.2 pmol/L).`,
+  ['FSH 10.4 IU/L', 'ESTRADIOL 176 pmol/L', 'TSH 1.85 mIU/L', 'FREE_T4 15.2 pmol/L'],
+);

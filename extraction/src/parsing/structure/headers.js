@@ -25,6 +25,7 @@ export function getRole(tags) {
   const isSpan = tags.has('low') && tags.has('high');
   const isLatestRange = tags.has('current') && tags.has('range');
   if (isLimit || isSpan || isLatestRange) return 'range';
+  if (tags.has('result') && tags.has('optimal') && !tags.has('range')) return 'result';
   const tag = ROLE_PRECEDENCE.find((role) => tags.has(role));
   return ROLES_BY_TAG[tag] ?? tag;
 }

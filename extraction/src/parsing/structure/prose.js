@@ -45,7 +45,7 @@ function isResultList({ tokens }) {
       start > firstValue?.start &&
       start < lastValue?.start &&
       next !== lastValue &&
-      /^(?:[,;]|and|und|et|y)$/.test(text),
+      /^(?:[,;]|and|und|et|y|with|mit|avec|con)$/.test(text),
   );
 }
 

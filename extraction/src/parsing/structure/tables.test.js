@@ -325,3 +325,12 @@ Biomarker        2024      2025      2026      Reference
 Ferritin         12        25        41        15-150 ng/mL`,
   ['FERRITIN 41 ng/mL 15..150'],
 );
+
+testLayout(
+  'results may be sorted into optimal and non-optimal columns',
+  `
+Test Name     Result      Result          Optimal    Moderate    High     Units
+              Optimal     Non-Optimal
+hs-CRP                    2.2             <1.0       1.0-3.0     >3.0     mg/L`,
+  ['HS_CRP 2.2 mg/L ..1 (3 ranges)'],
+);
