@@ -51,6 +51,15 @@ describe('Markers', () => {
     expect(navigatedRoutes).toEqual([{ name: 'MarkerDetail', params: { markerCode: 'TSH' } }]);
   });
 
+  it('lists and counts the result that the rings use while a newer one is unscored', async () => {
+    const options = await createRetestedMember();
+    await saveResults(options.client, '2026-09-01', { FERRITIN: 10 });
+    await renderScreen(Markers, { ...options, params: {} });
+    expect(await findButton(/^Ferritin, 60 xyz, Not scored/)).toBeOnTheScreen();
+    expect(await findButton(/^Ferritin, 10 ng\/mL, Needs attention/)).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: /Needs attention, 2 markers/ })).toBeOnTheScreen();
+  });
+
   it('says when the usual ranges may not apply', async () => {
     const options = await createRetestedMember();
     options.client.user = (

@@ -35,7 +35,7 @@ function CategoryGroups({ latestResults, results }) {
       <ListGroup key={category} title={t(`markers.categories.${category}`)}>
         {rows.map((result) => (
           <ResultRow
-            key={result.markerCode}
+            key={result.id}
             result={result}
             graphic={
               result.status && <Sparkline results={getMarkerHistory(results, result.markerCode)} />
@@ -48,7 +48,10 @@ function CategoryGroups({ latestResults, results }) {
   });
 }
 
-/** `results` are newest first. A latest result with an unknown unit is listed, to be corrected. */
+/**
+ * `results` are newest first. A latest result with an unknown unit is listed, to be corrected,
+ * above the latest scored one, which the rings count.
+ */
 export function MarkerList({ results, onEdit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -59,7 +62,11 @@ export function MarkerList({ results, onEdit }) {
 
   const markers = listMarkersForSex(sexAtBirth);
   const findLatest = ({ code }) => results.find(({ markerCode }) => markerCode === code);
-  const latestResults = markers.map(findLatest).filter(Boolean);
+  const latestResults = markers
+    .flatMap((marker) => [
+      ...new Set([findLatest(marker), getMarkerHistory(results, marker.code)[0]]),
+    ])
+    .filter(Boolean);
   const visibleResults = latestResults.filter(
     ({ status }) => !statusFilter || status === statusFilter,
   );
