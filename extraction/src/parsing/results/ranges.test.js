@@ -279,3 +279,16 @@ Estradiol      48     pg/mL    Women, days 1-10      21-251
                                Women, days 11-20     38-649`,
   ['ESTRADIOL 48 pg/mL (2 ranges) !uncertain_range'],
 );
+
+test('closely spaced captions each keep their own sex', () => {
+  const { rows } = parseText(`
+PROLACTIN                  44.6 ng/mL
+   Adult Male       3.0 - 14.7
+   Adult Female     3.8 - 23.0
+
+TSH                        2.8 mIU/L`);
+  assert.deepEqual(
+    rows[0].printedRanges.map(({ sex }) => sex),
+    ['male', 'female'],
+  );
+});

@@ -28,6 +28,14 @@ function findFollowingUnit(token, entry) {
 
 const countWords = ({ token }) => token.cell.tokens.filter(isWord).length;
 
+/** The 2000 of "27 ng/mL - please add 2000 IU daily". */
+const isInRemark = ({ token, unit }, chosen) =>
+  !unit &&
+  isUnit(chosen.token.next) &&
+  token.cell === chosen.token.cell &&
+  token.start > chosen.token.start &&
+  token.captionTokens.filter(isWord).length > 1;
+
 /** OCR reads the bracket or border after a range as "1". */
 const isMisreadBracket = ({ token, entry: { tokens, line } }) =>
   line.page.isOcr && token.text === '1' && tokens[tokens.indexOf(token) - 1]?.type === 'range';
@@ -148,6 +156,7 @@ export function selectValue(block, dateOrder) {
     rival.token.value === chosen.token.value ||
     isEquivalent(rival) ||
     isMisreadBracket(rival) ||
+    isInRemark(rival, chosen) ||
     (rival.entry !== chosen.entry && countWords(rival) > 1 + countWords(chosen)) ||
     (!markerCode && rival.unit?.text !== chosen.unit?.text) ||
     (rival.token.comparator && !chosen.token.comparator);

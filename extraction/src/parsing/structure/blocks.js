@@ -90,8 +90,18 @@ function classifyUnknownName(entry, followingEntries, block) {
   return hasOwnValue && isUnderHeading ? 'test' : 'interruption';
 }
 
+/** Tests for a card's subtitle or status, in small print above or beside the ticks of its bar. */
+function isCardDetail(entry, [nextEntry], block) {
+  const tickEntry = hasValue(entry) ? entry : nextEntry;
+  if (entry.line.isInTable || isExactMarker(entry.name.match) || !tickEntry) return false;
+  const isSmall = (tick) =>
+    getHeightRatio(tick, block.entries[0].line.cells[0]) <= MAX_CARD_NAME_HEIGHT_RATIO;
+  return tickEntry.values.length > 1 && !hasUnit(tickEntry) && tickEntry.values.every(isSmall);
+}
+
 function classifyEntry(entry, followingEntries, block) {
   const { name } = entry;
+  if (block && isTestName(name) && isCardDetail(entry, followingEntries, block)) return 'text';
   if (name?.kind === 'analyte') return 'test';
   if (name?.kind === 'unknown') return classifyUnknownName(entry, followingEntries, block);
   const isGrade = name?.kind === 'qualifier' && /^(?:grad|typ|tipo|who)/.test(name.text);

@@ -87,7 +87,9 @@ export function createEntry(line, lineAbove) {
   const numerics = tokens.filter(isNumeric);
 
   attachCaptions(tokens, lineAbove);
-  if (line.columns) assignColumns(numerics, line.columns);
+  // "FSH: 8.9 IU/L" as one run of text is in no column.
+  const isRunOn = line.cells.length === 1 && numerics.length === 1 && name?.kind === 'analyte';
+  if (line.columns && !isRunOn) assignColumns(numerics, line.columns);
   numerics.slice(name?.kind === 'unknown' ? 1 : 0).forEach(applyCaptionRole);
   markDatedValues(tokens);
 

@@ -71,7 +71,22 @@ function findColumnAnchors({ cells }, followingLines) {
   const markerCount = new Set(names.map((cell) => cell.label.match.rule).filter(Boolean)).size;
   const nextNameIndex = followingLines.findIndex((line) => line.cells[0].label?.kind === 'analyte');
   const valueLines = nextNameIndex === -1 ? followingLines : followingLines.slice(0, nextNameIndex);
-  return markerCount >= 2 || valueLines.some(hasValues) ? names : [];
+  // A column of dates or days before the tests, or a site code beside a name, is no lane.
+  const firstTest = names.find(({ label }) => label.kind === 'analyte');
+  const tokens = valueLines.flatMap((line) => line.tokens);
+  const isDated = tokens.some((token) => isDate(token) && token.right < firstTest.left);
+  const holdsValue = (index) =>
+    tokens.some(
+      (token) =>
+        isNumber(token) &&
+        (!token.comparator || isUnit(token.next)) &&
+        findLaneIndex(token.cell, names) === index,
+    );
+  const isLane = (cell, index) =>
+    cell.label.kind === 'analyte' ||
+    (!(isDated && cell.left < firstTest.left) &&
+      (!/^[A-Z]{2,4}$/.test(cell.text) || holdsValue(index)));
+  return markerCount >= 2 || valueLines.some(hasValues) ? names.filter(isLane) : [];
 }
 
 /** Returns -1 for a cell that lies wholly to the left of the first anchor. */
@@ -97,6 +112,7 @@ function fitsBand(line, { anchors, hasValuesBelow, page }) {
   if (line.page !== page || line.cells.some(crossesLanes)) return false;
   const [firstCell] = line.cells;
   const firstLane = findLaneIndex(firstCell, anchors);
+  if (firstLane === -1 && !line.tokens.some(isUnit) && readHeader(line)) return false;
   if (hasValuesBelow && (firstLane === -1 || firstCell.label?.kind !== 'analyte')) return true;
   if (readHeader(line)) return false;
   // A full-width row has no name where the next lane begins.

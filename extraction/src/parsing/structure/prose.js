@@ -13,6 +13,9 @@ const SENTENCE_WORDS = createWordSet(
   terms.COMMENTARY_TERMS,
   terms.CLAUSE_TERMS,
 );
+// The cell's first number is a dose: "Folic acid 400 µg daily".
+const DOSE_PATTERN =
+  /^\D{1,60}\d[\d.,]{0,6} ?(?:[um]g|mcg|iu|ui|i\.?e\.?) (?!p[eao]r|pro|alb)[a-z]{3}/;
 
 const isFunctionWord = (token) =>
   SENTENCE_WORDS.has(token?.text) || CONNECTING_WORDS.has(token?.text);
@@ -52,7 +55,7 @@ function isResultList({ tokens }) {
 function isSentence(cell, isAfterOpenSentence) {
   const words = cell.tokens.filter(isWord);
   if (words.length < 2) return false;
-  if (isResultList(cell)) return true;
+  if (isResultList(cell) || DOSE_PATTERN.test(cell.foldedText)) return true;
   const countIn = (wordSet) => words.filter((word) => wordSet.has(word.text)).length;
   if (startsWithResult(cell) && !(isAfterOpenSentence && countIn(SENTENCE_WORDS) > 0)) return false;
   const hasNumber = cell.tokens.some(isNumeric);

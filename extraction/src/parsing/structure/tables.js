@@ -59,7 +59,10 @@ const hasValueInColumn = ({ cells }, columns) =>
 function confirmsHeader(line, headerLine) {
   const value = line.tokens.findLast(
     (token) =>
-      isNumber(token) && !token.cell.isProse && isInColumn(token, line.columns, /result|previous/),
+      isNumber(token) &&
+      !token.cell.isProse &&
+      !isTestName(token.cell.label) &&
+      isInColumn(token, line.columns, /result|previous/),
   );
   if (!value) return false;
   const isNear = line.page === headerLine.page && getVerticalGap(headerLine, line) < MAX_ROW_GAP;

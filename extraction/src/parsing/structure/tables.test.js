@@ -334,3 +334,31 @@ Test Name     Result      Result          Optimal    Moderate    High     Units
 hs-CRP                    2.2             <1.0       1.0-3.0     >3.0     mg/L`,
   ['HS_CRP 2.2 mg/L ..1 (3 ranges)'],
 );
+
+testLayout(
+  'the heading of a printed message does not make its results previous ones',
+  `
+3/5/2026, 6:12 PM                   Mail - Your baseline labs
+FSH: 8.9 mIU/mL
+Vitamin D: 27 ng/mL - please add 2000 IU daily`,
+  ['FSH 8.9 mIU/mL', 'VITAMIN_D 27 ng/mL'],
+);
+
+testLayout(
+  'the dates of a transposed table may have a title of any wording, and a time zone',
+  `
+Blood collected          Oestradiol     LH
+                         (pmol/L)       (IU/L)
+21/05/2026 09:12 CDT     284            5.8
+26/05/2026 08:40 CDT     1032           41.7`,
+  ['ESTRADIOL 1032 pmol/L', 'LH 41.7 IU/L'],
+);
+
+testLayout(
+  'a site code beside a name does not separate the range under it',
+  `
+Vitamin B12, S            SDL      Ferritin, S            SDL
+162 ng/L      Reference Value      37 mcg/L   Reference Value
+                      180-914                           6-175`,
+  ['VITAMIN_B12 162 ng/L 180..914', 'FERRITIN 37 mcg/L 6..175'],
+);

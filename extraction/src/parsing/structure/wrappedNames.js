@@ -3,7 +3,7 @@ import { getQuantile } from '../../statistics.js';
 import { hasAnalyte, isExactMarker } from '../names/matchName.js';
 import { isDate, isNumeric } from '../tokens/token.js';
 import { hasOutcome, hasValue } from './entries.js';
-import { hasMeaning, isModifier, isTestName, joinLabels } from './labels.js';
+import { hasMeaning, isModifier, isRangeCaption, isTestName, joinLabels } from './labels.js';
 
 // In text heights.
 const MAX_LINE_GAP = 0.9;
@@ -101,11 +101,12 @@ function continuesName(stack, lower, next, rowGap) {
   if (isUnfinished(upper)) return true;
   if (completesName(upper.name, lower.name) && !belongsToNext(upper, lower, next)) return true;
   if (startsName(stack, lower, next)) return false;
-  const isRangeCaption =
+  const [firstCell] = lower.line.cells;
+  const labelsRange =
     !hasValue(lower) &&
-    lower.line.cells[0].label === lower.name &&
-    lower.line.cells[0].tokens.some(isNumeric);
-  if (isRangeCaption || [upper, lower].some(({ name }) => /^(?:caption|metadata)$/.test(name.kind)))
+    ((firstCell.label === lower.name && firstCell.tokens.some(isNumeric)) ||
+      (isRangeCaption(lower.name) && lower.tokens.some(isNumeric)));
+  if (labelsRange || [upper, lower].some(({ name }) => /^(?:caption|metadata)$/.test(name.kind)))
     return false;
   if (lower.name.text.startsWith('(') && isTestName(upper.name)) return true;
   if (getVerticalGap(upper.name, lower.name) < rowGap - MIN_CELL_PADDING)

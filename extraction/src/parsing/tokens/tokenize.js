@@ -54,7 +54,7 @@ const TOKEN_RULES = [
   [
     'time',
     /\d/,
-    String.raw`\d{1,2}[:h]\d\d(?::\d\d)?(?![.,]?\d)(?: ?[ap]m\b)?|\d{1,2}(?: ?a|-\d{1,2} ?[ap])\.?m\b`,
+    String.raw`\d{1,2}[:h]\d\d(?::\d\d)?(?![.,]?\d)(?: ?[ap]m\b)?(?: (?:[a-z]{1,2}[sd]t|gmt|utc|cet)\b)?|\d{1,2}(?: ?a|-\d{1,2} ?[ap])\.?m\b`,
   ],
   [
     'age',
