@@ -7,6 +7,8 @@ const MAX_WORD_LENGTH = 20;
 const MIN_ALPHANUMERIC_RATIO = 0.6;
 const MIN_VOWEL_RATIO = 0.22;
 const MIN_SAMPLE_LENGTH = 60;
+// An accented capital inside a word: "GlycÅmie".
+const WRONG_ACCENT_PATTERN = /[a-z][À-ÖØ-Þ]/;
 const RULE_PATTERN = /[-_.=*|+~\u2500-\u259f]+/g;
 
 const SPARSE_WORD_COUNT = 40;
@@ -24,7 +26,9 @@ function hasBrokenEncoding(words) {
   // Icon fonts give single characters, and barcode fonts give very long words.
   const texts = words.map(({ text }) => text).filter((text) => text.length > 1);
   const unknownTexts = texts.filter(
-    (text) => countMatches(text, UNKNOWN_CHARACTER) > 1 && text.length <= MAX_WORD_LENGTH,
+    (text) =>
+      (countMatches(text, UNKNOWN_CHARACTER) > 1 || WRONG_ACCENT_PATTERN.test(text)) &&
+      text.length <= MAX_WORD_LENGTH,
   );
   if (unknownTexts.length > MAX_UNKNOWN_WORD_COUNT) return true;
 

@@ -159,6 +159,10 @@ describe('choice between the text layer and OCR', () => {
         document.text('Collected 2026-03-17', 20, 5).image(tableImage, 20, 40, { height: 150 }),
       ['text', 'ocr'],
     ],
+    'a font that maps to the wrong accents': [
+      (document) => document.text('GlycÅmie, InsulinÅmie, TestostÅrone', 20, 60),
+      ['ocr'],
+    ],
     'a font that maps to the wrong letters': [
       (document) =>
         document

@@ -7,6 +7,7 @@ import {
   isNumeric,
   isPlainNumber,
   isUnit,
+  isWord,
   joinWords,
 } from '../tokens/token.js';
 
@@ -121,6 +122,12 @@ function readEntryRanges(entry, value) {
     ...readToken(token, isTrailing),
     token,
     entry,
+    // "F" for final, or the code of a laboratory.
+    hasCodeAsCaption:
+      isTrailing &&
+      listTrailingTokens(token, entry.tokens)
+        .filter(isWord)
+        .every(({ cell }) => cell.text.length <= 2),
     unit: isUnit(token.next) ? token.next : undefined,
     // In a scan, the other end of "- 12" may have been lost.
     isBareLimit:

@@ -292,3 +292,10 @@ TSH                        2.8 mIU/L`);
     ['male', 'female'],
   );
 });
+
+test('a status or site code after a lone range is not a sex or a phase', () => {
+  for (const code of ['F', 'MC']) {
+    const [row] = parseText(`Testosterone     196     240-950     ng/dL     ${code}`).rows;
+    assert.deepEqual([row.labRefLow, row.printedRanges], [240, []]);
+  }
+});

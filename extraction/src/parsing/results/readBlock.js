@@ -37,6 +37,7 @@ function readFlag({ token, entry }, ranges) {
     ranges.some((range) => range.tier && range.token.cell === cell);
   const flag = following
     .slice(0, end === -1 ? undefined : end)
+    .concat(token.previous && !token.previous.previous ? token.previous : [])
     .find(
       (other) =>
         FLAGS_BY_TEXT.has(other.text) &&
@@ -133,7 +134,7 @@ export function readBlock(block, dateOrder) {
     selectRanges(allRanges, { ...value, unit: unitToken }, entries);
   const rangeUnit = findRangeUnit(value, ranges);
   const { line } = value.entry;
-  const rowDate = line.columns?.some(({ role }) => role === 'previous')
+  const rowDate = [...(line.columns ?? []), ...line.tokens].some(({ role }) => role === 'previous')
     ? undefined
     : line.tokens.find(isDate);
   const [rowDay, collectionDay] = [rowDate, line.dateAbove].map(

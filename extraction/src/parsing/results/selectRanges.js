@@ -132,7 +132,8 @@ export function selectRanges(allRanges, value, entries) {
   const isCaption = (token) =>
     isWord(token) && !(first.hasKeyword && /^(?:high|low)$/.test(token.cell.foldedText));
   const isUncaptioned = first.entry === value.entry || !first.token.captionTokens.some(isCaption);
-  const isOnlyRange = ranges.length === 1 && isUncaptioned && !isMemberSpecific(first);
+  const isOnlyRange =
+    ranges.length === 1 && isUncaptioned && (first.hasCodeAsCaption || !isMemberSpecific(first));
   if (!first.isQualified || isOnlyRange) {
     const isRival = (range) =>
       !range.isQualified &&

@@ -120,3 +120,11 @@ testLayout(
 • Normal thyroid function (TSH 1.85 mIU/L, free T4 15.2 pmol/L).`,
   ['FSH 10.4 IU/L', 'ESTRADIOL 176 pmol/L', 'TSH 1.85 mIU/L', 'FREE_T4 15.2 pmol/L'],
 );
+
+testLayout(
+  'the range may be on the line under a sentence',
+  `
+Your AMH is 3.48 ng/mL
+Typical range: 0.69 to 9.10 ng/mL. The average for people your age is 2.9 ng/mL.`,
+  ['AMH 3.48 ng/mL 0.69..9.1'],
+);

@@ -194,3 +194,12 @@ testLayout(
 Estradiol        inférieur à 5 pg/mL     (12-166)`,
   ['ESTRADIOL <5 pg/mL 12..166'],
 );
+
+testLayout(
+  'a description under a name is not another test',
+  `
+Fasting insulin
+Lets cells take up glucose from the blood.
+52.1 pmol/l`,
+  ['INSULIN_FASTING 52.1 pmol/l'],
+);

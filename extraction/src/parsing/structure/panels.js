@@ -113,7 +113,8 @@ function fitsBand(line, { anchors, hasValuesBelow, page }) {
   const [firstCell] = line.cells;
   const firstLane = findLaneIndex(firstCell, anchors);
   if (firstLane === -1 && !line.tokens.some(isUnit) && readHeader(line)) return false;
-  if (hasValuesBelow && (firstLane === -1 || firstCell.label?.kind !== 'analyte')) return true;
+  if (hasValuesBelow && firstCell.label?.kind !== 'analyte') return true;
+  if (hasValuesBelow && firstLane === -1) return false;
   if (readHeader(line)) return false;
   // A full-width row has no name where the next lane begins.
   const nextStart = line.cells.find(
@@ -138,7 +139,10 @@ function splitBand({ anchors, hasValuesBelow, lines, page }) {
     // The date or caption that begins a row of a transposed table applies to every column.
     cellsByLane.forEach((cells, index) => {
       if (captions.length + cells.length > 0)
-        lanes[index].push(createLine([...captions, ...cells], page));
+        lanes[index].push({
+          ...createLine([...captions, ...cells], page),
+          isUnderName: hasValuesBelow,
+        });
     });
   }
   for (const [firstLine] of lanes) if (firstLine) firstLine.startsPanel = true;

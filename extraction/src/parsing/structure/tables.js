@@ -99,6 +99,7 @@ export function markTables(lines, dateOrder) {
         null,
       ];
     }
+    if (line.startsPanel && line.isUnderName) [header, columns, lastRow] = [null, null, null];
     const titles = readTitleRow(line, previousLine, header)?.slice(0, MAX_TITLE_COUNT);
     if (titles) [header, columns] = [{ titles, lineCount: 0 }, resolveColumns(titles, dateOrder)];
     else if (header) header.lineCount += isResultRow(line) ? Infinity : 1;

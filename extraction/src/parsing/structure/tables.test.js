@@ -362,3 +362,13 @@ Vitamin B12, S            SDL      Ferritin, S            SDL
                       180-914                           6-175`,
   ['VITAMIN_B12 162 ng/L 180..914', 'FERRITIN 37 mcg/L 6..175'],
 );
+
+testLayout(
+  'an ordinary row ends a transposed table',
+  `
+Date                          TSH        Free T4
+                              mIU/L      pmol/L
+12/10/26                      1.76       15.4
+Serum Folate                  33.8       nmol/L      (> 9.0)`,
+  ['TSH 1.76 mIU/L', 'FREE_T4 15.4 pmol/L', 'FOLATE 33.8 nmol/L 9..'],
+);

@@ -16,7 +16,7 @@ export const ANALYTE_TERMS = {
     proteine de liaison des hormones sexuelles, globulina fijadora de hormonas sexuales,
     globulina transportadora de hormonas sexuales, globulina ligadora de hormonas sexuales,
     globulina de union a hormonas sexuales`,
-  tsh: `tsh, tshus, ustsh, utsh, stsh, hstsh, tsh 3, thyroid stimulating hormone,
+  tsh: `tsh, tshs, tshus, ustsh, utsh, stsh, hstsh, tsh 3, thyroid stimulating hormone,
     thyrotropin, thyrotrophin, thyreotropin,
     thyreoidea stimulierendes hormon, schilddrusen stimulierendes hormon, thyreostimuline,
     thyrotropine, thyreotropine, hormone thyreotrope, tirotropina, tirotrofina,
