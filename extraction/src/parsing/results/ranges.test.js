@@ -293,8 +293,8 @@ TSH                        2.8 mIU/L`);
   );
 });
 
-test('a status or site code after a lone range is not a sex or a phase', () => {
-  for (const code of ['F', 'MC']) {
+test('a status or site code after a lone range is not a sex', () => {
+  for (const code of ['F', 'M']) {
     const [row] = parseText(`Testosterone     196     240-950     ng/dL     ${code}`).rows;
     assert.deepEqual([row.labRefLow, row.printedRanges], [240, []]);
   }

@@ -64,18 +64,22 @@ function isSentence(cell, isAfterOpenSentence) {
   return (
     (hasNumber && cell.label?.kind === 'analyte' && isGuidance(cell.tokens.find(isNumeric))) ||
     (hasNumber && REPORTING_PATTERN.test(cell.foldedText)) ||
-    (words.length >= 5 && /(?: [a-z]+){3}\.$/.test(cell.text.slice(-60))) ||
+    (words.length >= 4 && /(?: [a-z]+){3}\.$/.test(cell.text.slice(-60))) ||
     (words.length >= 3 && countIn(SENTENCE_WORDS) >= 2) ||
     (words.length >= (hasNumber ? 4 : 6) && countIn(SENTENCE_WORDS) >= 1) ||
     (words.length >= 8 && countIn(CONNECTING_WORDS) >= 3)
   );
 }
 
+/** "Your AMH is 3.48 ng/mL" above "Typical range: 0.69 to 9.10" */
+const isRangeOfHeadline = (upper, lower) =>
+  upper.foldedText.startsWith('your ') && isRangeCaption(lower.label);
+
 function isNextLine(upper, lower) {
   return (
     isLeftAligned(upper, lower, 6) &&
     getVerticalGap(upper, lower) < 1.2 &&
-    Math.abs(Math.log(getHeightRatio(upper, lower))) < 0.35
+    (Math.abs(Math.log(getHeightRatio(upper, lower))) < 0.35 || isRangeOfHeadline(upper, lower))
   );
 }
 
@@ -85,8 +89,7 @@ const endsSentence = (text) =>
 function continuesSentence(upper, lower) {
   if (isFunctionWord(upper.tokens.at(-1)) || upper.text.endsWith(',')) return true;
   if (isUnit(lower.tokens[0]) && isNumeric(upper.tokens.at(-1))) return true;
-  // "Your AMH is 3.48 ng/mL" above "Typical range: 0.69 to 9.10"
-  if (/^your /.test(upper.foldedText) && isRangeCaption(lower.label)) return true;
+  if (isRangeOfHeadline(upper, lower)) return true;
   if (startsWithResult(lower)) return /^[a-z]{3}/.test(lower.text);
   const wordCount = lower.tokens.filter(isWord).length;
   return /^[a-zµ]|\.$/.test(lower.text) || (wordCount >= 3 && !lower.label);
