@@ -21,7 +21,7 @@ const NAMES = {
   INSULIN_FASTING: ['Insulin (F)|Nüchterninsulin', 'Insulin-like growth factor 1|Proinsulin|Free insulin|Insulin PP|Insulin, 2 hour'],
   HOMOCYSTEINE: ['Homocyst(e)ine|tHcy|Homozystein', 'Homocystine|Cysteine|Homocysteine after methionine load'],
   HS_CRP: ['Cardio CRP|CRP us|PCR de alta sensibilidad', 'CRP|C-Reactive Protein|Protein C|PCR'],
-  AMH: ['AMH (ovarian reserve)|Anti-Mueller-Hormon|Hormona antimülleriana', 'Inhibin B|Antimitochondrial antibody|ADH'],
+  AMH: ['AMH (ovarian reserve)|Anti-Mueller-Hormon|Hormona antimülleriana|Hormone antimillerienne', 'Inhibin B|Antimitochondrial antibody|ADH'],
   FSH: ['Follitropin|Hormone folliculo-stimulante', 'LH/FSH ratio|Urine FSH|FSH after GnRH|FISH'],
   LH: ['LH-Leutinising Hormone|Luteinis. Hormon|Lutropina', 'LHRH|LDH|LDL|Glucose 1h'],
   PROGESTERONE: ['Day 21 progesterone|Mid-luteal progesterone|P4', '17-OHP|17-alpha-Hydroxyprogesteron|Progesterone receptor|Medroxyprogesterone'],

@@ -15,7 +15,9 @@ export const listDeletionKeys = (word) => [
 
 const VOCABULARY_WORDS = Object.values({ ...ANALYTE_TERMS, ...QUALIFIER_TERMS })
   .flatMap(splitTerms)
-  .flatMap((term) => [...term.split(' '), term.replaceAll(' ', '')])
+  .flatMap((term) =>
+    term.split(' ').flatMap((word, index, words) => [word, words.slice(index).join('')]),
+  )
   .filter(isCorrectable);
 
 /** OCR drops several letters from a run of narrow ones, such as the "rriti" of "ferritin". */

@@ -218,6 +218,15 @@ export function resolveColumns(titles, dateOrder) {
   resolveDatedColumns(columns, dateOrder);
   markTierColumns(columns);
   const listColumns = (...roles) => columns.filter(({ role }) => roles.includes(role));
+  const lastColumn = listColumns('previous').find(({ cell }) =>
+    /^(?:last|letzter) /.test(cell?.foldedText),
+  );
+  if (
+    lastColumn &&
+    listColumns('result', 'previous').length === 1 &&
+    listColumns('name').length > 0
+  )
+    lastColumn.role = 'result';
   // "Normal | Abnormal | Reference range": the value's position is its flag.
   if (listColumns('result').length === 0 && listColumns('range').length > 1) {
     const lastRange = listColumns('range').at(-1);

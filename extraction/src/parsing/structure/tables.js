@@ -1,7 +1,7 @@
 import { getHorizontalGap, getVerticalGap } from '../../layout/geometry.js';
 import { isNumber, isPlainNumber, isUnit } from '../tokens/token.js';
 import { getRole, readHeader, readHeaderPart, resolveColumns, stackTitles } from './headers.js';
-import { isTestName } from './labels.js';
+import { isTestName, NO_RESULT_PATTERN } from './labels.js';
 
 // Rows of times or request numbers may separate a row of dates from the other titles.
 const MAX_LINES_WITHIN_HEADER = 5;
@@ -57,12 +57,16 @@ const hasValueInColumn = ({ cells }, columns) =>
 
 /** Tests that `line` is a row of the table under `headerLine`: it has a name, or is next to it. */
 function confirmsHeader(line, headerLine) {
+  // Only a cumulative table, or one whose results are pending, can hold previous results alone.
+  const mayLackResults =
+    line.columns.filter(({ date }) => date).length > 1 || NO_RESULT_PATTERN.test(line.text);
+  const rolePattern = mayLackResults ? /result|previous/ : /result/;
   const value = line.tokens.findLast(
     (token) =>
       isNumber(token) &&
       !token.cell.isProse &&
       !isTestName(token.cell.label) &&
-      isInColumn(token, line.columns, /result|previous/),
+      isInColumn(token, line.columns, rolePattern),
   );
   if (!value) return false;
   const isNear = line.page === headerLine.page && getVerticalGap(headerLine, line) < MAX_ROW_GAP;
@@ -79,8 +83,11 @@ function removeFalseTables(lines) {
       confirmedHeaders.add(line.headerLine);
   }
   for (const line of lines) {
-    if (!confirmedHeaders.has(line.headerLine))
-      Object.assign(line, { columns: null, isInTable: false });
+    if (!line.columns || confirmedHeaders.has(line.headerLine)) continue;
+    for (const token of line.tokens.filter(isNumber)) {
+      token.isMisaligned = line.cells.length > 1 && isInColumn(token, line.columns, /previous/);
+    }
+    Object.assign(line, { columns: null, isInTable: false });
   }
 }
 

@@ -372,3 +372,19 @@ Date                          TSH        Free T4
 Serum Folate                  33.8       nmol/L      (> 9.0)`,
   ['TSH 1.76 mIU/L', 'FREE_T4 15.4 pmol/L', 'FOLATE 33.8 nmol/L 9..'],
 );
+
+testLayout(
+  'values under a tab that looks like a column of previous results are flagged, not dropped',
+  `
+Lab Results                      Past Results
+TSH                              1.8 mIU/L`,
+  ['TSH 1.8 mIU/L !uncertain_layout'],
+);
+
+testLayout(
+  '"Last result" is the result where there is no other',
+  `
+Test        Last result      Range
+TSH         1.8 mIU/L        0.4-4.0`,
+  ['TSH 1.8 mIU/L 0.4..4'],
+);
