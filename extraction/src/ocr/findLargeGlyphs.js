@@ -8,6 +8,7 @@ import { createRotation, getMedianHeight, interpolateKnots, joinFragments } from
 // Pixels per line height at which the image is searched.
 const SEARCH_LINE_HEIGHT = 12;
 const MIN_EDGE_CONTRAST = 20;
+const MAX_OUTLINE_PIXELS = 3000;
 // In line heights.
 const MIN_GLYPH_HEIGHT = 0.85;
 const MAX_GLYPH_HEIGHT = 4;
@@ -54,16 +55,19 @@ export async function findLargeGlyphs(image, { lines, angle }) {
   const longLines = lines.filter(
     ({ left, right, height }) => right - left > MAX_GLYPH_WIDTH * Math.max(height, lineHeight),
   );
-  const isInLongLine = (box) =>
-    longLines.some(({ left, right, height, knots }) => {
-      const x = getCenterX(box);
-      return (
-        x > left && x < right && Math.abs(interpolateKnots(knots, x) - getCenterY(box)) < height / 2
-      );
-    });
+  const isInLongLine = ({ x, y }) =>
+    longLines.some(
+      ({ left, right, height, knots }) =>
+        x > left && x < right && Math.abs(interpolateKnots(knots, x) - y) < height / 2,
+    );
   const fragments = findComponents(findEdges(reduced), width)
+    .filter(
+      (indexes) =>
+        indexes.length < MAX_OUTLINE_PIXELS &&
+        !isInLongLine(mapIndex(indexes[indexes.length >> 1])),
+    )
     .map((indexes) => getPointBounds(indexes.map(mapIndex)))
-    .filter((box) => isGlyphSized(box, lineHeight) && !isInLongLine(box))
+    .filter((box) => isGlyphSized(box, lineHeight))
     .map((box) => ({
       left: box.left - MARGIN * getHeight(box),
       right: box.right + MARGIN * getHeight(box),

@@ -39,7 +39,7 @@ export function attachCaptions(tokens, lineAbove) {
   }
 }
 
-/** Sets `role` from a caption such as "Result:". "Previous:" and "Range:" override the token's column. */
+/** Sets `role` from a caption such as "Result". With a colon, or as "Previous", it overrides the token's column. */
 export function applyCaptionRole(token) {
   const caption = joinWords(token.captionTokens.slice(-MAX_CAPTION_TOKENS));
   const title = caption.replace(STATUS_PATTERN, '').replace(NORMAL_PATTERN, '');
@@ -47,9 +47,12 @@ export function applyCaptionRole(token) {
   // "Low: 20" is a limit, but "Low 20" may be a flag and its value.
   const isField = token.previous?.text === ':' || /limit|min|max/.test(caption);
   const isLimit = isField && (role === 'low' || role === 'high');
-  const isOwnRangeField = role === 'range' && token.previous?.text === ':';
+  const isOwnField =
+    (role === 'range' || /^(?:result|ergebnis)/.test(caption)) &&
+    CAPTION_ROLES.includes(role) &&
+    token.previous?.text === ':';
   if (token.next?.text === '→' && isPlainNumber(token.next.next ?? {})) token.role = 'previous';
-  else if (role === 'previous' || isOwnRangeField) token.role = role;
+  else if (role === 'previous' || isOwnField) token.role = role;
   else if (isLimit || CAPTION_ROLES.includes(role)) token.role ??= role;
 }
 

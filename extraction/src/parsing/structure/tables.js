@@ -113,7 +113,8 @@ export function markTables(lines, dateOrder) {
 
     const hasValue = Boolean(columns) && hasValueInColumn(line, columns);
     line.isHeader = Boolean(titles);
-    line.headerLine = titles ? line : previousLine?.headerLine;
+    // Columns that continue from another page must be confirmed again.
+    line.headerLine = titles || previousLine?.page !== line.page ? line : previousLine.headerLine;
     line.columns = columns;
     line.isInTable =
       (hasValue && isResultRow(line)) ||
