@@ -128,3 +128,10 @@ Your AMH is 3.48 ng/mL
 Typical range: 0.69 to 9.10 ng/mL. The average for people your age is 2.9 ng/mL.`,
   ['AMH 3.48 ng/mL 0.69..9.1'],
 );
+
+testLayout(
+  'a name in a sentence may be abbreviated',
+  `
+Her Sex Horm Binding Glob was 66.1 nmol/l.`,
+  ['SHBG 66.1 nmol/l'],
+);

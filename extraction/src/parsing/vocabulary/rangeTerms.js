@@ -31,6 +31,7 @@ export const RANGE_TERMS = {
     intoxication, hypervitaminosis, excess, borderline, indeterminate, equivocal, intermediate, elevated, raised,
     increased, reduced, low, high, higher, average, moderate, mild, severe, diabetes, diabetic,
     diabetics, prediabetes, prediabetic, impaired, at risk, control, goal, target, therapeutic,
+    niedrig, erniedrigt, vermindert, hoch, bas, haut, baja, alta,
     mangel, unzureichend, insuffizienz, grenzwertig, graubereich, erhoht, erhohtes, toxisch,
     pradiabetes, carence, insuffisance, insuffisant, deficit, toxicite, toxique, diabete, eleve,
     modere, deficiencia, deficiente, insuficiencia, insuficiente, toxicidad, alto, bajo, moderado,
