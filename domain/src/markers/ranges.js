@@ -73,11 +73,24 @@ function selectPrintedRange(printedRanges, { sexAtBirth, age, cyclePhase }) {
   return { range, isUnclear: range === null };
 }
 
+/** Tests that `range` is the only printed one, and that its caption names a sex, age or phase. */
+function isCaptionedRange(range, printedRanges) {
+  const [{ sex, cyclePhase, ageMin, ageMax }] = printedRanges;
+  return (
+    printedRanges.length === 1 &&
+    findCommonRange([range, ...printedRanges]) !== null &&
+    Boolean(sex || cyclePhase || ageMin || ageMax) &&
+    // Extraction never selects such a range, so the member entered it.
+    !NON_CYCLING_PHASES.includes(cyclePhase)
+  );
+}
+
 function selectLabRange({ labRefLow, labRefHigh, printedRanges }, member) {
-  const range = { low: labRefLow, high: labRefHigh };
-  if (isUsableRange(range)) return { range, isUnclear: false };
-  if (printedRanges?.length > 0) return selectPrintedRange(printedRanges, member);
-  return { range: null, isUnclear: false };
+  const bounds = { low: labRefLow, high: labRefHigh };
+  const range = isUsableRange(bounds) ? bounds : null;
+  const needsSelection =
+    printedRanges?.length > 0 && (!range || isCaptionedRange(range, printedRanges));
+  return needsSelection ? selectPrintedRange(printedRanges, member) : { range, isUnclear: false };
 }
 
 /**

@@ -120,6 +120,21 @@ describe('scoreResult with several printed ranges', () => {
     assert.deepEqual(selectRange('VITAMIN_D', tiers), [30, 100]);
   });
 
+  it('sets a lone printed range aside when its caption excludes the member, until it is edited', () => {
+    const fields = {
+      labRefLow: 30,
+      labRefHigh: 400,
+      printedRanges: [{ low: 30, high: 400, sex: 'male' }],
+    };
+    const getSource = (changes, member) => {
+      const score = scoreValue('FERRITIN', 20, { ...fields, ...changes }, member);
+      return [score.rangeSource, ...score.scoringFlags];
+    };
+    assert.deepEqual(getSource({}, MALE), ['lab']);
+    assert.deepEqual(getSource({}), ['default', 'range_unclear']);
+    assert.deepEqual(getSource({ labRefLow: 13 }), ['lab']);
+  });
+
   it('flags and unites the cycle-phase ranges when the phase is unknown', () => {
     assert.deepEqual(selectRange('FSH', phaseRanges), [3, 20, 'range_unclear']);
   });

@@ -67,6 +67,11 @@ function continuesCell(words, index) {
   return isRangeDash(words, index) || isRangeDash(words, index - 1);
 }
 
+export function createCell(words) {
+  const { left, top, right, bottom } = mergeBoxes(words);
+  return { left, top, right, bottom, text: words.map((word) => word.text).join(' '), words };
+}
+
 /** Splits a line's words at wide gaps into cells `{ text, words, left, top, right, bottom }`. */
 export function splitCells(lineWords) {
   const words = lineWords.flatMap(splitAtSeparators);
@@ -76,17 +81,7 @@ export function splitCells(lineWords) {
     if (continuesCell(words, index)) groups.at(-1).push(word);
     else groups.push([word]);
   });
-  return groups.map((group) => {
-    const { left, top, right, bottom } = mergeBoxes(group);
-    return {
-      left,
-      top,
-      right,
-      bottom,
-      text: group.map((word) => word.text).join(' '),
-      words: group,
-    };
-  });
+  return groups.map(createCell);
 }
 
 /**

@@ -2,6 +2,7 @@ import { createTermPattern } from '../lexicon.js';
 import { SECTION_PATTERNS } from '../structure/sections.js';
 import { FASTING_TERMS } from '../vocabulary/reportTerms.js';
 import { COMMENTARY_TERMS } from '../vocabulary/sentenceTerms.js';
+import { readCyclePhase } from './cyclePhase.js';
 
 const FASTING = createTermPattern(FASTING_TERMS).source;
 const FASTING_FIELD = `${FASTING}(?: status)?[ ?:-]{1,6}`;
@@ -23,10 +24,6 @@ const FEMALE_PATTERN = new RegExp(
 const SEMEN_TEST_PATTERN =
   /sperm|semen|motil|mo[bv]ili[td]|beweglich|kruger|normal forms|formes typiques/;
 
-const CYCLE_DAY_PATTERN =
-  /(?:cycle ?day|day of cycle|zyklustag|jour du cycle|dia del ciclo)[ :]{0,4}(\d{1,2})\b|\b(?:day|dia) (\d{1,2}) (?:of (?:her |your |the )?cycle|del ciclo)|\b(\d{1,2})(?:e|eme|\.) (?:jour du cycle|zyklustag|zt\b)/;
-const LAST_EARLY_FOLLICULAR_DAY = 5;
-
 /** Returns 'fasting', 'fed' or 'unknown' as `text` states it, or null when it does not mention it. */
 export function readFastingState(text) {
   if (NON_FASTING_PATTERN.test(text)) return 'fed';
@@ -38,12 +35,6 @@ function readSex(text) {
   const isMale = MALE_PATTERN.test(text);
   if (isMale === FEMALE_PATTERN.test(text)) return null;
   return isMale ? 'male' : 'female';
-}
-
-/** Later cycle days give no phase, since that depends on the length of the member's cycle. */
-function readCyclePhase(text) {
-  const cycleDay = Number(CYCLE_DAY_PATTERN.exec(text)?.slice(1).find(Boolean));
-  return cycleDay >= 1 && cycleDay <= LAST_EARLY_FOLLICULAR_DAY ? 'early_follicular' : null;
 }
 
 /** Reads what a report says about the member and the specimen, outside its commentary and ranges. */

@@ -1,4 +1,5 @@
-import { convertToCanonical, getMarker, listUnits } from '@seedleaf/domain';
+import { convertToCanonical, listUnits } from '@seedleaf/domain';
+import { readStatedPhase } from '../context/cyclePhase.js';
 import { resolveMarker } from '../names/resolveMarker.js';
 import { resolveUnit } from '../tokens/units.js';
 import { listFlagReasons } from './confidence.js';
@@ -6,20 +7,6 @@ import { isResult } from './evidence.js';
 import { repairUnit } from './repairUnit.js';
 
 const MAX_UNIT_LENGTH = 30;
-
-const PHASE_PATTERNS = Object.entries({
-  mid_luteal: /mid.?luteal/,
-  luteal: /luteal|lutea\b/,
-  early_follicular: /\b(?:day|jour|tag|dia|cd) ?[1-5]\b/,
-});
-
-function readStatedPhase(markerCode, { name, nearbyText, isSentence }, context) {
-  if (!getMarker(markerCode)?.isPhaseDependent) return null;
-  const text = isSentence ? `${nearbyText} ${name.text}` : name.text;
-  const namedPhase = PHASE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
-  // "Day 21 progesterone" was not taken on the cycle day that the report gives for other tests.
-  return namedPhase ?? (/\b(?:day|jour|tag|dia|cd) ?\d/.test(text) ? null : context.cyclePhase);
-}
 
 /** Motility has no unit but %, so a missing one needs no guess. */
 function findOnlyUnit(markerCode) {

@@ -5,6 +5,7 @@ import {
   LOW_CONFIDENCE_THRESHOLD,
 } from '@seedleaf/domain';
 import { getFastingState } from '../names/resolveMarker.js';
+import { isForMembers } from './rangeQualifiers.js';
 
 const MIN_VALUE_DIGIT_PROBABILITY = 0.8;
 const MIN_RANGE_DIGIT_PROBABILITY = 0.7;
@@ -101,7 +102,7 @@ export function isUnusualRange({ markerCode, labRefLow, labRefHigh, labRefUnit }
   );
 }
 
-function hasUncertainRange(row, { ranges }) {
+function hasUncertainRange(row, { ranges, page }) {
   const isInverted = ranges.usedRanges.some(({ low, high }) => high !== null && low > high);
   if (!row.markerCode) return isInverted;
   // Semen reports print lower limits without a sign, and have no upper limits alone.
@@ -109,7 +110,13 @@ function hasUncertainRange(row, { ranges }) {
   const isOneSidedError = isSemen
     ? row.labRefLow === null && row.labRefHigh !== null
     : ranges.labRange?.isBareLimit;
-  return isInverted || ranges.isUncertain || isOneSidedError || isUnusualRange(row);
+  // One phase's range can be far from the defaults. In a scan, it may also have been misread.
+  const verdicts = row.printedRanges
+    .filter(isForMembers)
+    .map(({ low, high }) => isUnusualRange({ ...row, labRefLow: low, labRefHigh: high }));
+  const hasUnusualRange =
+    isUnusualRange(row) || (verdicts.includes(true) && (page.isOcr || !verdicts.includes(false)));
+  return isInverted || ranges.isUncertain || isOneSidedError || hasUnusualRange;
 }
 
 /** With no column or range to confirm it, "Progesterone >30 nmol/L" may be guidance. */

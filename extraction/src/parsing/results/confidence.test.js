@@ -157,3 +157,11 @@ hs-CRP      : <1.9 mg/L                    : 6.3 UVL`,
   ['HS_CRP <1.9 mg/L !uncertain_layout'],
   'ocr',
 );
+
+testLayout(
+  'a damaged unit in brackets after the name is completed',
+  `
+Fasting insulin [mU/]     13.1     2.6 - 24.9`,
+  ['INSULIN_FASTING 13.1 mIU/L 2.6..24.9'],
+  'ocr',
+);

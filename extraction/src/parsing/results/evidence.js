@@ -1,4 +1,5 @@
 import { isFootnoteCode } from '../tokens/token.js';
+import { isDuration } from '../tokens/units.js';
 
 const MAX_OTHER_NAME_WORDS = 8;
 const MAX_VALUE = 1e9;
@@ -6,6 +7,8 @@ const MAX_VALUE = 1e9;
 const MAX_SUFFIX_LENGTH = 16;
 
 const NAME_PATTERN = /[a-z].?[a-z\d]|^k$/;
+// OCR reads a rule of "=" signs as one long word.
+const MISREAD_RULE_PATTERN = /[a-z]{45}/;
 const IDENTIFIER_PATTERN = /^\d{4,}$/;
 const UNITLESS_NAME_PATTERN = /\b(?:ph|inr|homa|ratio|index|indice|quotient|score|gravity)\b/;
 
@@ -38,15 +41,24 @@ function isUnitlessResult(reading) {
 /** "Losing 5% of body weight lowers risk" */
 const isInPhrase = ({ cell, next }) => /^ [a-z]{2,} \w+ /.test(cell.text.slice(next?.end));
 
+/** A phone's battery level, or a duration among the fields of a report's letterhead. */
+function isMetadata({ name, valueToken, unitToken, hasOwnRange, startsWithTime }) {
+  if (hasOwnRange) return false;
+  if (!isDuration(unitToken)) return startsWithTime && unitToken?.text === '%';
+  const isSecondField = /: [a-z]/i.test(name.printedText) && valueToken.previous?.text === ':';
+  return name.kind === 'unknown' && (isSecondField || unitToken === valueToken.column?.unit);
+}
+
 function isOtherResult(reading) {
   const { name, hasOwnUnit, hasOwnRange } = reading;
   const isName =
     NAME_PATTERN.test(name.text) &&
+    !MISREAD_RULE_PATTERN.test(name.text) &&
     name.printedText
       .replace(/\([^()]*\)/g, '')
       .trim()
       .split(/ +/).length <= MAX_OTHER_NAME_WORDS;
-  if (!isName || reading.valueToken.isVerbal) return false;
+  if (!isName || reading.valueToken.isVerbal || isMetadata(reading)) return false;
   // "TSH varies by 50% during the day."
   const isProportion = Boolean(name.match.rule) && reading.unitToken?.text === '%';
   if (reading.isSentence && (!reading.isAboutMember || isProportion)) return false;

@@ -1,6 +1,6 @@
-import { collectTags } from '../lexicon.js';
+import { getHorizontalGap } from '../../layout/geometry.js';
 import { isRangeRole } from '../structure/headers.js';
-import { isTestName, segmentRangeLabel } from '../structure/labels.js';
+import { isRangeCaption, isTestName } from '../structure/labels.js';
 import {
   isBracketed,
   isFootnoteCode,
@@ -8,35 +8,15 @@ import {
   isPlainNumber,
   isUnit,
   isWord,
-  joinWords,
 } from '../tokens/token.js';
+import { isDuration } from '../tokens/units.js';
+import { applyHeading, NO_HEADING, readHeading } from './rangeHeadings.js';
+import { hasQualifier, readQualifiers } from './rangeQualifiers.js';
 
-const PHASES = ['pregnancy', 'postmenopausal', 'ovulatory', 'follicular', 'luteal'];
-const SEX_SYMBOLS = { '♀': 'female', '♂': 'male' };
+const MAX_INFANT_AGE = 2;
+// Male, then female. Beside "H" for hombre or "V" for varón, "M" stands for mujer.
+const SEX_INITIALS = ['mf', 'mw', 'hf', 'hm', 'vm'].map((letters) => [...letters]);
 const STATUS_PATTERN = /^(?:[a-z]|normal|high|low|optimal|borderline|(?:de|in|su)[a-z]{3,8}ent)$/;
-
-function readQualifiers(tokens) {
-  const terms = segmentRangeLabel(joinWords(tokens));
-  // In "High · Expected range 2-12", the tier before the keyword is the status of the result.
-  const keywordIndex = terms.findLastIndex(
-    ({ tags, text }) => tags[0] === 'keyword' && text !== 'range',
-  );
-  const isStatus = ({ tags, text }, index) =>
-    tags[0] === 'abnormalTier' &&
-    (index < keywordIndex || (/^(?:high|low)$/.test(text) && terms[index + 1]?.text === 'range'));
-  const tags = collectTags(terms.filter((term, index) => !isStatus(term, index)));
-  for (const { text } of tokens) if (SEX_SYMBOLS[text]) tags.add(SEX_SYMBOLS[text]);
-  const sexes = ['female', 'male'].filter((sex) => tags.has(sex));
-  const age = tokens.find(({ type }) => type === 'age');
-  return {
-    sex: sexes.length === 1 ? sexes[0] : null,
-    cyclePhase: PHASES.find((phase) => tags.has(phase)) ?? null,
-    ageMin: age?.ageMin ?? null,
-    ageMax: age ? age.ageMax : tags.has('child') ? 17 : null,
-    tier: ['abnormal', 'normal', 'optimal'].find((tier) => tags.has(`${tier}Tier`)) ?? null,
-    hasKeyword: tags.has('keyword'),
-  };
-}
 
 /** Returns 'low' or 'high' for a limit. "- 12" and "10 -" are ranges that are open at one end. */
 function getLimitSide({ comparator, role, previous, next }) {
@@ -85,7 +65,7 @@ function readCaption(token, entry, { isValueLine, isTrailing }) {
 }
 
 /** Joins "0.4" and "4.0" from the Low and High columns, and reads "20-24  1.2-9.0" as age and range. */
-function mergeAdjacentRanges(ranges, isAgeTable) {
+function mergeAdjacentRanges(ranges, { isAgeTable, markerCode } = {}) {
   const [first, second] = ranges;
   if (!second) return ranges;
   if (isPlainNumber(first.token) && isPlainNumber(second.token)) {
@@ -94,16 +74,52 @@ function mergeAdjacentRanges(ranges, isAgeTable) {
   // "1.5 (1.4-1.7)" is a lower reference limit with its confidence interval.
   if (first.token.type === 'number' && isBracketed(second.token) && second.low < first.low)
     return [first];
-  if (isAgeTable && /^\D{0,3}\d\d(?:\D{1,5}\d\d)?$/.test(first.token.text) && !first.unit) {
-    return [{ ...second, sex: first.sex, ageMin: first.low, ageMax: first.high }];
-  }
-  return ranges;
+  const withAge = (ageMin, ageMax) =>
+    ranges.slice(1).map((range) => ({ ...range, sex: range.sex ?? first.sex, ageMin, ageMax }));
+  if (markerCode && isDuration(first.unit)) return withAge(0, MAX_INFANT_AGE);
+  const isAge =
+    (isAgeTable || first.token.next?.text === ':') &&
+    /^\D{0,3}\d\d?(?:[^\d.,]{1,5}\d\d?)?$/.test(first.token.text) &&
+    !isUnit(first.token.next);
+  return isAge ? withAge(first.low, first.high) : ranges;
 }
 
-const hasQualifier = ({ sex, cyclePhase, ageMin, ageMax, tier }) =>
-  [sex, cyclePhase, ageMin, ageMax, tier].some((qualifier) => qualifier !== null);
+function readInitial({ token, entry }) {
+  const words = [
+    token.captionTokens.findLast(isWord),
+    listTrailingTokens(token, entry.tokens).find(isWord),
+  ];
+  return words.find((word) => /^[fhmvw]$/.test(word?.text))?.text;
+}
 
-function readEntryRanges(entry, value) {
+/** A lone letter may be a flag or a code, but a pair of them beside two ranges names the sexes. */
+function resolveSexInitials(ranges) {
+  const initials = ranges.map(readInitial);
+  const pair = SEX_INITIALS.find((letters) => letters.every((letter) => initials.includes(letter)));
+  if (!pair) return ranges;
+  return ranges.map((range, index) => {
+    const sex = ['male', 'female'][pair.indexOf(initials[index])];
+    return sex ? { ...range, sex, isQualified: true } : range;
+  });
+}
+
+/** "Follicular and luteal: 2-10" is a range of each phase. */
+const splitByPhase = (range) =>
+  range.cyclePhase === 'luteal' && range.tags.has('follicular')
+    ? [{ ...range, cyclePhase: 'follicular' }, range]
+    : range;
+
+/** Returns the tokens of a caption in brackets under the range `token`. */
+function findCaptionBelow(token, nextEntry) {
+  if (!nextEntry || nextEntry.tokens.some(isNumeric)) return [];
+  const isCaption = (cell) =>
+    /^\(.*\)$/.test(cell.text) && isRangeCaption(cell.label) && getHorizontalGap(cell, token) < 0;
+  return nextEntry.line.cells.find(isCaption)?.tokens ?? [];
+}
+
+const getColumnUnit = ({ column }) => (isRangeRole(column?.role) ? column.unit : undefined);
+
+function readEntryRanges(entry, nextEntry, value) {
   const tokens = entry.tokens.filter((token) => isRangeToken(token, value));
   const isValueLine = entry === value.entry;
   const readToken = (token, isTrailing) =>
@@ -111,9 +127,17 @@ function readEntryRanges(entry, value) {
       ...(token.column?.captionTokens ?? []),
       ...((tokens.length > 1 && !isPlainNumber(token) && token.column?.tierTokens) || []),
       ...readCaption(token, entry, { isValueLine, isTrailing }),
+      ...findCaptionBelow(token, nextEntry),
     ]);
   const leading = tokens.length > 0 && readToken(tokens[0], false);
-  const trailing = leading && !hasQualifier(leading) && readToken(tokens.at(-1), true);
+  const endsInBracket = (token) =>
+    listTrailingTokens(token, entry.tokens).some(
+      ({ text, previous }) => text === ')' && previous && isWord(previous),
+    );
+  const trailing =
+    leading &&
+    !hasQualifier(leading) &&
+    readToken(endsInBracket(tokens[0]) ? tokens[0] : tokens.at(-1), true);
   // In "Range: 0.4-4.5   Low", the tier is the status of the result.
   const isTrailing =
     Boolean(trailing) && hasQualifier(leading.hasKeyword ? { ...trailing, tier: null } : trailing);
@@ -128,7 +152,7 @@ function readEntryRanges(entry, value) {
       listTrailingTokens(token, entry.tokens)
         .filter(isWord)
         .every(({ cell }) => cell.text.length <= 2),
-    unit: isUnit(token.next) ? token.next : undefined,
+    unit: isUnit(token.next) ? token.next : getColumnUnit(token),
     // In a scan, the other end of "- 12" may have been lost.
     isBareLimit:
       isPlainNumber(token) &&
@@ -138,32 +162,26 @@ function readEntryRanges(entry, value) {
 
 /** Lists every range printed in `entries`, with the sex, phase, age or tier that labels it. */
 export function readRanges(entries, value) {
-  let heading = { sex: null, cyclePhase: null, hasKeyword: false };
+  let heading = NO_HEADING;
   let isAgeTable = false;
-  const allRanges = entries.flatMap((entry) => {
+  const allRanges = entries.flatMap((entry, index) => {
     isAgeTable ||= /\b(?:age|alter|edad)\b/.test(entry.line.text);
-    const ranges = mergeAdjacentRanges(readEntryRanges(entry, value), isAgeTable);
-    if (ranges.length === 0) {
-      // "Female:" on a line of its own applies to the ranges below it.
-      const qualifiers = readQualifiers(entry.tokens.filter(({ text }) => text.length > 1));
-      if (qualifiers.sex || qualifiers.cyclePhase || qualifiers.hasKeyword) heading = qualifiers;
-    }
-    return ranges.map((range) => {
-      const sex = range.sex ?? (range.cyclePhase ? 'female' : heading.sex);
-      const cyclePhase = range.cyclePhase ?? (range.sex ? null : heading.cyclePhase);
-      const qualified = {
-        ...range,
-        sex,
-        cyclePhase,
-        hasKeyword: range.hasKeyword || heading.hasKeyword,
-      };
-      if (range.sex) heading = { ...heading, sex, cyclePhase: null };
-      return { ...qualified, isQualified: hasQualifier(qualified) };
+    const ranges = mergeAdjacentRanges(readEntryRanges(entry, entries[index + 1], value), {
+      isAgeTable,
+      markerCode: value.markerCode,
     });
+    // Above the value, "Ovulation" is the subtitle of a card.
+    if (ranges.length === 0 && entry === value.entry)
+      heading = { ...heading, cyclePhase: null, tier: null };
+    if (ranges.length === 0) heading = readHeading(entry, heading);
+    const [qualifiedRanges, nextHeading] = applyHeading(ranges, heading);
+    heading = nextHeading;
+    return qualifiedRanges;
   });
   // A narrow column wraps a range at its dash.
   const isWrapped = [allRanges[0]?.token.next, allRanges[1]?.token.previous].some(
     (token) => token?.text === '-',
   );
-  return isWrapped ? mergeAdjacentRanges(allRanges) : allRanges;
+  const ranges = isWrapped ? mergeAdjacentRanges(allRanges) : allRanges;
+  return resolveSexInitials(ranges).flatMap(splitByPhase);
 }

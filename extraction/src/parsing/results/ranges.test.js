@@ -299,3 +299,21 @@ test('a status or site code after a lone range is not a sex', () => {
     assert.deepEqual([row.labRefLow, row.printedRanges], [240, []]);
   }
 });
+
+testLayout(
+  'bounds in columns of their own are joined, also where OCR has lost a dash',
+  `
+TSH          1.8     mIU/L     0.4          -   4.0
+Ferritin     44      ng/mL     15               150
+Folate       12      ng/mL     4            -   20`,
+  ['TSH 1.8 mIU/L 0.4..4', 'FERRITIN 44 ng/mL 15..150', 'FOLATE 12 ng/mL 4..20'],
+  'ocr',
+);
+
+testLayout(
+  'the number of a request is not a range',
+  `
+Ferritin     67     ug/L
+Lab reference: 26-41882207`,
+  ['FERRITIN 67 ug/L'],
+);

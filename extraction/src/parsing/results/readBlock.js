@@ -160,6 +160,7 @@ export function readBlock(block, dateOrder) {
       line.isCommentary &&
       !(line.isInTable && value.token.role === 'result' && line.tokens.includes(unitToken)),
     isInTable: line.isInTable,
+    startsWithTime: line.tokens[0].type === 'time',
     hasOwnRange: ranges.usedRanges.some((range) => range.entry === value.entry || range.hasKeyword),
     isOnNameLine: value.entry === block.entries[0],
     isLayoutUncertain: value.isUncertain || Boolean(block.isInterrupted) || isEarlier,

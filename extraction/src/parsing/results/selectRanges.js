@@ -1,25 +1,64 @@
 import { isKnownUnit, LOW_CONFIDENCE_THRESHOLD } from '@seedleaf/domain';
+import { getHorizontalGap } from '../../layout/geometry.js';
+import { listUnknownTerms } from '../lexicon.js';
 import { hasValue } from '../structure/entries.js';
 import { isRangeRole } from '../structure/headers.js';
-import { isWord } from '../tokens/token.js';
-import { resolveUnit } from '../tokens/units.js';
+import { isBracketed, isPlainNumber, isWord } from '../tokens/token.js';
+import { convertPrintedValue, resolveUnit } from '../tokens/units.js';
 import { preferMatches } from './preferMatches.js';
+import {
+  isForMembers,
+  isMemberSpecific,
+  MAX_ADULT_START_AGE,
+  QUALIFIER_KEYS,
+  toPrintedRange,
+} from './rangeQualifiers.js';
 
 const MAX_PRINTED_RANGES = 20;
 const MAX_LINES_TO_BARE_RANGE = 2;
-// Laboratories start their adult range at up to this age.
-const MIN_ADULT_AGE = 20;
-const QUALIFIER_KEYS = ['sex', 'cyclePhase', 'ageMin', 'ageMax', 'tier'];
-const NON_CYCLING_PHASES = ['pregnancy', 'postmenopausal'];
+const MAX_CAPTION_TERMS = 4;
 
-const isMemberSpecific = ({ sex, cyclePhase, ageMin, ageMax }) =>
-  [sex, cyclePhase, ageMin, ageMax].some((qualifier) => qualifier !== null);
+const haveSameBounds = (first, second) => first.low === second.low && first.high === second.high;
+const haveSameQualifiers = (first, second) =>
+  QUALIFIER_KEYS.every((key) => first[key] === second[key]);
+
+/** Tests for no unit, the value's, or an equivalent one such as µg/L for ng/mL. */
+function hasUnitOfValue({ unit }, value) {
+  if (!unit || !value.unit || unit.text === value.unit.text) return true;
+  const [factor, valueFactor] = [unit, value.unit].map((token) =>
+    convertPrintedValue(value.markerCode, 1, token),
+  );
+  return factor !== null && factor === valueFactor;
+}
 
 /** Tests for a unit that is neither the value's nor another of its marker's, nor damaged by OCR. */
 function hasForeignUnit({ unit }, value) {
-  if (!unit || !value.unit || unit.text === value.unit.text) return false;
+  if (hasUnitOfValue({ unit }, value)) return false;
   return isKnownUnit(unit.text) && !resolveUnit(value.markerCode, unit.text, true).isKnown;
 }
+
+/** "Athletes: 20-200" may be meant for other people than the member. */
+const hasUnknownCaption = ({ captionTerms, tags }) =>
+  captionTerms.length <= MAX_CAPTION_TERMS &&
+  !tags.has('keyword') &&
+  listUnknownTerms(captionTerms).some(({ text }) => !/^[hl]$/.test(text));
+
+/** Finds a different range in the same unit directly under `range`: the next item of a list. */
+const findRangeBelow = (range, ranges, entries) =>
+  ranges.find(
+    (other) =>
+      other.entry === entries[entries.indexOf(range.entry) + 1] &&
+      getHorizontalGap(other.token.cell, range.token.cell) < 0 &&
+      !other.entry.tokens.some(isPlainNumber) &&
+      !haveSameBounds(other, range) &&
+      other.unit?.text === range.unit?.text,
+  );
+
+/** "Over 30 nmol/L suggests ovulation" is a threshold, not the range at mid-cycle. */
+const isOvulationThreshold = ({ cyclePhase, low, high }, ranges) =>
+  cyclePhase === 'ovulatory' &&
+  (low === null || high === null) &&
+  !ranges.some((other) => other.cyclePhase?.endsWith('luteal'));
 
 /** Away from the value's line, a range needs a caption, a range column or to be directly adjacent. */
 function belongsToResult(range, value, entries) {
@@ -39,8 +78,22 @@ function belongsToResult(range, value, entries) {
 const isRestatement = (range, previous) =>
   previous?.entry === range.entry &&
   previous.isQualified &&
-  !range.isQualified &&
+  (!range.isQualified ||
+    (range.captionTerms.length === 0 && haveSameQualifiers(range, previous))) &&
   !range.token.captionTokens.some(isWord);
+
+/** A range beside the result in a second unit belongs to that, unless it continues a list. */
+function belongsToSecondValue(range, previousRanges, value) {
+  const { entry, token, isQualified } = range;
+  if (entry === value.entry || !hasValue(entry)) return false;
+  // "<1.0 Low risk" is a tier, although its limit could be a censored value.
+  if (isQualified && entry.values.includes(token)) return false;
+  const continuesList =
+    isQualified &&
+    previousRanges.at(-1)?.isQualified &&
+    !previousRanges.some((other) => haveSameQualifiers(other, range));
+  return !continuesList;
+}
 
 /** A range bar is labelled "<30  30-100  >100". */
 const isOuterZone = ({ token, entry, isQualified }, ranges) =>
@@ -52,30 +105,40 @@ const isOuterZone = ({ token, entry, isQualified }, ranges) =>
       token.value === other.token[token.comparator === '<' ? 'low' : 'high'],
   );
 
-function toPrintedRange({ low, high, sex, cyclePhase, ageMin, ageMax, tier }, hasNormalTier) {
-  // "Optimal" is the normal tier unless the lab prints a wider normal tier as well.
-  const optimalTier = hasNormalTier ? null : 'normal';
-  return {
-    low,
-    high,
-    sex,
-    cyclePhase,
-    ageMin,
-    ageMax,
-    tier: tier === 'optimal' ? optimalTier : tier,
-  };
+/** "Optimal" is the normal tier, unless one is printed as well. That one then extends over it. */
+function mergeOptimalTier(range, ranges) {
+  const findTier = (tier) => ranges.find((other) => haveSameQualifiers(other, { ...range, tier }));
+  if (range.tier === 'optimal') return { ...range, tier: findTier('normal') ? null : 'normal' };
+  const optimal = range.tier === 'normal' && findTier('optimal');
+  if (!optimal) return range;
+  if (optimal.low >= (range.high ?? Infinity)) return { ...range, high: optimal.high };
+  return (optimal.high ?? Infinity) <= range.low ? { ...range, low: optimal.low } : range;
 }
 
-const isForMembers = ({ cyclePhase, ageMax, tier }) =>
-  tier !== 'abnormal' &&
-  !NON_CYCLING_PHASES.includes(cyclePhase) &&
-  (ageMax ?? Infinity) >= MIN_ADULT_AGE;
+/**
+ * Beside a lone range, a tier is usually the status of the result. It is the range's caption if it
+ * names a group of patients, is part of a list, ends in a colon, or is abnormal although the value
+ * is in the range.
+ */
+function isAbnormalTier({ low, high, tier, token, tags, captionTerms }, value, allRanges) {
+  if (tier !== 'abnormal' || !value.markerCode || isPlainNumber(token)) return false;
+  if (tags.has('otherGroup') || !tags.has('abnormalTier')) return !tags.has('evening');
+  if (allRanges.some((other) => other.token !== token && other.isQualified))
+    return !tags.has('keyword');
+  // "Target" is another word for the reference range, except in the care of diabetes.
+  const tierTerms = captionTerms.filter((term) => term.tags[0] === 'abnormalTier');
+  if (tierTerms.every((term) => term.tags.includes('target'))) return value.markerCode === 'HBA1C';
+  const isWithin = value.token.value >= low && value.token.value <= (high ?? Infinity);
+  return (
+    !tags.has('keyword') && (token.previous?.text === ':' || (isWithin && !isBracketed(token)))
+  );
+}
 
-/** A caption outside the vocabulary leaves two ranges alike, or one phase without a name. */
+/** A caption outside the vocabulary leaves two ranges alike, or one sex or phase without a name. */
 function hasUnreadCaption(ranges) {
   const candidates = ranges.filter(isForMembers);
   if (
-    candidates.some(({ cyclePhase }) => cyclePhase) &&
+    candidates.some(({ sex, cyclePhase }) => sex || cyclePhase) &&
     !candidates.every(({ isQualified }) => isQualified)
   )
     return true;
@@ -85,18 +148,32 @@ function hasUnreadCaption(ranges) {
 }
 
 /** Finds the one qualified range that needs no selection: the lab's own choice, or the normal tier. */
-function findCommonRange(ranges, printedRanges, value) {
+function findCommonRange(ranges, value) {
   const [first] = ranges;
   const isLabsChoice = ranges.length === 1 && (first.entry === value.entry || first.hasKeyword);
   if (isLabsChoice) return isForMembers(first) ? first : undefined;
-  const isNormal = (range) => printedRanges[ranges.indexOf(range)].tier === 'normal';
   const candidates = ranges.filter(isForMembers);
   const isForAllAdults = (range) =>
-    !isMemberSpecific({ ...range, ageMin: null }) && range.ageMin <= MIN_ADULT_AGE;
-  const normalRanges = preferMatches(candidates, isNormal);
+    !isMemberSpecific({ ...range, ageMin: null }) && range.ageMin <= MAX_ADULT_START_AGE;
+  const normalRanges = preferMatches(candidates, ({ tier }) => tier === 'normal');
   return normalRanges.length === 1 && candidates.every(isForAllAdults)
     ? normalRanges[0]
     : undefined;
+}
+
+/** Selects `range`, unless it is the first of a list whose captions could not be read. */
+function checkUnqualifiedRange(range, rangeBelow, ranges, value) {
+  const selection = { printedRanges: [], usedRanges: [range] };
+  const isUnread = Boolean(value.markerCode) && hasUnknownCaption(range);
+  if (isUnread && rangeBelow) return { ...selection, isUncertain: true };
+  const isRival = (other) =>
+    !other.isQualified &&
+    !haveSameBounds(other, range) &&
+    (other.entry === range.entry || other === rangeBelow || isRangeRole(other.token.role));
+  const isUncertain =
+    (!value.secondValue && ranges.some(isRival)) ||
+    (isUnread && range.token.previous?.text === ':');
+  return { ...selection, labRange: range, isUncertain };
 }
 
 /**
@@ -110,13 +187,15 @@ export function selectRanges(allRanges, value, entries) {
     // OCR reads digits into the bar beside a range.
     ({ isBareLimit, token }) => !isBareLimit || token.digitConfidence >= LOW_CONFIDENCE_THRESHOLD,
     ({ token, tier }) => token.role !== 'optimal' || (tier && token.column?.tierTokens),
-    ({ unit }) => !unit || !value.unit || unit.text === value.unit.text,
-    // A range beside another number belongs to that number: the result in a second unit.
-    ({ entry }) => entry === value.entry || !hasValue(entry),
+    (range) => hasUnitOfValue(range, value),
+    (range, index, list) => !belongsToSecondValue(range, list.slice(0, index), value),
   ]
     .reduce(
       preferMatches,
-      allRanges.filter((range) => belongsToResult(range, value, entries)),
+      allRanges.filter(
+        (range) =>
+          belongsToResult(range, value, entries) && !isOvulationThreshold(range, allRanges),
+      ),
     )
     .slice(0, MAX_PRINTED_RANGES);
   if (ranges.length === 0) return { printedRanges: [], usedRanges: [] };
@@ -128,27 +207,23 @@ export function selectRanges(allRanges, value, entries) {
     ({ entry }) => entry === value.entry,
     ({ hasKeyword, isQualified }) => hasKeyword || isQualified,
   ].reduce(preferMatches, ranges);
-  // A lone range has no tiers, so a tier beside it is the status of the result.
   const isCaption = (token) =>
     isWord(token) && !(first.hasKeyword && /^(?:high|low)$/.test(token.cell.foldedText));
   const isUncaptioned = first.entry === value.entry || !first.token.captionTokens.some(isCaption);
   const isOnlyRange =
-    ranges.length === 1 && isUncaptioned && (first.hasCodeAsCaption || !isMemberSpecific(first));
+    ranges.length === 1 &&
+    isUncaptioned &&
+    !isAbnormalTier(first, value, allRanges) &&
+    (first.hasCodeAsCaption || !isMemberSpecific(first));
   if (!first.isQualified || isOnlyRange) {
-    const isRival = (range) =>
-      !range.isQualified &&
-      (range.low !== first.low || range.high !== first.high) &&
-      (range.entry === first.entry || isRangeRole(range.token.role));
-    const isUncertain = !value.secondValue && ranges.some(isRival);
-    return { labRange: first, printedRanges: [], usedRanges: [first], isUncertain };
+    return checkUnqualifiedRange(first, findRangeBelow(first, allRanges, entries), ranges, value);
   }
 
-  const hasNormalTier = ranges.some(({ tier }) => tier === 'normal');
-  const printedRanges = ranges.map((range) => toPrintedRange(range, hasNormalTier));
-  const labRange = findCommonRange(ranges, printedRanges, value);
+  const tieredRanges = ranges.map((range) => mergeOptimalTier(range, ranges));
+  const labRange = findCommonRange(tieredRanges, value);
   return {
     labRange,
-    printedRanges,
+    printedRanges: tieredRanges.map(toPrintedRange),
     usedRanges: ranges,
     isUncertain: !labRange && hasUnreadCaption(ranges),
   };

@@ -1,7 +1,12 @@
 import { mergeBoxes } from '../../boxes.js';
 import { createTermPattern } from '../lexicon.js';
+import {
+  isForMembers,
+  isMemberSpecific,
+  readQualifiers,
+  toPrintedRange,
+} from '../results/rangeQualifiers.js';
 import { getBounds } from '../results/ranges.js';
-import { segmentRangeLabel } from '../structure/labels.js';
 import { MONTH } from '../tokens/dates.js';
 import {
   getPrintedText,
@@ -9,6 +14,7 @@ import {
   isDate,
   isNumeric,
   isPlainNumber,
+  isUnit,
   joinWords,
 } from '../tokens/token.js';
 import {
@@ -45,15 +51,23 @@ function readBounds([previous, token, separator, next]) {
   return /^[<>]$/.test(previous?.text) ? getBounds({ ...token, comparator: previous.text }) : null;
 }
 
+/** Lists the words of the phrase that ends in the range at `index`. */
+function listRangeCaption(tokens, index) {
+  const start = tokens.slice(0, index - 1).findLastIndex(({ text }) => /^[(,;]$/.test(text));
+  return tokens.slice(start + 1, index);
+}
+
 function findRange(tokens) {
   const index = tokens.findIndex(isNumeric);
   const token = tokens[index];
   const bounds = index > 0 && readBounds(tokens.slice(index - 1));
   if (!bounds) return undefined;
-  const hasKeyword = segmentRangeLabel(joinWords(tokens.slice(0, index))).some(({ tags }) =>
-    /^(?:keyword|normalTier)$/.test(tags[0]),
-  );
-  return hasKeyword || (index === 1 && isBracketed(token)) ? { ...bounds, token } : undefined;
+  const range = { ...bounds, ...readQualifiers(listRangeCaption(tokens, index)), token };
+  const { hasKeyword, tags } = readQualifiers(tokens.slice(0, index));
+  const isRange = hasKeyword || tags.has('normalTier') || (index === 1 && isBracketed(token));
+  // In "which is low (normal 15-150)", the tier is the status of the result.
+  if (!range.tags.has('otherGroup')) range.tier = null;
+  return isRange && isForMembers(range) ? range : undefined;
 }
 
 const isCommentary = (text) => COMMENTARY_PATTERN.test(text.replace(MONTH_OF_MAY_PATTERN, ''));
@@ -95,6 +109,8 @@ function removeHistory(clauses) {
 
 function createReading({ mention, valueToken, unitToken, ...clause }) {
   const labRange = findRange(clause.followingTokens);
+  const usedRanges = labRange ? [labRange] : [];
+  const rangeUnit = labRange?.token.next;
   const tokens = [...clause.precedingTokens.slice(-8), valueToken, labRange?.token ?? valueToken];
   const trailingText = clause.trailingTokens.map(({ text }) => text).join(' ');
   return {
@@ -102,7 +118,12 @@ function createReading({ mention, valueToken, unitToken, ...clause }) {
     valueToken,
     unitToken,
     printedUnit: unitToken && getPrintedText(unitToken),
-    ranges: { labRange, printedRanges: [], usedRanges: labRange ? [labRange] : [] },
+    printedRangeUnit: isUnit(rangeUnit) ? getPrintedText(rangeUnit) : undefined,
+    ranges: {
+      labRange,
+      printedRanges: usedRanges.filter(isMemberSpecific).map(toPrintedRange),
+      usedRanges,
+    },
     dateAbove: [...clause.precedingTokens, ...clause.trailingTokens].find(isDate),
     hasOwnUnit: Boolean(unitToken),
     hasOwnRange: Boolean(labRange),
@@ -111,6 +132,7 @@ function createReading({ mention, valueToken, unitToken, ...clause }) {
     // "In 2024 her prolactin was 800" may be history.
     isLayoutUncertain: PERIOD_PATTERN.test(`${getOwnLead(mention)} ${trailingText}`),
     nearbyText: `${mention.lead} ${mention.link}`,
+    trailingText,
     box: mergeBoxes(tokens.map(({ cell }) => cell)),
   };
 }

@@ -21,6 +21,7 @@ const MAX_CARD_LINE_GAP = 7;
 const MAX_TILE_LINE_GAP = 1.5;
 
 const needsValue = (block) => Boolean(block) && !block.entries.some(hasOutcome);
+const hasRange = ({ tokens, values }) => tokens.filter(isNumeric).length > values.length;
 const hasUnit = (entry) => entry.tokens.some(isUnit);
 
 const hasUnitOf = (entry, markerCode) =>
@@ -113,8 +114,9 @@ function classifyEntry(entry, followingEntries, block) {
 function continuesBlock(block, { line }) {
   const lastLine = block.entries.at(-1).line;
   if (line.startsPanel || block.entries.length >= MAX_ENTRIES_PER_BLOCK) return false;
-  // A chart may separate the name on a card from its value.
-  const maxGap = needsValue(block) ? MAX_CARD_LINE_GAP : MAX_LINE_GAP;
+  // A chart may separate the name on a card from its value, and the value from its range.
+  const isOpenCard = !hasOutcome(block.entries[0]) && !block.entries.some(hasRange);
+  const maxGap = needsValue(block) || isOpenCard ? MAX_CARD_LINE_GAP : MAX_LINE_GAP;
   return (
     line.page === lastLine.page &&
     line.bottom > lastLine.top &&

@@ -203,3 +203,26 @@ Lets cells take up glucose from the blood.
 52.1 pmol/l`,
   ['INSULIN_FASTING 52.1 pmol/l'],
 );
+
+testLayout(
+  'a name in a row of cards may end in a digit',
+  `
+FSH                     IGF-1
+0.4 mIU/mL              204 ng/mL
+Range 1.5 - 12.4        Range 95 - 290`,
+  ['FSH 0.4 mIU/mL 1.5..12.4', '"IGF-1" 204 ng/mL 95..290'],
+);
+
+testLayout(
+  'a dial may separate a value from its range',
+  `
+AMH
+14.6
+pmol/L
+
+
+
+
+Reference range: 4.1 - 58 pmol/L`,
+  ['AMH 14.6 pmol/L 4.1..58'],
+);

@@ -65,6 +65,7 @@ function isSentence(cell, isAfterOpenSentence) {
     (hasNumber && cell.label?.kind === 'analyte' && isGuidance(cell.tokens.find(isNumeric))) ||
     (hasNumber && REPORTING_PATTERN.test(cell.foldedText)) ||
     (words.length >= 4 && /(?: [a-z]+){3}\.$/.test(cell.text.slice(-60))) ||
+    (words.length >= 6 && /[^.]\.$/.test(cell.text) && countIn(CONNECTING_WORDS) >= 2) ||
     (words.length >= 3 && countIn(SENTENCE_WORDS) >= 2) ||
     (words.length >= (hasNumber ? 4 : 6) && countIn(SENTENCE_WORDS) >= 1) ||
     (words.length >= 8 && countIn(CONNECTING_WORDS) >= 3)

@@ -1,6 +1,7 @@
 import { mergeBoxes } from '../../boxes.js';
 import { splitCells } from '../../layout/cells.js';
 import { joinDecimals } from '../../layout/joinDecimals.js';
+import { joinRangeColumns } from '../../layout/joinRangeColumns.js';
 import { groupLines } from '../../layout/lines.js';
 import { foldText } from '../foldText.js';
 import { markYearColumns } from '../tokens/dates.js';
@@ -22,10 +23,10 @@ export function createLine(cells, page) {
 export function readLines(pages) {
   const rows = pages.flatMap(({ words, width, source }, index) => {
     const page = { index, width, isOcr: source === 'ocr' };
-    return groupLines(words).map((lineWords) => ({
-      page,
-      cells: splitCells(page.isOcr ? joinDecimals(lineWords) : lineWords),
-    }));
+    const cellsByLine = groupLines(words).map((lineWords) =>
+      splitCells(page.isOcr ? joinDecimals(lineWords) : lineWords),
+    );
+    return joinRangeColumns(cellsByLine).map((cells) => ({ page, cells }));
   });
   const allCells = rows.flatMap((row) => row.cells);
   const decimalSeparator = detectDecimalSeparator(allCells.map((cell) => cell.text));

@@ -12,6 +12,7 @@ const SUFFIX = String.raw`(?: ?%)? ?(?:or|and|&|ou|et|o|y|oder|und) (?:(?<orAbov
 const RANGE_SEPARATOR = ' ?(?:-{1,2}|to|a|bis) ?';
 const YEARS = String.raw`(?:years?|yrs?|y|jahren?|j|ans|anos)(?![a-z])`;
 const AGE_SPAN = String.raw`${COMPARATOR}? ?(?<first>\d{1,3})(?:(?: ?${YEARS})?${RANGE_SEPARATOR}(?<last>\d{1,3}))?(?<orAbove>\+)?`;
+const AGE_SUFFIX = String.raw`(?<orOlder> ?\+| (?:and|or|&|und|et|[yo]) (?:older|over|above|up|alter|plus|mas)\b)?`;
 // Digits that are part of an analyte's name or of a cycle day.
 const NAME_WITH_DIGITS = [
   String.raw`(?:(?:1|24)[.,] ?)?(?:25|17)[ -]{0,3}\(?(?:[o0]h(?:\)2)?|h[yi]droxy?i?|di ?-?(?:h[yi]drox[yi]|oh)|beta|alpha|alfa|[ßβα]|b(?![a-z]))`,
@@ -34,7 +35,8 @@ function readAge(groups) {
   const [first, comparator] = [Number(groups.first), readComparator(groups)];
   const exclusiveOffset = /^[<>]$/.test(groups.symbol ?? '') ? 1 : 0;
   if (comparator === '<') return { ageMin: null, ageMax: Math.max(0, first - exclusiveOffset) };
-  if (comparator === '>') return { ageMin: first + exclusiveOffset, ageMax: null };
+  if (comparator === '>' || groups.orOlder)
+    return { ageMin: first + exclusiveOffset, ageMax: null };
   return { ageMin: first, ageMax: Number(groups.last ?? first) };
 }
 
@@ -59,10 +61,10 @@ const TOKEN_RULES = [
   [
     'age',
     /[ae]/,
-    String.raw`(?:age[sd]?|alter|edad):? ?${AGE_SPAN}(?![.,]?\d)(?: ?${YEARS})?`,
+    String.raw`(?:age[sd]?|alter|edad):? ?${AGE_SPAN}(?![.,]?\d)(?: ?${YEARS})?${AGE_SUFFIX}`,
     readAge,
   ],
-  ['age', /[\w<>≤≥]/, `${AGE_SPAN} ?${YEARS}`, readAge],
+  ['age', /[\w<>≤≥]/, `${AGE_SPAN} ?${YEARS}${AGE_SUFFIX}`, readAge],
   ['word', /[\da-dfhjt]/, NAME_WITH_DIGITS],
   [
     'code',
@@ -71,12 +73,19 @@ const TOKEN_RULES = [
   ],
   ['code', /[$£€]/, String.raw`[$£€] ?\d[\d.,]{0,12}`],
   ['code', /\d/, TRANSLATION],
-  // A LOINC code.
-  ['code', /\d/, String.raw`\d{4,6}-\d(?![.,]?\d)`],
+  ['code', /\d/, `(?<=(?:tanner|stage|trimester) )[1-5](?![.,]?\\d|${RANGE_SEPARATOR}\\d)`],
+  // The digit of "IGF-1" or "Omega-3 index".
+  ['code', /\d/, String.raw`(?<=[a-z]{2}-)\d(?=$| (?!${UNIT})[a-z(]{2})`],
+  // A LOINC code, or the number of a request.
+  ['code', /\d/, String.raw`(?:\d{4,6}-\d|\d{2,4}-\d{6,12})(?![.,]?\d)`],
   // A footnote mark after a value.
   ['code', /[*^]/, String.raw`(?<=\d [hl]? ?)[*^]\d(?![.,]?\d)`],
   ['unit', /[a-z1*/%]/, String.raw`(?!(?<!\d ?)1[ue])${UNIT}`],
-  ['unit', /[a-z1]/, String.raw`(?<=\d ?)(?:${JOINED_UNIT}|${DAMAGED_UNIT})`],
+  [
+    'unit',
+    /[a-z1]/,
+    String.raw`(?<=\d ?)(?:${JOINED_UNIT}|${DAMAGED_UNIT})|(?<=[[(])[a-z]{1,5}/(?=[\])])`,
+  ],
   ['code', /\d/, String.raw`(?<=[a-z])\d{1,12}(?!\d|[.,-]\d| ?${UNIT}|${JOINED_UNIT})`],
   [
     'range',

@@ -26,7 +26,7 @@ export const SECTION_TERMS = {
 /** Labels of numbers that are not results. They match at the start of a label. */
 export const METADATA_TERMS = `age, alter, edad, sex[eo]?(?!.horm), gender, dob, born, birth, geb[a-z]*, nee?,
   date, datum, fecha, time, hora, heure, page, seite, pagina, pag, patient[a-z]*, paciente, name,
-  nom, nombre, surname, mrs?, ms, mme, dr, doctor, physician, phone, tel[a-z]*, fax, mobile, npi,
+  nom, nombre(?! total), surname, mrs?, ms, mme, dr, doctor, physician, phone, tel[a-z]*, fax, mobile, npi,
   mrn, nhs, id, uhid, account, acct, accession, client, order[a-z]*, req[a-z]*, lab, laboratory,
   hosp[a-z]*, unit no, ref no, ref(?:erred)? by, your ref, our ref, reg[a-z]*, bill[a-z]*, invoice, barcode,
   specimen (?:id|no|number), sample (?:id|no|number), report[a-z]*, collect[a-z]*, received, printed,
