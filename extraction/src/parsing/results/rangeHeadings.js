@@ -65,6 +65,7 @@ export function readHeading(entry, heading) {
     hasKeyword: own.hasKeyword || outer.hasKeyword,
     titles: [...titles, ...outer.titles],
     isUnused: true,
+    mayBeDescription: !isKnown && !entry.line.text.endsWith(':'),
   };
 }
 
@@ -113,7 +114,8 @@ const getHeadingAfter = (range, heading) => ({
 /** Completes the `ranges` of one line from `heading`. Returns them and the heading of the next line. */
 export function applyHeading(ranges, heading) {
   const qualifiedRanges = [];
-  let currentHeading = heading;
+  // "Triggers ovulation" above "Range 2-12" describes the test.
+  let currentHeading = heading.mayBeDescription && ranges[0]?.hasKeyword ? NO_HEADING : heading;
   for (const range of ranges) {
     // The caption that begins a row applies to each of its columns.
     const rowRange = range.captionTerms.length === 0 ? qualifiedRanges.at(-1) : undefined;

@@ -46,8 +46,8 @@ export function readQualifiers(tokens) {
     (index < keywordIndex || (/^(?:high|low)$/.test(text) && terms[index + 1]?.text === 'range'));
   const captionTerms = terms.filter((term, index) => !isStatus(term, index));
   const tags = collectTags(captionTerms);
-  // A time beside a date is the time of the collection.
-  if (!tokens.some(({ type }) => type === 'date')) {
+  // A time beside a date, or before "Reference range", is the time of the collection.
+  if (!tags.has('keyword') && !tokens.some(({ type }) => type === 'date')) {
     for (const token of tokens) tags.add(getTokenTag(token));
   }
   const sexes = ['female', 'male'].filter((sex) => tags.has(sex));
@@ -65,6 +65,9 @@ export function readQualifiers(tokens) {
 }
 
 export const hasQualifier = (range) => QUALIFIER_KEYS.some((key) => range[key] !== null);
+
+export const haveSameQualifiers = (first, second) =>
+  QUALIFIER_KEYS.every((key) => first[key] === second[key]);
 
 export const isMemberSpecific = (range) => hasQualifier({ ...range, tier: null });
 

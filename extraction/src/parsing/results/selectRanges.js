@@ -3,24 +3,24 @@ import { getHorizontalGap } from '../../layout/geometry.js';
 import { listUnknownTerms } from '../lexicon.js';
 import { hasValue } from '../structure/entries.js';
 import { isRangeRole } from '../structure/headers.js';
-import { isBracketed, isPlainNumber, isWord } from '../tokens/token.js';
+import { isPlainNumber, isWord } from '../tokens/token.js';
 import { convertPrintedValue, resolveUnit } from '../tokens/units.js';
 import { preferMatches } from './preferMatches.js';
 import {
+  haveSameQualifiers,
   isForMembers,
   isMemberSpecific,
   MAX_ADULT_START_AGE,
   QUALIFIER_KEYS,
   toPrintedRange,
 } from './rangeQualifiers.js';
+import { isAbnormalTier, mergeOptimalTier } from './rangeTiers.js';
 
 const MAX_PRINTED_RANGES = 20;
 const MAX_LINES_TO_BARE_RANGE = 2;
 const MAX_CAPTION_TERMS = 4;
 
 const haveSameBounds = (first, second) => first.low === second.low && first.high === second.high;
-const haveSameQualifiers = (first, second) =>
-  QUALIFIER_KEYS.every((key) => first[key] === second[key]);
 
 /** Tests for no unit, the value's, or an equivalent one such as µg/L for ng/mL. */
 function hasUnitOfValue({ unit }, value) {
@@ -105,35 +105,6 @@ const isOuterZone = ({ token, entry, isQualified }, ranges) =>
       token.value === other.token[token.comparator === '<' ? 'low' : 'high'],
   );
 
-/** "Optimal" is the normal tier, unless one is printed as well. That one then extends over it. */
-function mergeOptimalTier(range, ranges) {
-  const findTier = (tier) => ranges.find((other) => haveSameQualifiers(other, { ...range, tier }));
-  if (range.tier === 'optimal') return { ...range, tier: findTier('normal') ? null : 'normal' };
-  const optimal = range.tier === 'normal' && findTier('optimal');
-  if (!optimal) return range;
-  if (optimal.low >= (range.high ?? Infinity)) return { ...range, high: optimal.high };
-  return (optimal.high ?? Infinity) <= range.low ? { ...range, low: optimal.low } : range;
-}
-
-/**
- * Beside a lone range, a tier is usually the status of the result. It is the range's caption if it
- * names a group of patients, is part of a list, ends in a colon, or is abnormal although the value
- * is in the range.
- */
-function isAbnormalTier({ low, high, tier, token, tags, captionTerms }, value, allRanges) {
-  if (tier !== 'abnormal' || !value.markerCode || isPlainNumber(token)) return false;
-  if (tags.has('otherGroup') || !tags.has('abnormalTier')) return !tags.has('evening');
-  if (allRanges.some((other) => other.token !== token && other.isQualified))
-    return !tags.has('keyword');
-  // "Target" is another word for the reference range, except in the care of diabetes.
-  const tierTerms = captionTerms.filter((term) => term.tags[0] === 'abnormalTier');
-  if (tierTerms.every((term) => term.tags.includes('target'))) return value.markerCode === 'HBA1C';
-  const isWithin = value.token.value >= low && value.token.value <= (high ?? Infinity);
-  return (
-    !tags.has('keyword') && (token.previous?.text === ':' || (isWithin && !isBracketed(token)))
-  );
-}
-
 /** A caption outside the vocabulary leaves two ranges alike, or one sex or phase without a name. */
 function hasUnreadCaption(ranges) {
   const candidates = ranges.filter(isForMembers);
@@ -216,7 +187,9 @@ export function selectRanges(allRanges, value, entries) {
     !isAbnormalTier(first, value, allRanges) &&
     (first.hasCodeAsCaption || !isMemberSpecific(first));
   if (!first.isQualified || isOnlyRange) {
-    return checkUnqualifiedRange(first, findRangeBelow(first, allRanges, entries), ranges, value);
+    const hasAlternative = allRanges.some((range) => range !== first && isForMembers(range));
+    const rangeBelow = hasAlternative && findRangeBelow(first, allRanges, entries);
+    return checkUnqualifiedRange(first, rangeBelow, ranges, value);
   }
 
   const tieredRanges = ranges.map((range) => mergeOptimalTier(range, ranges));

@@ -6,6 +6,28 @@ import { parseText, testLayout } from '../../../evaluation/layoutTest.js';
 /** Each case gives the range that scoring must apply at age 32, by sex or by a woman's cycle phase. */
 const CASES = [
   [
+    'a range for a random sample',
+    `
+Glucose     92    mg/dL     Fasting 70-99
+                            Random 70-140`,
+    { female: '70..99' },
+  ],
+  [
+    'a description that names a sex',
+    `
+Testosterone      1.1 nmol/L
+Male sex hormone
+Range 0.3 - 1.7`,
+    { female: '0.3..1.7' },
+  ],
+  [
+    'a method before the general range',
+    `
+TSH     1.8   mIU/L    ECLIA    0.27-4.2
+                                Pregnancy: 0.1-2.5`,
+    { female: '0.27..4.2' },
+  ],
+  [
     'a lone range of one phase',
     'Progesterone    14.2   ng/mL    Follicular: 0.1 - 0.9',
     { follicular: '0.1..0.9', mid_luteal: 'default' },

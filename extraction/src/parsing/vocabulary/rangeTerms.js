@@ -3,6 +3,7 @@ export const RANGE_TERMS = {
   keyword: `reference, references, ref, range, ranges, interval, intervals, expected, standard, typical, usual,
     limit, limits, rr, nr, n, nv, who, oms, referenz, referenzbereich, referenzbereiche, referenzwert,
     referenzwerte, normbereich, normalbereich, normwert, normwerte, norm, bereich, normes, norme,
+    sollwert, sollbereich, zielbereich, richtwert, lrl,
     usuelles, intervalle, referencia, rango, intervalo, vr, vn, normal range, normal values,
     normal value, healthy range, valeurs normales, valores normales`,
   female: `female, females, woman, women, f, w, frau, frauen, weiblich, femme, femmes, mujer,
@@ -49,7 +50,7 @@ export const RANGE_TERMS = {
   'abnormalTier target': 'goal, target, average',
   // Patients or sampling conditions whose ranges apply to no member.
   otherGroup: `contraceptive, contraceptives, contraception, hrt, pcos, lactating, lactation,
-    breastfeeding, perimenopausal, perimenopause, elderly, postprandial, kontrazeption,
+    breastfeeding, perimenopausal, perimenopause, elderly, postprandial, random, kontrazeption,
     kontrazeptiva, stillzeit, allaitement, sopk, anticonceptivos, lactancia`,
   evening: 'afternoon, evening, night, pm, nachmittags, abends, apres midi, soir, tarde',
   morning: 'morning, am, morgens, vormittags, matin, manana',
