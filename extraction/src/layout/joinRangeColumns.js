@@ -10,6 +10,7 @@ const parseBound = (text) => Number(text.replace(',', '.'));
 const overlaps = (first, second) => getHorizontalGap(first, second) < 0;
 
 function findBounds(cells) {
+  if (cells.length < 3 || !/\d$/.test(cells.at(-1).text)) return null;
   const words = cells.flatMap((cell) => cell.words).slice(-6);
   const [, low, high] = ROW_PATTERN.exec(words.map(({ text }) => text).join(' ')) ?? [];
   if (!low || !(parseBound(low) < parseBound(high))) return null;

@@ -164,7 +164,10 @@ function readEntryRanges(entry, nextEntry, value) {
 export function readRanges(entries, value) {
   let heading = NO_HEADING;
   let isAgeTable = false;
-  const allRanges = entries.flatMap((entry, index) => {
+  const lastIndex = entries.findLastIndex(({ tokens }) =>
+    tokens.some((token) => isRangeToken(token, value)),
+  );
+  const allRanges = entries.slice(0, lastIndex + 1).flatMap((entry, index) => {
     isAgeTable ||= /\b(?:age|alter|edad)\b/.test(entry.line.text);
     const ranges = mergeAdjacentRanges(readEntryRanges(entry, entries[index + 1], value), {
       isAgeTable,
