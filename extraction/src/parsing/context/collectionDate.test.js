@@ -10,6 +10,7 @@ for (const [text, expectedDate] of [
   ['Collected: 05/10/2026    Reported: 06 October 2026', '2026-10-05'],
   ['Prélevé le 03/04/2026 à 07h48', '2026-04-03'],
   ['Co11ected: 2026-Apr-03 08:05', '2026-04-03'],
+  ['You took your sample on 31/08/2026, day 3 of your cycle.', '2026-08-31'],
   ['Entnahme: 03.04.26', '2026-04-03'],
   ['Fecha de toma: 3 de abril de 2026', '2026-04-03'],
   ['Collected on Apr 3, 2026 8:10 AM', '2026-04-03'],

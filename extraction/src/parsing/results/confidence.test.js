@@ -165,3 +165,12 @@ Fasting insulin [mU/]     13.1     2.6 - 24.9`,
   ['INSULIN_FASTING 13.1 mIU/L 2.6..24.9'],
   'ocr',
 );
+
+testLayout(
+  'punctuation after a damaged unit is no part of it',
+  `
+- FSH 9,3 UIL,
+- LH 4,1 UIL.`,
+  ['FSH 9.3 IU/L !unclear_text', 'LH 4.1 IU/L !unclear_text'],
+  'ocr',
+);

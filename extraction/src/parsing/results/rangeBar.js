@@ -4,6 +4,8 @@ import { isNumeric, isPlainNumber } from '../tokens/token.js';
 import { convertPrintedValue } from '../tokens/units.js';
 
 const MAX_BOUND_RATIO = 2.5;
+// For a narrow range, which may exclude the centre of the default one.
+const MAX_OFF_CENTER_BOUND_RATIO = 1.25;
 // The ratio of the limits that is assumed for a default range with no upper one.
 const OPEN_RANGE_SPAN = 5;
 
@@ -13,9 +15,11 @@ function resemblesDefaultRange(markerCode, bounds) {
     if (!low) return false;
     const reference = [low, high ?? OPEN_RANGE_SPAN * low];
     const center = Math.sqrt(reference[0] * reference[1]);
+    const containsCenter = bounds[0] < center && center < bounds[1];
+    const maxRatio = containsCenter ? MAX_BOUND_RATIO : MAX_OFF_CENTER_BOUND_RATIO;
     const isNear = (bound, index) =>
-      Math.abs(Math.log(bound / reference[index])) < Math.log(MAX_BOUND_RATIO);
-    return bounds[0] < center && center < bounds[1] && bounds.every(isNear);
+      Math.abs(Math.log(bound / reference[index])) < Math.log(maxRatio);
+    return bounds[0] < bounds[1] && bounds.every(isNear);
   });
 }
 

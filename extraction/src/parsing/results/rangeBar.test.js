@@ -12,10 +12,13 @@ function readRange(name, result, ticks) {
 
 test('the two tick labels of a bar are the range', () => {
   assert.deepEqual(readRange('TSH', '1.8 mIU/L', [0.27, 4.2]), [0.27, 4.2]);
+  assert.deepEqual(readRange('HbA1c', '5.1 %', [4.8, 5.6]), [4.8, 5.6]);
 });
 
 test('the ends of an axis and the limits of an abnormal tier are not the range', () => {
   assert.deepEqual(readRange('TSH', '1.8 mIU/L', [0, 10]), [null, null]);
   assert.deepEqual(readRange('Vitamin D', '61 nmol/L', [25, 50]), [null, null]);
   assert.deepEqual(readRange('HbA1c', '34 mmol/mol', [42, 48]), [null, null]);
+  assert.deepEqual(readRange('HbA1c', '5.1 %', [5.7, 6.4]), [null, null]);
+  assert.deepEqual(readRange('TSH', '1.8 mIU/L', [2.5, 4.2]), [null, null]);
 });

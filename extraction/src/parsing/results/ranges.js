@@ -32,11 +32,19 @@ export function getBounds(token) {
   return { low: isUpper ? null : token.value, high: isUpper ? token.value : null };
 }
 
+/** The description "Peaks 24 to 36 hours before ovulation" gives neither a range nor an age. */
+const isDurationBeforeValue = (token, value) =>
+  Boolean(value.markerCode) &&
+  isUnit(token.next) &&
+  isDuration(token.next) &&
+  token.right < value.token.left &&
+  value.entry.tokens.includes(token);
+
 function isRangeToken(token, value) {
   if (!isNumeric(token) || token === value.token || token === value.secondValue?.token)
     return false;
   if (token.type === 'number' && /^(?:previous|change)$/.test(token.role)) return false;
-  if (!isPlainNumber(token)) return true;
+  if (!isPlainNumber(token)) return !isDurationBeforeValue(token, value);
   if (/^(?:199|20[0-3])\d$/.test(token.text) && token.previous) return false;
   // OCR may read the sign before a limit as one or two letters.
   const isInPhrase = isTestName(token.cell.label) && token.cell.label.text.length > 2;
@@ -152,7 +160,7 @@ function readEntryRanges(entry, nextEntry, value) {
       listTrailingTokens(token, entry.tokens)
         .filter(isWord)
         .every(({ cell }) => cell.text.length <= 2),
-    unit: isUnit(token.next) ? token.next : getColumnUnit(token),
+    unit: isUnit(token.next) ? token.next : (token.leadingUnit ?? getColumnUnit(token)),
     // In a scan, the other end of "- 12" may have been lost.
     isBareLimit:
       isPlainNumber(token) &&

@@ -317,3 +317,25 @@ Ferritin     67     ug/L
 Lab reference: 26-41882207`,
   ['FERRITIN 67 ug/L'],
 );
+
+testLayout(
+  'a duration in the description before the value is not an age',
+  `
+HbA1c     Reflects 8 to 12 weeks     5.2 %     4.0 - 5.6`,
+  ['HBA1C 5.2 % 4..5.6'],
+);
+
+test('a unit between a caption and its range is the unit of that range', () => {
+  const [row] = parseText(`
+Estradiol          72.8     pg/mL
+   Follicular      pmol/L   45-854
+   Luteal phase    pmol/L   82-1251`).rows;
+  assert.equal(row.labRefUnit, 'pmol/L');
+  assert.deepEqual(
+    row.printedRanges.map(({ cyclePhase, low, high }) => [cyclePhase, low, high]),
+    [
+      ['follicular', 45, 854],
+      ['luteal', 82, 1251],
+    ],
+  );
+});

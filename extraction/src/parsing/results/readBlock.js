@@ -48,9 +48,12 @@ function readFlag({ token, entry }, ranges) {
   return FLAGS_BY_TEXT.get(flag?.text) ?? (hasMark ? 'unspecified' : undefined);
 }
 
+/** A patient portal prints "CM" after a value that has a comment. */
+const isCommentMark = (token) => getPrintedText(token) === 'CM';
+
 /** The unit may also stand before the value, in the name, in a range or in the column's title. */
 function findUnitToken(value, entries) {
-  if (value.unit) return value.unit;
+  if (value.unit && !isCommentMark(value.unit)) return value.unit;
   const isOtherValue = (token) =>
     token && isPlainNumber(token) && token.role !== 'previous' && !isRangeRole(token.role);
   const isMeasure = (token) => isUnit(token) && !isDuration(token) && !isOtherValue(token.previous);
@@ -58,8 +61,8 @@ function findUnitToken(value, entries) {
   const tokens = lines
     .filter((line, index) => index < 2 || !line.isHeading)
     .flatMap((line) => line.tokens)
-    .filter((token) => !token.cell.isProse);
-  return tokens.find(isMeasure) ?? value.token.column?.unit;
+    .filter((token) => !token.cell.isProse && !isCommentMark(token));
+  return tokens.find(isMeasure) ?? value.token.column?.unit ?? value.unit;
 }
 
 /** Tests that the unit is the value's, and that neither is part of a phrase such as "28 day cycle". */
@@ -71,7 +74,8 @@ function isOwnUnit(unitToken, { unit, entry, token }) {
 /** Returns text that stands where a unit should, although it is none that the grammar knows. */
 function findUnparsedUnit({ token, entry }) {
   const isUnitText = (other) => other && isWord(other) && !FLAGS_BY_TEXT.has(other.text);
-  if (isUnitText(token.next)) return token.cell.text.slice(token.next.start).split(/[ ([]/)[0];
+  if (isUnitText(token.next))
+    return token.cell.text.slice(token.next.start).split(/[ ([,;]|\.$/)[0];
   const unitColumn = entry.line.columns?.find(({ role }) => role === 'unit');
   const isUnitCell = (cell) =>
     cell !== token.cell &&

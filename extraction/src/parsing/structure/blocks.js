@@ -20,6 +20,9 @@ const MAX_LINE_GAP = 4;
 const MAX_CARD_LINE_GAP = 7;
 const MAX_TILE_LINE_GAP = 1.5;
 
+const RANGE_TITLE_PATTERN =
+  /\b(?:ranges?\b|referen|expected|norm(?:al)? ?(?:values|werte|bereich))/;
+
 const needsValue = (block) => Boolean(block) && !block.entries.some(hasOutcome);
 const hasRange = ({ tokens, values }) => tokens.filter(isNumeric).length > values.length;
 const hasUnit = (entry) => entry.tokens.some(isUnit);
@@ -88,7 +91,9 @@ function classifyUnknownName(entry, followingEntries, block) {
   if (!unitEntries.some((other) => hasUnitOf(other, rule.markerCode))) return 'test';
   if (isSubtitle) return 'text';
   const isUnderHeading = rule.condition === 'semen' || getVerticalGap(block.name, entry.name) > 1;
-  return hasOwnValue && isUnderHeading ? 'test' : 'interruption';
+  // Text after the value is more probably the caption of a range than a name.
+  const precedesValue = entry.values.some((token) => token.left > entry.name.left);
+  return precedesValue && isUnderHeading ? 'test' : 'interruption';
 }
 
 /** Tests for a card's subtitle or status, in small print above or beside the ticks of its bar. */
@@ -98,6 +103,14 @@ function isCardDetail(entry, [nextEntry], block) {
   const isSmall = (tick) =>
     getHeightRatio(tick, block.entries[0].line.cells[0]) <= MAX_CARD_NAME_HEIGHT_RATIO;
   return tickEntry.values.length > 1 && !hasUnit(tickEntry) && tickEntry.values.every(isSmall);
+}
+
+/** Tests for "Expected values for FSH" or "Interpretive ranges" under the result of `block`. */
+function isRangeTitle({ name, line, hasNoResult }, block) {
+  if (!block || !isTestName(name) || hasNoResult || line.tokens.some(isNumeric)) return false;
+  const { rule } = block.name.match;
+  const namesOtherTest = name.kind === 'analyte' && (!rule || name.match.rule !== rule);
+  return RANGE_TITLE_PATTERN.test(name.text) && !namesOtherTest && !needsValue(block);
 }
 
 function classifyEntry(entry, followingEntries, block) {
@@ -188,6 +201,11 @@ export function groupBlocks(entries) {
   let [block, looseEntries] = [null, []];
   entries.forEach((entry, index) => {
     if (block && !continuesBlock(block, entry)) block = null;
+    // The title's words may qualify the ranges below it, as "in pregnancy" does.
+    if (isRangeTitle(entry, block)) {
+      entry.name = null;
+      entry.tokens = entry.line.tokens.filter(({ cell }) => !cell.isProse);
+    }
     const kind = classifyEntry(
       entry,
       entries.slice(index + 1, index + 1 + MAX_LINES_TO_VALUE),

@@ -226,3 +226,72 @@ pmol/L
 Reference range: 4.1 - 58 pmol/L`,
   ['AMH 14.6 pmol/L 4.1..58'],
 );
+
+testLayout(
+  'a title that repeats the marker introduces the ranges of the result above it',
+  `
+FSH          6.5    IU/L
+   Expected values for FSH
+   Follicular phase    2.5 - 10.2
+   Luteal phase        1.5 - 9.1`,
+  ['FSH 6.5 IU/L (2 ranges)'],
+);
+
+testLayout(
+  'the ranges under the title of another marker do not belong to the result above it',
+  `
+FSH          6.5    IU/L
+   Expected values for LH
+   Follicular phase    2.4 - 12.6
+   Luteal phase        1.0 - 11.4`,
+  ['FSH 6.5 IU/L'],
+);
+
+testLayout(
+  'a title that repeats the marker passes its qualifier to the ranges under it',
+  `
+TSH          2.9    mIU/L
+   Expected TSH in pregnancy
+   0.1 - 2.5`,
+  ['TSH 2.9 mIU/L'],
+);
+
+testLayout(
+  'the first tier under a title of ranges is not the result of another test',
+  `
+Test                        Result     Units     Expected
+Vitamin D                   19         ng/mL     See below
+   *** INTERPRETIVE RANGES ***
+   Deficient       ng/mL    <20
+   Insufficient    ng/mL    20-29
+   Optimal         ng/mL    30-100`,
+  ['VITAMIN_D 19 ng/mL 30..100 (3 ranges)'],
+);
+
+testLayout(
+  'text after the value of a card is not its name, and is flagged if it is unknown',
+  `
+Semen Volume
+The amount of fluid in your sample.     3.1      WHO benchmark
+                                        ml       >= 1.4 ml
+
+Total Motility
+Sperm that move in any way.             48       Fertile cohort
+                                        %        >= 42 %`,
+  ['SEMEN_VOLUME 3.1 ml 1.4..', 'SPERM_MOTILITY_TOTAL 48 % 42.. !uncertain_layout'],
+);
+
+testLayout(
+  'a number in the title after a card is not its value',
+  `
+Ferritin
+48 ng/mL
+
+Your 90 day plan
+
+TSH
+1.8 mIU/L
+
+Your 3 results`,
+  ['FERRITIN 48 ng/mL', 'TSH 1.8 mIU/L'],
+);

@@ -27,11 +27,25 @@ function findCaptionAbove(token, lineAbove, rangeCount) {
   )?.tokens;
 }
 
-/** Sets `captionTokens` on each numeric token: the text between it and the number before it. */
+/** Finds the unit of "Follicular  pg/mL  12-233", which stands between a caption and its range. */
+function findLeadingUnit(tokens) {
+  const index = tokens.findIndex((token) => isUnit(token) || isNumeric(token));
+  const [unit, range] = [tokens[index], tokens[index + 1]];
+  const precedesRange = isUnit(unit) && range && isNumeric(range) && !isPlainNumber(range);
+  return precedesRange && isRangeCaption(tokens[0].cell.label) ? unit : undefined;
+}
+
+/**
+ * Sets `captionTokens` on each numeric token: the text between it and the number before it. A unit
+ * between the caption and a range is that range's `leadingUnit`.
+ */
 export function attachCaptions(tokens, lineAbove) {
   const rangeCount = tokens.filter((token) => isNumeric(token) && !isPlainNumber(token)).length;
+  const leadingUnit = findLeadingUnit(tokens);
+  if (leadingUnit) tokens.find(isNumeric).leadingUnit = leadingUnit;
   let captionTokens = [];
   for (const token of tokens) {
+    if (token === leadingUnit) continue;
     if (isNumeric(token))
       token.captionTokens = findCaptionAbove(token, lineAbove, rangeCount) ?? captionTokens;
     if (isNumeric(token) || (isUnit(token) && !isBracketed(token))) captionTokens = [];

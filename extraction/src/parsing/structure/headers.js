@@ -14,6 +14,7 @@ const ROLE_PRECEDENCE =
 const ROLES_BY_TAG = { current: 'result', value: 'result', tier: 'range' };
 const RANGE_ROLES = ['range', 'low', 'high', 'optimal'];
 const MIN_TIER_COUNT = 3;
+const MAX_TERM_TOKENS = 3;
 // In text heights.
 const MAX_TITLE_GAP = 1;
 
@@ -41,6 +42,13 @@ const isRequestNumber = (token) => /^\d{6,}$/.test(token.text);
 const isMemberTerm = ({ text, tags }) =>
   text.length > 2 && /male|follicular|ovulatory|luteal|menopausal/.test(tags[0]);
 
+const hasOnlyTerm = ({ foldedText, tokens }, tag) =>
+  tokens.length <= MAX_TERM_TOKENS &&
+  segmentHeader(foldedText).every(({ tags }) => tags.includes(tag));
+
+// "AB" titles a column of flags, although it also names two grades of motility.
+const namesMarker = (cell) => Boolean(cell.label?.match.rule) && !hasOnlyTerm(cell, 'flag');
+
 /** A narrow gap can leave "Result" in one cell with the title after it. */
 function splitTitles(cell, terms) {
   const splitIndex = terms.findIndex(
@@ -64,7 +72,7 @@ export function readTitles(cell) {
     return dates.map((date) => ({ ...mergeBoxes([date]), tags: new Set(), date }));
   const isWordTerm = (term) =>
     !dates.some(({ start, end }) => term.start >= start && term.start < end);
-  const isCandidate = cell.tokens.length <= 14 && !cell.label?.match.rule;
+  const isCandidate = cell.tokens.length <= 14 && !namesMarker(cell);
   const terms = isCandidate ? segmentHeader(cell.foldedText).filter(isWordTerm) : [];
   const unknownCount = listUnknownTerms(terms).filter(({ text }) => /[a-z]{3}/.test(text)).length;
   const isKnown = unknownCount <= terms.length - listUnknownTerms(terms).length;
@@ -91,7 +99,7 @@ const mayHoldTitles = (line) =>
       (index === 0 && isRowNumber(token)) ||
       isTitleNumber(token) ||
       isRequestNumber(token),
-  ) && line.cells.every((cell) => !cell.isProse);
+  ) && line.cells.every((cell) => !cell.isProse || hasOnlyTerm(cell, 'explanation'));
 
 // A date under "Date of birth" or "Reported" is a field of a form.
 const isBareDate = ({ date }) =>
@@ -110,7 +118,7 @@ export function readHeader(line) {
   ) {
     return titles;
   }
-  if (line.cells.some((cell) => cell.label?.match.rule)) return null;
+  if (line.cells.some(namesMarker)) return null;
   // An analyser gives each grade of motility under "%" and "M/mL".
   const units = titles.filter(isBareUnit).map(({ unit }) => unit.text);
   if (units.includes('%') && units.some((unit) => unit.endsWith('/ml'))) return titles;

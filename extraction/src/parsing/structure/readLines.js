@@ -7,6 +7,7 @@ import { foldText } from '../foldText.js';
 import { markYearColumns } from '../tokens/dates.js';
 import { detectDecimalSeparator } from '../tokens/numbers.js';
 import { tokenizeCell } from '../tokens/tokenize.js';
+import { joinCenteredRows } from './centeredRows.js';
 import { labelCells } from './labels.js';
 
 // Several times what a printed line holds. It bounds the comparisons between a line's tokens.
@@ -34,10 +35,10 @@ export function readLines(pages) {
     cell.foldedText = foldText(cell.text);
     cell.tokens = tokenizeCell(cell, decimalSeparator);
   }
-  return rows.flatMap((row) => {
-    const cells = row.cells.filter((cell) => cell.tokens.length > 0);
+  for (const row of rows) row.cells = row.cells.filter((cell) => cell.tokens.length > 0);
+  return joinCenteredRows(rows).flatMap(({ cells, page }) => {
     if (cells.length === 0) return [];
-    const line = createLine(cells, row.page);
+    const line = createLine(cells, page);
     if (line.tokens.length > MAX_TOKENS_PER_LINE) return [];
     markYearColumns(line.tokens);
     labelCells(line);

@@ -1,5 +1,5 @@
 import { getHorizontalGap, getVerticalGap } from '../../layout/geometry.js';
-import { isNumber, isPlainNumber, isUnit } from '../tokens/token.js';
+import { isNumber, isPlainNumber, isUnit, isWord } from '../tokens/token.js';
 import { getRole, readHeader, readHeaderPart, resolveColumns, stackTitles } from './headers.js';
 import { isTestName, NO_RESULT_PATTERN } from './labels.js';
 
@@ -91,6 +91,18 @@ function removeFalseTables(lines) {
   }
 }
 
+/** Text under a title such as "What it does" is no part of a name or range, whatever it mentions. */
+function markExplanations({ cells, columns, isHeader, isInTable }) {
+  const explanationColumn = columns?.find(({ tags }) => tags.has('explanation'));
+  if (!explanationColumn || isHeader || !isInTable) return;
+  for (const cell of cells) {
+    const [column, otherColumn] = columns.filter((title) => getHorizontalGap(cell, title) < 0);
+    const isText = isTestName(cell.label) || cell.tokens.every(isWord);
+    if (isText && column === explanationColumn && !otherColumn)
+      Object.assign(cell, { isProse: true, label: undefined, labelTokens: undefined });
+  }
+}
+
 /**
  * Sets `isHeader` on the header lines of tables and their `columns` on the lines below them.
  * `isInTable` is false where the rows have been interrupted, so that the columns may not apply.
@@ -124,4 +136,5 @@ export function markTables(lines, dateOrder) {
     if (line.isHeader || (line.isInTable && isRow)) lastRow = line;
   });
   removeFalseTables(lines);
+  lines.forEach(markExplanations);
 }

@@ -388,3 +388,40 @@ Test        Last result      Range
 TSH         1.8 mIU/L        0.4-4.0`,
   ['TSH 1.8 mIU/L 0.4..4'],
 );
+
+testLayout(
+  'the comment mark CM is not the unit of the value before it',
+  `
+Component
+Ref Range & Units     6/15/2026     11/15/2025
+Hemoglobin A1C        5.2           5.1 CM
+4.0 - 5.6 %
+Ferritin              57 CM         24
+12 - 150 ng/mL`,
+  ['HBA1C 5.2 % 4..5.6', 'FERRITIN 57 ng/mL 12..150'],
+);
+
+testLayout(
+  'AB titles a column of flags, and an exponent may be in brackets',
+  `
+SEMEN ANALYSIS
+TEST                   RESULT    AB    UNITS         NORMAL
+Abstinence             3               d             2-7
+Sperm Concentration    6.3       L     x10(6)/mL     >=15.0
+Round cells            0.4             10(6)/mL      <1.0`,
+  [
+    '"Abstinence" 3 d 2..7',
+    'SPERM_CONCENTRATION 6.3 x10(6)/mL 15..',
+    '"Round cells" 0.4 10(6)/mL ..1',
+  ],
+);
+
+testLayout(
+  'a column of explanations is no part of a name or range',
+  `
+Hormone     What it does               Your result     Reference range
+SHBG        Binds testosterone         61 nmol/L       32 - 128
+LH          Peaks before ovulation     5.9 IU/L        2.4 - 12.6
+TSH         Controls 2 hormones        1.8 mIU/L       0.4 - 4.0`,
+  ['SHBG 61 nmol/L 32..128', 'LH 5.9 IU/L 2.4..12.6', 'TSH 1.8 mIU/L 0.4..4'],
+);

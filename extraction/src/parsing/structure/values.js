@@ -5,6 +5,7 @@ import {
   isNumber,
   isPlainNumber,
   isUnit,
+  isWord,
   joinWords,
 } from '../tokens/token.js';
 import { isDuration } from '../tokens/units.js';
@@ -14,6 +15,7 @@ import { segmentRangeLabel } from './labels.js';
 const MIN_EMPHASIS_RATIO = 1.4;
 // As a fraction of the limit.
 const MAX_TIER_GAP = 0.05;
+const POSSESSIVE_PATTERN = /^(?:y?our|my|ihre?|deine?|votre|vos|[st]us?)$/;
 
 function hasRangeCaption({ captionTokens }) {
   const mayBeFlag = (text) => /^(?:low|high)$/.test(text) && captionTokens.at(-1).text !== ':';
@@ -85,8 +87,12 @@ function isCensoredValue(token, numerics, name) {
   return hasOnlyUnit || !isPlainNumber(others[0]);
 }
 
+/** The number of "Your 90 day plan" or "Your 3 next steps". */
+const isInTitle = ({ previous, next }) =>
+  POSSESSIVE_PATTERN.test(previous?.text) && Boolean(next) && (isWord(next) || isDuration(next));
+
 function isValue(token, numerics, name) {
-  if (!isNumber(token) || (token.role ?? 'result') !== 'result') return false;
+  if (!isNumber(token) || (token.role ?? 'result') !== 'result' || isInTitle(token)) return false;
   const endsLabel = Boolean(token.cell.label) && !token.next && token.previous?.text !== ':';
   if (isFootnoteCode(token) && endsLabel) return false;
   if (name?.match.rule && isUnit(token.next) && isDuration(token.next)) return false;

@@ -5,7 +5,7 @@ import { getPrintedText } from './token.js';
 // A grammar of units over folded text. [il1] and [o0] admit OCR look-alikes.
 const PREFIX = '(?:micro|milli|nano|pico|mc|[munpfk])?';
 const AMOUNT = String.raw`m[o0][il1](?:es?)?|gr?m?s?|grams?|[il1]\.?[ue]\.?|u\.?[il1]\.?|(?:int'?l?\.? ?|i)?units?|u|eq|kat|val|osm`;
-const POWER = String.raw`x ?e\d{1,2}|x ?10-\d{1,2}(?=/)|(?:[x*] ?)?10(?:(?:\^|\*{1,2}|e)\d{1,2}|[-a"']6(?=/)|[⁶^]{1,2})|[x*] ?10(?: ?\d{1,2}|[°%'"])?(?![\d.,])|10(?:[369°%'"]|12)(?=/[a-z])`;
+const POWER = String.raw`x ?e\d{1,2}|x ?10-\d{1,2}(?=/)|[x*] ?10 ?\(\d{1,2}\)|10\(\d{1,2}\)(?= ?/)|(?:[x*] ?)?10(?:(?:\^|\*{1,2}|e)\d{1,2}|[-a"']6(?=/)|[⁶^]{1,2})|[x*] ?10(?: ?\d{1,2}|[°%'"])?(?![\d.,])|10(?:[369°%'"]|12)(?=/[a-z])`;
 const MILLION = String.raw`mil[li]?(?:ions?|ionen|ones|on)?\.?|mio\.?`;
 const NUMERATOR = `${POWER}|${MILLION}|${PREFIX} ?(?:${AMOUNT})|thous(?:and)?|lakhs?|cells|sperm|spz|m[ml]|[mkt]`;
 const DENOMINATOR = String.raw`(?:milli|deci)?lit(?:re|er)|m?m[o0][il1](?: hb)?|(?:100 ?|mc|[mdunpf])?m?[il1]|[mk]?g|m\^?2|m\^|cc|cu\.? ?mm|c?mm[3^]?|[hl]pf|min(?:/1[.,]73 ?m\^?2?)?|(?:24 ?|1st )?h(?:ou)?r?|e[jy]a[ck](?:ulate?|ulado|\.)?|sample`;
@@ -30,7 +30,10 @@ const SPELLING_REWRITES = [
   [/ (?:per|pro|par|por) /, '/'],
   [/ (?:e?sperm[a-z]*|spz|cells)|(?<=^%).+|[ .]/g, ''],
   [/^percent$/, '%'],
-  [/^(?:[x*]?10(?:\^|\*{1,2}|e)?[6⁶]|mil[li]?(?:ions?|ionen|ones|on)?|mio)(?=\/)/, 'million'],
+  [
+    /^(?:[x*]?10(?:(?:\^|\*{1,2}|e)?[6⁶]|\(6\))|mil[li]?(?:ions?|ionen|ones|on)?|mio)(?=\/)/,
+    'million',
+  ],
   [/micro/, 'u'],
   [/(m)illi(?!on)|(n)ano|(p)ico|(d)eci/g, '$1$2$3$4'],
   [/lit(?:re|er)s?|(?<=m)ls$/, 'l'],

@@ -3,7 +3,7 @@ export const RANGE_TERMS = {
   keyword: `reference, references, ref, range, ranges, interval, intervals, expected, standard, typical, usual,
     limit, limits, rr, nr, n, nv, who, oms, referenz, referenzbereich, referenzbereiche, referenzwert,
     referenzwerte, normbereich, normalbereich, normwert, normwerte, norm, bereich, normes, norme,
-    sollwert, sollbereich, zielbereich, richtwert, lrl,
+    sollwert, sollbereich, zielbereich, richtwert, lrl, benchmark, benchmarks,
     usuelles, intervalle, referencia, rango, intervalo, vr, vn, normal range, normal values,
     normal value, healthy range, valeurs normales, valores normales`,
   female: `female, females, woman, women, f, w, frau, frauen, weiblich, femme, femmes, mujer,

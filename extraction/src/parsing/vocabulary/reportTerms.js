@@ -64,5 +64,6 @@ export const DATE_LABEL_TERMS = {
     [a-z]*abgabe[a-z]*, probendatum, prelevee?s?, prelevement, recueil(?:li)?, prise de sang, toma,
     tomada, extracci[a-z]*, extraida, recogida, recolecci[a-z]*, obtenci[a-z]*, muestra, muestreo`,
   collection: `co[il][il]?e?c[tli](?:e?d(?:on)?|[il]?on), coll, extracted, drawn?, taken, sampled, sampling, obtained,
+    took (?:your|the|this) (?:blood )?sample,
     produced, (?:sample|specimen|test) date, date of (?:sample|specimen|test|service)`,
 };
