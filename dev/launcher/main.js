@@ -44,7 +44,7 @@ ${logins.join('\n')}
 Mail appears here. Ctrl-C stops everything.`);
 }
 
-async function launch() {
+async function startDevServers() {
   const { values: options } = parseArgs({
     options: { reset: { type: 'boolean' }, lan: { type: 'boolean' } },
   });
@@ -86,7 +86,7 @@ async function launch() {
   });
 }
 
-await launch().catch((error) => {
+await startDevServers().catch((error) => {
   console.error(error.message);
   process.exit(1);
 });

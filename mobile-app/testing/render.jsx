@@ -38,7 +38,7 @@ async function renderRoot(createRootElement, options) {
   await prepareDevice({ server, services, client, preferences: options.preferences });
 
   let appProcess;
-  async function launch() {
+  async function launchApp() {
     services.hideSplashScreen.mockClear();
     appProcess = createAppProcess(services);
     render(createRootElement(appProcess.services));
@@ -47,7 +47,7 @@ async function renderRoot(createRootElement, options) {
       timeout: 45_000,
     });
   }
-  await launch();
+  await launchApp();
 
   return {
     server,
@@ -63,7 +63,7 @@ async function renderRoot(createRootElement, options) {
       await act(async () => {});
       screen.unmount();
       appProcess.kill();
-      await launch();
+      await launchApp();
     },
   };
 }

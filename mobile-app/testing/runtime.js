@@ -17,7 +17,7 @@ export async function createTestDevice() {
   const getAccount = () => getSessionState().account;
 
   /** A cold start on the same storage. */
-  async function launch() {
+  async function launchApp() {
     if (runtime) getAccount().writeQueue.stop?.();
     runtime = createRuntime({ services, onWriteError });
     runtime.session.store.subscribe(({ account }) => account.writeQueue.start?.());
@@ -26,14 +26,14 @@ export async function createTestDevice() {
 
   const signIn = ({ email, password }) => runtime.session.actions.signIn({ email, password });
 
-  await launch();
+  await launchApp();
   await signIn(member);
   return {
     server,
     member,
     services,
     onWriteError,
-    launch,
+    launchApp,
     signIn,
     getAccount,
     getSessionState,

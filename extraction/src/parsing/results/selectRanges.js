@@ -119,7 +119,7 @@ function hasUnreadCaption(ranges) {
 }
 
 /** Finds the one qualified range that needs no selection: the lab's own choice, or the normal tier. */
-function findCommonRange(ranges, value) {
+function findRangeForAllMembers(ranges, value) {
   const [first] = ranges;
   const isLabsChoice = ranges.length === 1 && (first.entry === value.entry || first.hasKeyword);
   if (isLabsChoice) return isForMembers(first) ? first : undefined;
@@ -193,7 +193,7 @@ export function selectRanges(allRanges, value, entries) {
   }
 
   const tieredRanges = ranges.map((range) => mergeOptimalTier(range, ranges));
-  const labRange = findCommonRange(tieredRanges, value);
+  const labRange = findRangeForAllMembers(tieredRanges, value);
   return {
     labRange,
     printedRanges: tieredRanges.map(toPrintedRange),

@@ -11,7 +11,7 @@ const OFFLINE_ERROR = {
   message: expect.stringMatching(/^You're offline/),
 };
 
-/** A client whose requests stay open until the test calls `respond`. */
+/** A client whose requests stay open until the test calls `sendResponse`. */
 function createClient() {
   const calls = [];
   const adapter = (config) =>
@@ -36,43 +36,43 @@ function createClient() {
     return calls.at(-1);
   }
 
-  async function respond(status, data, headers = {}) {
+  async function sendResponse(status, data, headers = {}) {
     const { config, resolve, reject } = await getLastCall();
     const response = { status, data, headers };
     if (status === 200) resolve(response);
     else reject(new AxiosError('Failed', undefined, config, null, response));
   }
 
-  return { ...options, api: createApiClient(options), getLastCall, respond };
+  return { ...options, api: createApiClient(options), getLastCall, sendResponse };
 }
 
 const catchError = (promise) => promise.catch((error) => error);
 
 test('sends the bearer token and resolves to the body', async () => {
-  const { api, getLastCall, respond } = createClient();
+  const { api, getLastCall, sendResponse } = createClient();
   const result = api.get('/me');
-  await respond(200, { id: 1 });
+  await sendResponse(200, { id: 1 });
   expect(await result).toEqual({ id: 1 });
   expect((await getLastCall()).config.headers.Authorization).toBe('Bearer token-1');
 });
 
 test("rejects with the server's message and field errors", async () => {
-  const { api, respond } = createClient();
+  const { api, sendResponse } = createClient();
   const body = { code: 'invalid_input', message: 'Check it.', fieldErrors: { email: 'Check it.' } };
   const result = catchError(api.put('/me'));
-  await respond(400, body);
+  await sendResponse(400, body);
   expect(await result).toMatchObject({ ...body, status: 400, isOffline: false });
 });
 
 test("does not show a proxy's error page", async () => {
-  const { api, respond } = createClient();
+  const { api, sendResponse } = createClient();
   const result = catchError(api.get('/me'));
-  await respond(502, '<html>Bad Gateway</html>');
+  await sendResponse(502, '<html>Bad Gateway</html>');
   expect((await result).message).toMatch(/^Something went wrong on our side/);
 });
 
 test('reports offline after 15 seconds, until the next response', async () => {
-  const { api, connectivity, respond } = createClient();
+  const { api, connectivity, sendResponse } = createClient();
   const result = catchError(api.get('/me'));
   await jest.advanceTimersByTimeAsync(14_999);
   expect(connectivity.store.getState().isOffline).toBe(false);
@@ -80,7 +80,7 @@ test('reports offline after 15 seconds, until the next response', async () => {
   expect(await result).toMatchObject(OFFLINE_ERROR);
   expect(connectivity.store.getState().isOffline).toBe(true);
 
-  await Promise.all([api.get('/me'), respond(200, {})]);
+  await Promise.all([api.get('/me'), sendResponse(200, {})]);
   expect(connectivity.store.getState().isOffline).toBe(false);
 });
 
@@ -117,17 +117,17 @@ test.each([
   ['token-1', 1],
   ['token-2', 0],
 ])('with %s current, a 401 for token-1 ends the session %i times', async (token, expectedCount) => {
-  const { api, getToken, onUnauthorized, respond } = createClient();
+  const { api, getToken, onUnauthorized, sendResponse } = createClient();
   const result = catchError(api.get('/me'));
   getToken.mockReturnValue(token);
-  await Promise.all([result, respond(401, {})]);
+  await Promise.all([result, sendResponse(401, {})]);
   expect(onUnauthorized).toHaveBeenCalledTimes(expectedCount);
 });
 
 test('converts an image to a data URI', async () => {
-  const { api, respond } = createClient();
+  const { api, sendResponse } = createClient();
   const result = api.getDataUri('/crop');
-  await respond(200, Uint8Array.of(0xff, 0xd8, 0xff).buffer, { 'content-type': 'image/jpeg' });
+  await sendResponse(200, Uint8Array.of(0xff, 0xd8, 0xff).buffer, { 'content-type': 'image/jpeg' });
   expect(await result).toBe('data:image/jpeg;base64,/9j/');
 });
 
@@ -150,10 +150,10 @@ describe('downloadAndShare', () => {
   });
 
   test("rejects with the server's reason for a refusal", async () => {
-    const { api, services, respond } = createClient();
+    const { api, services, sendResponse } = createClient();
     services.fileSharing.downloadFile.mockRejectedValue({ response: { status: 410 } });
     const result = catchError(api.downloadAndShare('/export/1/file', FILE));
-    await respond(410, { code: 'expired', message: 'This export has expired.' });
+    await sendResponse(410, { code: 'expired', message: 'This export has expired.' });
     expect((await result).message).toBe('This export has expired.');
     expect(services.fileSharing.shareFile).not.toHaveBeenCalled();
   });

@@ -30,9 +30,9 @@ test('keeps one record per query across launches, under a name that omits the qu
   await persistResponse('results', { count: 1 });
   await persistResponse('cycle', { count: 1 });
   const storageKeys = listStorageKeys();
-  await device.launch();
+  await device.launchApp();
   await persistResponse('cycle', { count: 2 });
-  await device.launch();
+  await device.launchApp();
 
   const { queryClient } = device.getAccount();
   expect(queryClient.getQueryData(['results'])).toEqual({ count: 1 });

@@ -67,7 +67,7 @@ test('replays offline writes in order after a restart', async () => {
   DATES.forEach(device.logPeriod);
   await advanceTime(0);
   device.server.switches.isOffline = false;
-  await device.launch();
+  await device.launchApp();
   await advanceTime(0);
   expect(listSentDates()).toEqual(DATES);
 });
@@ -124,7 +124,7 @@ test('keeps an acknowledged write until a stored response includes it', async ()
   await device.fetchCycle();
   device.logPeriod(DATES[0]);
   await advanceTime(0);
-  await device.launch();
+  await device.launchApp();
   expect(listShownDates()).toEqual([DATES[0]]);
 
   await device.fetchCycle();
@@ -142,7 +142,7 @@ test('keeps writes through a 401 for the same user, and never sends them as anot
   await advanceTime(60_000);
   expect(device.getSessionState()).toMatchObject({ user: null, signOutReason: 'expired' });
 
-  await device.launch();
+  await device.launchApp();
   await device.signIn(otherMember);
   await advanceTime(60_000);
   expect(getQueuedWrites()).toEqual([]);

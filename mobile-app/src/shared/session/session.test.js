@@ -41,7 +41,7 @@ function expectErasedDevice() {
 test('restores the user, cache, values and preferences without the server', async () => {
   await fillDevice();
   device.server.switches.isOffline = true;
-  await device.launch();
+  await device.launchApp();
   const { user, account } = device.getSessionState();
   expect(user).toEqual(device.member.user);
   expect(account.queryClient.getQueryState(['cycle'])).toMatchObject({
@@ -54,7 +54,7 @@ test('restores the user, cache, values and preferences without the server', asyn
 
 test('deletes picked files and exports at the next launch', async () => {
   await fillDevice();
-  await device.launch();
+  await device.launchApp();
   expect(device.services.clearTemporaryFiles).toHaveBeenCalledTimes(1);
 });
 
@@ -63,7 +63,7 @@ test('persists only the queries that ask for it', async () => {
   const queryKey = ['partner', 'summary'];
   await queryClient.fetchQuery({ queryKey, queryFn: () => api.get('/partner/summary') });
   await fillDevice();
-  await device.launch();
+  await device.launchApp();
   const queries = device.getAccount().queryClient.getQueryCache().getAll();
   expect(queries.map((query) => query.queryKey)).toEqual([['cycle']]);
 });
@@ -151,7 +151,7 @@ test('signing in again replaces the token and keeps the queue; a wrong password 
 
 test('a reinstall does not resume the session that the keychain kept', async () => {
   device.services.keyValueStorage.items.clear();
-  await device.launch();
+  await device.launchApp();
   expect(device.getSessionState().user).toBeNull();
   expect(await device.services.secureStorage.getAllKeys()).toEqual([]);
 });
